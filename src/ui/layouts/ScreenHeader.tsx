@@ -1,0 +1,54 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '~/common/constants/sizes';
+import { Column } from '~/ui/presentation/Column';
+import { IconButton } from '~/ui/presentation/IconButton';
+import { Row } from '~/ui/presentation/Row';
+import { Text } from '~/ui/presentation/Text';
+
+export interface HeaderSlots {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+}
+
+interface ScreenHeaderProps extends HeaderSlots {
+  onBack?: () => void;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row style={styles.header}>
+      {onBack && (
+        <IconButton icon={ChevronLeft} isDirectional label={t('actions.back')} onPress={onBack} />
+      )}
+      <Column flex={1} style={[styles.texts, !onBack && styles.textsWithoutBack]}>
+        <Text variant={onBack ? 'section' : 'title'} role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+  texts: { paddingEnd: SPACING.md },
+  textsWithoutBack: { paddingStart: SPACING.md },
+});

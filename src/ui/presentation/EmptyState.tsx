@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '~/common/constants/colors';
+import { SPACING } from '~/common/constants/sizes';
+
+import { Button, type ButtonProps } from './Button';
+import { Column } from './Column';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconComponent;
+  tone?: Tone;
+  title: string;
+  /** What the user can do next. */
+  message?: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isLoading'>;
+}
+
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  return (
+    <Column gap="lg" align="center" justify="center" style={styles.container}>
+      <IconTile icon={icon} tone={tone} isLarge />
+      <Column gap="xs" style={styles.texts}>
+        <Text variant="section" align="center" role="heading">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <Button variant="secondary" {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
+  texts: { maxWidth: 320 },
+});

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, type ColorName } from '~/common/constants/colors';
+import { ICON_SIZE } from '~/common/constants/sizes';
+import { useDirection } from '~/ui/hooks/useDirection';
+
+export type IconComponent = LucideIcon;
+
+interface IconProps {
+  icon: IconComponent;
+  size?: keyof typeof ICON_SIZE;
+  color?: ColorName;
+  /** Mirrors the icon in a right-to-left layout: for chevrons, arrows and the like. */
+  isDirectional?: boolean;
+}
+
+/** Decorative: the enclosing control or the adjacent text carries the meaning. */
+export function Icon({
+  icon: Glyph,
+  size = 'md',
+  color = 'textSecondary',
+  isDirectional = false,
+}: IconProps): ReactElement {
+  const direction = useDirection();
+  return (
+    <View aria-hidden style={isDirectional && direction === 'rtl' && styles.mirrored}>
+      <Glyph size={ICON_SIZE[size]} color={COLORS[color]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

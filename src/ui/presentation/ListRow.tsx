@@ -1,0 +1,80 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '~/common/constants/colors';
+import { SPACING } from '~/common/constants/sizes';
+
+import { Column } from './Column';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'accessibilityLabel' | 'disabled'
+> {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  icon?: IconComponent;
+  iconColor?: ColorName;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  /** Replaces the chevron of a pressable row. `null` shows nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  icon,
+  iconColor,
+  value,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} isDirectional />,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={iconColor} />}
+      <Column flex={1} gap="xxs">
+        <Text color={titleColor}>{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {value ? (
+        <Text color="textSecondary" align="end" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row} {...touchableProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+export const LIST_ROW_HEIGHT = 52;
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: LIST_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  value: { maxWidth: '60%' },
+});

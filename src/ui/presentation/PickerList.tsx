@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '~/common/constants/sizes';
+
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { LIST_ROW_HEIGHT, ListRow } from './ListRow';
+import { buildPickerRows, type PickerOption, type PickerRow } from './pickerRows';
+import { Row } from './Row';
+import { SearchField } from './SearchField';
+import { Text } from './Text';
+
+const INDICATORS = {
+  radio: { checked: CircleDot, unchecked: Circle },
+  checkbox: { checked: SquareCheck, unchecked: Square },
+};
+
+const MIN_VISIBLE_ROW_COUNT = 5;
+const MAX_VISIBLE_ROW_COUNT = 10;
+
+interface PickerListProps {
+  options: readonly PickerOption[];
+  role: keyof typeof INDICATORS;
+  selectedIds: ReadonlySet<string>;
+  onPressOption: (id: string) => void;
+  renderGroupAction?: (optionIds: string[], title: string) => ReactNode;
+}
+
+/** The search field and virtualised list inside the picker sheets. */
+export function PickerList({
+  options,
+  role,
+  selectedIds,
+  onPressOption,
+  renderGroupAction,
+}: PickerListProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const rows = useMemo(() => buildPickerRows(options, query), [options, query]);
+  // The height ignores the query, so that the sheet does not jump while the user types.
+  const visibleRowCount = Math.min(
+    Math.max(options.length + 1, MIN_VISIBLE_ROW_COUNT),
+    MAX_VISIBLE_ROW_COUNT
+  );
+
+  function renderRow({ item }: { item: PickerRow }): ReactElement {
+    if (item.type === 'group') {
+      return (
+        <Row gap="md" style={styles.group}>
+          <Text variant="control" color="textSecondary" role="heading" style={styles.groupTitle}>
+            {item.title}
+          </Text>
+          {renderGroupAction?.(item.optionIds, item.title)}
+        </Row>
+      );
+    }
+    const { id, label, description } = item.option;
+    const isSelected = selectedIds.has(id);
+    return (
+      <ListRow
+        role={role}
+        aria-checked={isSelected}
+        title={label}
+        subtitle={description}
+        onPress={() => onPressOption(id)}
+        trailing={
+          <Icon
+            icon={INDICATORS[role][isSelected ? 'checked' : 'unchecked']}
+            color={isSelected ? 'accent' : 'offline'}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField value={query} onChangeText={setQuery} />
+      <View style={[styles.list, { height: visibleRowCount * LIST_ROW_HEIGHT }]}>
+        <FlashList
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={row => (row.type === 'group' ? `group:${row.title}` : row.option.id)}
+          getItemType={row => row.type}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          ListEmptyComponent={
+            <EmptyState icon={SearchX} title={t('noMatches')} message={t('noMatchesHint')} />
+          }
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
+  group: { paddingTop: SPACING.sm },
+  groupTitle: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '~/common/constants/colors';
+
+import { Icon, type IconComponent } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface TagProps {
+  label: string;
+  icon: IconComponent;
+  color?: ColorName;
+}
+
+/** A quiet icon and caption, with no fill. */
+export function Tag({ label, icon, color = 'textSecondary' }: TagProps): ReactElement {
+  return (
+    <Row gap="xs" style={styles.shrink}>
+      <Icon icon={icon} size="xs" color={color} />
+      <Text variant="caption" color={color} style={styles.shrink}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

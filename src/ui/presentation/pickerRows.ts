@@ -1,0 +1,32 @@
+import { createSearchMatcher, normalizeSearchText } from '~/common/format/text';
+
+export interface PickerOption {
+  id: string;
+  label: string;
+  description?: string;
+  /** Options with the same group are listed under one heading. */
+  group?: string;
+}
+
+export type PickerRow =
+  { type: 'group'; title: string; optionIds: string[] } | { type: 'option'; option: PickerOption };
+
+/** Returns the options that match `query`, each group after its heading, in first-seen order. */
+export function buildPickerRows(options: readonly PickerOption[], query: string): PickerRow[] {
+  const matchesQuery = createSearchMatcher(query);
+  const optionsByGroup = new Map<string, PickerOption[]>();
+
+  for (const option of options) {
+    const { label, description = '', group = '' } = option;
+    if (query && !matchesQuery(normalizeSearchText(`${label} ${description} ${group}`))) continue;
+    const groupOptions = optionsByGroup.get(group) ?? [];
+    groupOptions.push(option);
+    optionsByGroup.set(group, groupOptions);
+  }
+
+  return [...optionsByGroup].flatMap(([title, groupOptions]): PickerRow[] => {
+    const rows = groupOptions.map((option): PickerRow => ({ type: 'option', option }));
+    const optionIds = groupOptions.map(({ id }) => id);
+    return title ? [{ type: 'group', title, optionIds }, ...rows] : rows;
+  });
+}
