@@ -1,0 +1,17 @@
+import type { Logger } from 'pino';
+import type { DataSource } from 'typeorm';
+import type { Clock } from './clock.js';
+import type { Config } from './config.js';
+import type { Mailer } from './modules/mail/mailer.js';
+
+/** What an entry point hands in: the real implementations, or stand-ins. */
+export interface ServerServices {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+}
+
+export interface ServerContext extends ServerServices {
+  config: Config;
+  dataSource: DataSource;
+}

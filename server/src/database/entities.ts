@@ -1,0 +1,33 @@
+import { Alert } from '../modules/alert/alert.entity.js';
+import { AlertAction } from '../modules/alert/alertAction.entity.js';
+import { AlertEvent } from '../modules/alert/alertEvent.entity.js';
+import { Device } from '../modules/device/device.entity.js';
+import { Mute } from '../modules/mute/mute.entity.js';
+import { Customer } from '../modules/organisation/customer.entity.js';
+import { Room } from '../modules/organisation/room.entity.js';
+import { Site } from '../modules/organisation/site.entity.js';
+import { Reading } from '../modules/reading/reading.entity.js';
+import { RejectedReading } from '../modules/reading/rejectedReading.entity.js';
+import { Sensor } from '../modules/sensor/sensor.entity.js';
+import { SensorLimit } from '../modules/sensor/sensorLimit.entity.js';
+import { SensorStatus } from '../modules/sensor/sensorStatus.entity.js';
+import { Subscription } from '../modules/subscription/subscription.entity.js';
+import { User } from '../modules/user/user.entity.js';
+
+export const entities = [
+  Alert,
+  AlertAction,
+  AlertEvent,
+  Customer,
+  Device,
+  Mute,
+  Reading,
+  RejectedReading,
+  Room,
+  Sensor,
+  SensorLimit,
+  SensorStatus,
+  Site,
+  Subscription,
+  User,
+];

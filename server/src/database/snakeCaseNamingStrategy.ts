@@ -1,0 +1,8 @@
+import { DefaultNamingStrategy } from 'typeorm';
+
+/** Names the column of `tempMin` as `temp_min`. Table names are explicit. */
+export class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
+  override columnName(propertyName: string): string {
+    return propertyName.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+  }
+}

@@ -1,0 +1,70 @@
+import express, { type Request, type RequestHandler, type Router } from 'express';
+import type { z } from 'zod';
+import type { ServerContext } from '../context.js';
+import { authenticateUser } from '../modules/auth/authenticateUser.js';
+import type { User } from '../modules/user/user.entity.js';
+import type { RouteContract } from './contract.js';
+import { ProblemError } from './problem.js';
+
+type Output<Schema, Default = undefined> = Schema extends z.ZodType ? z.output<Schema> : Default;
+
+export interface RouteInput<Contract extends RouteContract> {
+  params: Output<Contract['params']>;
+  query: Output<Contract['query']>;
+  body: Output<Contract['body']>;
+  user: Contract['authentication'] extends 'accessToken' ? User : undefined;
+  request: Request;
+}
+
+export interface Route {
+  contract: RouteContract;
+  handle(input: unknown): Promise<unknown>;
+}
+
+export function implementRoute<Contract extends RouteContract>(
+  contract: Contract,
+  handle: (input: RouteInput<Contract>) => Promise<Output<Contract['response'], void>>
+): Route {
+  return { contract, handle };
+}
+
+function parseInput(location: string, schema: z.ZodType | undefined, value: unknown): unknown {
+  const result = schema?.safeParse(value);
+  if (!result?.error) return result?.data;
+  const errors = result.error.issues.map(({ path, message }) => ({
+    field: path.join('.') || location,
+    message,
+  }));
+  const detail = errors.map(({ field, message }) => `${field}: ${message}`).join('; ');
+  throw new ProblemError('invalid_request', detail, { errors });
+}
+
+function createRequestHandler(context: ServerContext, route: Route): RequestHandler {
+  const { contract } = route;
+  return async (request, response) => {
+    const user =
+      contract.authentication === 'accessToken'
+        ? await authenticateUser(context, request, contract.roles)
+        : undefined;
+    const result = await route.handle({
+      params: parseInput('path', contract.params, request.params),
+      query: parseInput('query', contract.query, contract.query && request.query),
+      body: parseInput('body', contract.body, request.body),
+      user,
+      request,
+    });
+    response.status(contract.status);
+    if (contract.response) response.json(result);
+    else response.end();
+  };
+}
+
+export function createApiRouter(context: ServerContext, routes: Route[]): Router {
+  const router = express.Router();
+  router.use(express.json({ limit: '1mb' }));
+  for (const route of routes) {
+    const expressPath = route.contract.path.replace(/\{(\w+)\}/g, ':$1');
+    router[route.contract.method](expressPath, createRequestHandler(context, route));
+  }
+  return router;
+}

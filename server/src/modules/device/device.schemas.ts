@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { localeSchema, timeZoneSchema } from '../../http/common.schemas.js';
+import { defineContract } from '../../http/contract.js';
+
+/** FCM and APNs tokens both fit this alphabet. The APNs token becomes part of a URL path. */
+export const deviceTokenSchema = z.string().regex(/^[\w:-]{1,1024}$/);
+
+const platformSchema = z.enum(['ios', 'android']);
+export type DevicePlatform = z.output<typeof platformSchema>;
+
+const apnsEnvironmentSchema = z.enum(['production', 'development']);
+export type ApnsEnvironment = z.output<typeof apnsEnvironmentSchema>;
+
+export const deviceRegistrationSchema = z
+  .object({
+    token: deviceTokenSchema,
+    platform: platformSchema,
+    locale: localeSchema,
+    timeZone: timeZoneSchema.default('UTC'),
+    allowsCriticalAlerts: z.boolean().default(false),
+    apnsEnvironment: apnsEnvironmentSchema.default('production'),
+  })
+  .meta({ id: 'DeviceRegistration' });
+
+export const deviceContracts = {
+  registerDevice: defineContract({
+    operationId: 'registerDevice',
+    method: 'post',
+    path: '/devices',
+    summary: 'Register or update the push token of a phone',
+    authentication: 'accessToken',
+    body: deviceRegistrationSchema,
+    status: 204,
+  }),
+  requestTestAlarm: defineContract({
+    operationId: 'requestTestAlarm',
+    method: 'post',
+    path: '/devices/test-alarm',
+    summary: "Send a test alarm to one of the user's phones after 10 s",
+    authentication: 'accessToken',
+    body: z.object({ deviceToken: deviceTokenSchema }),
+    status: 202,
+    problems: ['not_found', 'rate_limited'],
+  }),
+};

@@ -1,0 +1,11 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+/** Returns 256 random bits, for a device key, a refresh token or a password link. */
+export function generateSecretToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** The database holds only this hash. A fast hash is enough, because the token is random. */
+export function hashSecretToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
