@@ -1,0 +1,23 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { authSlice, signedOut } from '~/features/Auth/authSlice';
+import { passwordResetSlice } from '~/features/Auth/passwordResetSlice';
+import { connectivitySlice } from '~/features/Connectivity/connectivitySlice';
+import { settingsSlice } from '~/features/Settings/settingsSlice';
+
+const combinedReducer = combineSlices(
+  authSlice,
+  connectivitySlice,
+  passwordResetSlice,
+  settingsSlice
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Signing out resets every slice except those that describe the device. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && signedOut.match(action)) {
+    return combinedReducer({ connectivity: state.connectivity, settings: state.settings }, action);
+  }
+  return combinedReducer(state, action);
+}

@@ -1,0 +1,22 @@
+import { fork, type SagaGenerator } from 'typed-redux-saga';
+
+import { runWithRestart, type FeatureSaga } from '~/common/saga/runWithRestart';
+import { runAuthentication } from '~/features/Auth/authSaga';
+import { watchPasswordReset } from '~/features/Auth/passwordResetSaga';
+import { watchConnectivity } from '~/features/Connectivity/connectivitySaga';
+import { watchSettings } from '~/features/Settings/settingsSaga';
+
+/** Started at sign-in and cancelled at sign-out. */
+const USER_SAGAS: FeatureSaga[] = [];
+
+/** Started at launch. */
+const APP_SAGAS: FeatureSaga[] = [
+  watchConnectivity,
+  watchSettings,
+  watchPasswordReset,
+  () => runAuthentication(USER_SAGAS),
+];
+
+export function* runRootSaga(): SagaGenerator<void> {
+  for (const saga of APP_SAGAS) yield* fork(runWithRestart, saga);
+}
