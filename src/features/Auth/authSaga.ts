@@ -66,7 +66,7 @@ function* runUntilSignedOut(
   if (sessionError) {
     // The device stays registered: an expired session must not silence alarms.
     yield* call(writeStoredSession, tokenStorage, null);
-    yield* put(signedOut({ sessionError }));
+    yield* put(signedOut({ signInError: sessionError }));
     return null;
   }
   yield* call(writeStoredSession, tokenStorage, { session, isSignOutPending: true });

@@ -8,9 +8,8 @@ import type { SessionUser } from './Session';
 interface AuthState {
   status: 'restoring' | 'signedOut' | 'signingIn' | 'signedIn' | 'signingOut';
   user: SessionUser | null;
+  /** Why signing in failed, or why the server ended the previous session. */
   signInError: ApiError | null;
-  /** Why the previous session ended, when the server ended it. */
-  sessionError: ApiError | null;
   isSignOutPending: boolean;
 }
 
@@ -18,7 +17,6 @@ const initialState: AuthState = {
   status: 'restoring',
   user: null,
   signInError: null,
-  sessionError: null,
   isSignOutPending: false,
 };
 
@@ -51,7 +49,7 @@ export const authSlice = createSlice({
     /** The root reducer resets every user-specific slice on this action. */
     signedOut: (
       _state,
-      action: PayloadAction<Partial<Pick<AuthState, 'sessionError' | 'isSignOutPending'>>>
+      action: PayloadAction<Partial<Pick<AuthState, 'signInError' | 'isSignOutPending'>>>
     ) => ({ ...initialState, ...action.payload, status: 'signedOut' as const }),
     pendingSignOutSent(state) {
       state.isSignOutPending = false;

@@ -1,0 +1,25 @@
+/* Shows the app at a phone's width. The transform confines fixed-position modals to the body. */
+html {
+  background: #0a0e1a;
+  color-scheme: dark;
+  scrollbar-width: none;
+}
+
+body {
+  max-width: 430px;
+  margin: 0 auto;
+  transform: translateZ(0);
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A phone mirrors textAlign "left" and "right" in a right-to-left layout. A browser does not. */
+[dir='rtl'] div[style*='text-align: left'] {
+  text-align: right !important;
+}
+
+[dir='rtl'] div[style*='text-align: right'] {
+  text-align: left !important;
+}

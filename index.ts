@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { appLifecycle } from '~/common/services/native/appLifecycle';
+import { datePicker } from '~/common/services/native/datePicker';
+import { haptics } from '~/common/services/native/haptics';
+import { createHttpTransport } from '~/common/services/native/httpTransport';
+import { keyValueStorage } from '~/common/services/native/keyValueStorage';
+import { locale } from '~/common/services/native/locale';
+import { createNetworkStatus } from '~/common/services/native/networkStatus';
+import { tokenStorage } from '~/common/services/native/tokenStorage';
+import type { Services } from '~/common/services/Services';
+import { App } from '~/ui/App';
+
+const services: Services = {
+  appLifecycle,
+  datePicker,
+  haptics,
+  httpTransport: createHttpTransport({
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    isHttpsRequired: !__DEV__,
+  }),
+  keyValueStorage,
+  locale,
+  networkStatus: createNetworkStatus(),
+  tokenStorage,
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,46 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { selectUser } from '~/features/Auth/authSlice';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useReducedMotion } from '~/ui/hooks/useReducedMotion';
+import { ForgotPasswordScreen } from '~/ui/screens/ForgotPasswordScreen';
+import { SignInScreen } from '~/ui/screens/SignInScreen';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const isSignedIn = useAppSelector(state => selectUser(state) !== null);
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        cardStyle: styles.card,
+        animation: isMotionReduced ? 'none' : undefined,
+      }}
+    >
+      {isSignedIn ? (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+      ) : (
+        <Stack.Group>
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={{ animationTypeForReplace: 'pop' }}
+          />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });
