@@ -1,17 +1,15 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
-import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDateTime } from '~/common/format/dates';
 import type { DatePickerOptions } from '~/common/services/DatePicker';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useServices } from '~/ui/hooks/useServices';
 import { BottomSheet } from '~/ui/presentation/BottomSheet';
 import { Button } from '~/ui/presentation/Button';
 import { Column } from '~/ui/presentation/Column';
+import { DateTimeSelectField } from '~/ui/presentation/DateTimeSelectField';
 import type { FieldProps } from '~/ui/presentation/Field';
-import { SelectField } from '~/ui/presentation/SelectField';
 
 interface DateTimeFieldProps extends FieldProps, DatePickerOptions {
   /** Android limits only the day, so the form must still validate the time against the limits. */
@@ -47,10 +45,9 @@ export function DateTimeField({
 
   return (
     <>
-      <SelectField
+      <DateTimeSelectField
         {...fieldProps}
-        value={formatDateTime(language, value, new Date())}
-        icon={Calendar}
+        value={value}
         onPress={openPicker}
       />
       {datePicker.presentation === 'inline' && (
