@@ -16,10 +16,10 @@ body {
 }
 
 /* A phone mirrors textAlign "left" and "right" in a right-to-left layout. A browser does not. */
-[dir='rtl'] div[style*='text-align: left'] {
+[dir='rtl'] :not(input, textarea)[style*='text-align: left'] {
   text-align: right !important;
 }
 
-[dir='rtl'] div[style*='text-align: right'] {
+[dir='rtl'] :not(input, textarea)[style*='text-align: right'] {
   text-align: left !important;
 }

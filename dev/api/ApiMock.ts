@@ -1,7 +1,13 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
-import type { ApiPath, ApiRequest, ApiResponse, ApiSchema, HttpMethod } from '~/common/api/ApiClient';
+import type {
+  ApiPath,
+  ApiRequest,
+  ApiResponse,
+  ApiSchema,
+  HttpMethod,
+} from '~/common/api/ApiClient';
 import type { HttpTransport } from '~/common/services/HttpTransport';
 
 type ProblemCode = ApiSchema<'Problem'>['code'];

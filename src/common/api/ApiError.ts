@@ -22,7 +22,9 @@ export function createApiError(code: string, status: number | null, message: str
 }
 
 export function isApiError(error: unknown): error is ApiError {
-  return typeof error === 'object' && error !== null && 'name' in error && error.name === 'ApiError';
+  return (
+    typeof error === 'object' && error !== null && 'name' in error && error.name === 'ApiError'
+  );
 }
 
 /** Converts any caught value. */

@@ -45,11 +45,7 @@ export function DateTimeField({
 
   return (
     <>
-      <DateTimeSelectField
-        {...fieldProps}
-        value={value}
-        onPress={openPicker}
-      />
+      <DateTimeSelectField {...fieldProps} value={value} onPress={openPicker} />
       {datePicker.presentation === 'inline' && (
         <BottomSheet
           isVisible={isSheetVisible}

@@ -70,7 +70,12 @@ function TabItem({ name, badgeCount, isSelected, onPress }: TabItemProps): React
 }
 
 /** Sizes each tab by its label: equal widths would truncate "Subscriptions" on a small phone. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   function selectTab(key: string, name: string): void {
     // Lists listen to this event to scroll to their top.
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
