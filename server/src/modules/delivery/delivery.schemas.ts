@@ -36,3 +36,5 @@ const testPushDataSchema = z
 export const pushDataSchema = z
   .discriminatedUnion('kind', [alertPushDataSchema, testPushDataSchema])
   .meta({ id: 'PushData' });
+
+export type PushData = z.output<typeof pushDataSchema>;

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import PgBoss from 'pg-boss';
+import type { EntityManager } from 'typeorm';
+import { SECOND_MS, type Clock } from '../../clock.js';
+import type { DevicePlatform } from '../device/device.schemas.js';
+import { createFirstAttempt, type PushJob, type QueuedJob, type QueueName } from './jobs.js';
+import { RECIPIENT_CONDITION } from './recipients.js';
+
+interface Recipient {
+  alertId: string;
+  userId: string;
+  deviceToken: string;
+  platform: DevicePlatform;
+}
+
+const RECIPIENTS_QUERY = `
+  SELECT alert.id AS "alertId", app_user.id AS "userId", device.token AS "deviceToken",
+    device.platform
+  FROM alert
+  JOIN sensor ON sensor.id = alert.sensor_id
+  JOIN room ON room.id = sensor.room_id
+  JOIN app_user ON ${RECIPIENT_CONDITION}
+  JOIN device ON device.user_id = app_user.id
+  WHERE alert.id = ANY ($1)`;
+
+/** Makes pg-boss run its statement in the manager's transaction. */
+function useTransaction(manager: EntityManager): PgBoss.ConnectionOptions {
+  return { db: { executeSql: async (sql, values) => ({ rows: await manager.query(sql, values) }) } };
+}
+
+/**
+ * The durable queue of pushes and e-mails. It opens no connection of its own until the workers
+ * start it, so the CLI can enqueue with it and has nothing to close.
+ */
+export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
+  readonly boss: PgBoss;
+
+  constructor(
+    databaseUrl: string,
+    private readonly clock: Clock
+  ) {
+    super();
+    this.boss = new PgBoss({
+      connectionString: databaseUrl,
+      max: 3,
+      migrate: false,
+      schedule: false,
+      maintenanceIntervalSeconds: 5,
+      deleteAfterDays: 7,
+    });
+  }
+
+  /** Queues a ring of each alert for each device in scope, in the manager's transaction. */
+  async enqueueAlerts(
+    manager: EntityManager,
+    alertIds: string[],
+    reason: Exclude<PushJob['reason'], 'test'> = 'alert'
+  ): Promise<void> {
+    if (alertIds.length === 0) return;
+    const now = this.clock.now();
+    const recipients: Recipient[] = await manager.query(RECIPIENTS_QUERY, [alertIds]);
+    const jobs = recipients.map(
+      ({ alertId, userId, deviceToken, platform }): QueuedJob => ({
+        queueName: `push-${platform}`,
+        job: {
+          ...createFirstAttempt(userId, now),
+          reason,
+          alertId,
+          deviceToken,
+          ringId: randomUUID(),
+          repeatIndex: 0,
+        },
+      })
+    );
+    await this.enqueueJobs(manager, jobs);
+  }
+
+  async enqueueJobs(manager: EntityManager, jobs: QueuedJob[]): Promise<void> {
+    if (jobs.length === 0) return;
+    const now = this.clock.now().getTime();
+    const inserts = jobs.map(({ queueName, job }) => ({
+      name: queueName,
+      data: job,
+      // A backlog of retries never delays a first attempt.
+      priority: job.attemptNumber === 1 ? 1 : 0,
+      // A delay in seconds, because pg-boss compares with the database's clock.
+      startAfter: String(Math.max(0, Date.parse(job.dueAt) - now) / SECOND_MS),
+    }));
+    await this.boss.insert(inserts, useTransaction(manager));
+  }
+
+  /** Finished jobs are deleted, not archived: delivery_attempt is the record. */
+  async deleteJobs(manager: EntityManager, queueName: QueueName, jobIds: string[]): Promise<void> {
+    await this.boss.deleteJob(queueName, jobIds, useTransaction(manager));
+  }
+
+  /** Call after the commit, so that this server's workers need not wait for their next poll. */
+  wake(): void {
+    this.emit('wake');
+  }
+}
