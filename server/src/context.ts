@@ -2,16 +2,20 @@ import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
+import type { DeliveryQueue } from './modules/delivery/deliveryQueue.js';
 import type { Mailer } from './modules/mail/mailer.js';
+import type { PushSender } from './modules/push/pushSender.js';
 
 /** What an entry point hands in: the real implementations, or stand-ins. */
 export interface ServerServices {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
 }
 
 export interface ServerContext extends ServerServices {
   config: Config;
   dataSource: DataSource;
+  deliveryQueue: DeliveryQueue;
 }

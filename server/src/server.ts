@@ -6,6 +6,7 @@ import { createApp } from './app.js';
 import type { Config } from './config.js';
 import type { ServerContext, ServerServices } from './context.js';
 import { connectDatabase } from './database/dataSource.js';
+import { DeliveryQueue } from './modules/delivery/deliveryQueue.js';
 
 export interface RunningServer {
   context: ServerContext;
@@ -19,7 +20,8 @@ export async function startServer(
   createListener: (context: ServerContext) => RequestListener = createApp
 ): Promise<RunningServer> {
   const dataSource = await connectDatabase(config.DATABASE_URL);
-  const context: ServerContext = { ...services, config, dataSource };
+  const deliveryQueue = new DeliveryQueue(config.DATABASE_URL, services.clock);
+  const context: ServerContext = { ...services, config, dataSource, deliveryQueue };
   const httpServer = createServer(createListener(context)).listen(config.PORT, config.HOST);
   await once(httpServer, 'listening');
 

@@ -3,6 +3,7 @@ import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { createTemporaryDatabaseUrl } from '../../dev/createTemporaryDatabaseUrl.js';
 import { dropDatabase, ensureDatabase } from '../../dev/databases.js';
+import { RecordingPushSender } from '../../dev/recordingPushSender.js';
 import { configSchema, parseSettings } from '../../src/config.js';
 import { signAccessToken } from '../../src/modules/auth/accessToken.js';
 import type { MailMessage } from '../../src/modules/mail/mailer.js';
@@ -12,6 +13,7 @@ import { TEST_START_TIME, TestClock } from './testClock.js';
 export class TestServer {
   readonly clock = new TestClock();
   readonly sentMails: MailMessage[] = [];
+  readonly pushSender = new RecordingPushSender();
   readonly databaseUrl = createTemporaryDatabaseUrl('test');
   private server!: RunningServer;
 
@@ -61,6 +63,7 @@ export class TestServer {
       clock: this.clock,
       logger: pino({ level: 'error' }),
       mailer: { send: async message => void this.sentMails.push(message) },
+      pushSender: this.pushSender,
     });
   }
 
@@ -77,6 +80,7 @@ export function useTestServer(settings: NodeJS.ProcessEnv = {}) {
   beforeEach(() => {
     server.clock.setTime(TEST_START_TIME);
     server.sentMails.length = 0;
+    server.pushSender.pushes.length = 0;
   });
   afterAll(() => server.stop());
   return server;

@@ -26,7 +26,9 @@ const RECIPIENTS_QUERY = `
 
 /** Makes pg-boss run its statement in the manager's transaction. */
 function useTransaction(manager: EntityManager): PgBoss.ConnectionOptions {
-  return { db: { executeSql: async (sql, values) => ({ rows: await manager.query(sql, values) }) } };
+  return {
+    db: { executeSql: async (sql, values) => ({ rows: await manager.query(sql, values) }) },
+  };
 }
 
 /**
@@ -60,19 +62,17 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
     if (alertIds.length === 0) return;
     const now = this.clock.now();
     const recipients: Recipient[] = await manager.query(RECIPIENTS_QUERY, [alertIds]);
-    const jobs = recipients.map(
-      ({ alertId, userId, deviceToken, platform }): QueuedJob => ({
-        queueName: `push-${platform}`,
-        job: {
-          ...createFirstAttempt(userId, now),
-          reason,
-          alertId,
-          deviceToken,
-          ringId: randomUUID(),
-          repeatIndex: 0,
-        },
-      })
-    );
+    const jobs = recipients.map(({ alertId, userId, deviceToken, platform }): QueuedJob => ({
+      queueName: `push-${platform}`,
+      job: {
+        ...createFirstAttempt(userId, now),
+        reason,
+        alertId,
+        deviceToken,
+        ringId: randomUUID(),
+        repeatIndex: 0,
+      },
+    }));
     await this.enqueueJobs(manager, jobs);
   }
 
