@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { createAlarmPlayer } from '~/common/services/native/alarmPlayer';
 import { appLifecycle } from '~/common/services/native/appLifecycle';
 import { datePicker } from '~/common/services/native/datePicker';
 import { haptics } from '~/common/services/native/haptics';
@@ -8,11 +9,13 @@ import { createHttpTransport } from '~/common/services/native/httpTransport';
 import { keyValueStorage } from '~/common/services/native/keyValueStorage';
 import { locale } from '~/common/services/native/locale';
 import { createNetworkStatus } from '~/common/services/native/networkStatus';
+import { createPushGateway } from '~/common/services/native/pushGateway';
 import { tokenStorage } from '~/common/services/native/tokenStorage';
 import type { Services } from '~/common/services/Services';
 import { App } from '~/ui/App';
 
 const services: Services = {
+  alarmPlayer: createAlarmPlayer(),
   appLifecycle,
   datePicker,
   haptics,
@@ -23,6 +26,7 @@ const services: Services = {
   keyValueStorage,
   locale,
   networkStatus: createNetworkStatus(),
+  pushGateway: createPushGateway(),
   tokenStorage,
 };
 

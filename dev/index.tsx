@@ -6,6 +6,7 @@ import { createHttpTransport } from '~/common/services/native/httpTransport';
 import type { Services } from '~/common/services/Services';
 import { App } from '~/ui/App';
 
+import { browserAlarmPlayer } from './services/browserAlarmPlayer';
 import { browserDatePicker } from './services/browserDatePicker';
 import {
   browserAppLifecycle,
@@ -13,18 +14,22 @@ import {
   browserLocale,
   browserNetworkStatus,
 } from './services/browserDevice';
+import { createBrowserPushGateway } from './services/browserPushGateway';
 import { browserStorage } from './services/browserStorage';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const httpTransport = createHttpTransport({ apiUrl, isHttpsRequired: false });
 
 const services: Services = {
+  alarmPlayer: browserAlarmPlayer,
   appLifecycle: browserAppLifecycle,
   datePicker: browserDatePicker,
   haptics: browserHaptics,
-  httpTransport: createHttpTransport({ apiUrl, isHttpsRequired: false }),
+  httpTransport,
   keyValueStorage: browserStorage,
   locale: browserLocale,
   networkStatus: browserNetworkStatus,
+  pushGateway: createBrowserPushGateway(httpTransport.baseUrl),
   tokenStorage: browserStorage,
 };
 

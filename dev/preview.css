@@ -23,3 +23,20 @@ body {
 [dir='rtl'] :not(input, textarea)[style*='text-align: right'] {
   text-align: left !important;
 }
+
+/* The stand-in for a system notification. */
+.notification {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 2px;
+  width: calc(100% - 16px);
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 16px;
+  background: #f2f4f8;
+  color: #161c30;
+  font: 14px system-ui;
+  text-align: start;
+}

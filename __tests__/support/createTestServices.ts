@@ -1,6 +1,8 @@
 import type { ApiMock } from '~dev/api/ApiMock';
 import { createApiMock } from '~dev/api/createApiMock';
+import { FakePushGateway } from '~dev/FakePushGateway';
 import { createObservable, type Observable } from '~dev/services/createObservable';
+import { FakeAlarmPlayer } from '~dev/services/FakeAlarmPlayer';
 import { MemoryStorage } from '~dev/services/MemoryStorage';
 import type { AppLifecycle } from '~/common/services/AppLifecycle';
 import type { DialogDatePicker } from '~/common/services/DatePicker';
@@ -10,6 +12,7 @@ import type { Services } from '~/common/services/Services';
 
 /** The stand-ins, with the handles that control and inspect them. */
 export interface TestServices extends Services {
+  alarmPlayer: FakeAlarmPlayer;
   apiMock: ApiMock;
   appLifecycle: jest.Mocked<Pick<AppLifecycle, 'restart'>> & Observable<boolean>;
   datePicker: jest.Mocked<DialogDatePicker>;
@@ -17,6 +20,7 @@ export interface TestServices extends Services {
   keyValueStorage: MemoryStorage;
   locale: jest.Mocked<Locale>;
   networkStatus: Observable<boolean>;
+  pushGateway: FakePushGateway;
   tokenStorage: MemoryStorage;
 }
 
@@ -28,6 +32,7 @@ export function createTestServices(): TestServices {
   });
 
   return {
+    alarmPlayer: new FakeAlarmPlayer(),
     apiMock,
     appLifecycle: { ...createObservable(true), restart: jest.fn() },
     datePicker: { presentation: 'dialog', pickDateTime: jest.fn() },
@@ -36,6 +41,7 @@ export function createTestServices(): TestServices {
     keyValueStorage: new MemoryStorage(),
     locale: { getDeviceLanguages: jest.fn(() => ['en']), setLayoutDirection: jest.fn() },
     networkStatus,
+    pushGateway: new FakePushGateway(),
     tokenStorage: new MemoryStorage(),
   };
 }

@@ -1,13 +1,19 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
+import { alarmSlice } from '~/features/Alarm/alarmSlice';
+import { deviceSlice } from '~/features/Alarm/deviceSlice';
 import { authSlice, signedOut } from '~/features/Auth/authSlice';
 import { passwordResetSlice } from '~/features/Auth/passwordResetSlice';
 import { connectivitySlice } from '~/features/Connectivity/connectivitySlice';
+import { muteSlice } from '~/features/Mute/muteSlice';
 import { settingsSlice } from '~/features/Settings/settingsSlice';
 
 const combinedReducer = combineSlices(
+  alarmSlice,
   authSlice,
   connectivitySlice,
+  deviceSlice,
+  muteSlice,
   passwordResetSlice,
   settingsSlice
 );

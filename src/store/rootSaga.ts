@@ -1,13 +1,16 @@
 import { fork, type SagaGenerator } from 'typed-redux-saga';
 
 import { runWithRestart, type FeatureSaga } from '~/common/saga/runWithRestart';
+import { watchAlarms } from '~/features/Alarm/alarmSaga';
+import { watchDevice } from '~/features/Alarm/deviceSaga';
 import { runAuthentication } from '~/features/Auth/authSaga';
 import { watchPasswordReset } from '~/features/Auth/passwordResetSaga';
 import { watchConnectivity } from '~/features/Connectivity/connectivitySaga';
+import { watchMutes } from '~/features/Mute/muteSaga';
 import { watchSettings } from '~/features/Settings/settingsSaga';
 
 /** Started at sign-in and cancelled at sign-out. */
-const USER_SAGAS: FeatureSaga[] = [];
+const USER_SAGAS: FeatureSaga[] = [watchAlarms, watchDevice, watchMutes];
 
 /** Started at launch. */
 const APP_SAGAS: FeatureSaga[] = [

@@ -8,6 +8,7 @@ import { FONT_ASSETS } from '~/common/constants/fonts';
 import { useDirection } from '~/ui/hooks/useDirection';
 import { useIsRestored } from '~/ui/hooks/useIsRestored';
 
+import { AlarmContainer } from './AlarmContainer';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
@@ -33,6 +34,7 @@ export function AppContent({ initialState }: { initialState?: InitialState }): R
     >
       <StatusBar style="light" />
       <RootNavigator />
+      <AlarmContainer />
     </NavigationContainer>
   );
 }

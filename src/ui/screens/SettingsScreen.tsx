@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectUser } from '~/features/Auth/authSlice';
+import { AlarmSettingsSection } from '~/ui/components/alarm/AlarmSettingsSection';
 import { AccountCard } from '~/ui/components/settings/AccountCard';
 import { LanguageSection } from '~/ui/components/settings/LanguageSection';
 import { SignOutButton } from '~/ui/components/settings/SignOutButton';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
       <Column gap="lg">
         {user && <AccountCard user={user} />}
         <LanguageSection />
+        <AlarmSettingsSection />
         <SignOutButton />
       </Column>
     </TabScreenLayout>

@@ -1,0 +1,50 @@
+import type { ArabicTranslation } from '../ArabicTranslation';
+import type { enMute } from '../en/mute';
+
+export const arMute: ArabicTranslation<typeof enMute> = {
+  title: 'إعدادات الكتم',
+  subtitle: 'تسري على جميع هواتفك',
+  kinds: {
+    alarms: {
+      name: 'الإنذارات',
+      switch: 'كتم الإنذارات',
+      description: 'التنبيهات الحرجة وتنبيهات انقطاع الاتصال',
+      consequence: 'يبقى هاتفك صامتًا حتى لو ارتفعت حرارة إحدى الغرف. يستمر تسجيل التنبيهات.',
+      mutedUntil: 'الإنذارات مكتومة حتى {{time}}',
+    },
+    notifications: {
+      name: 'الإشعارات',
+      switch: 'كتم الإشعارات',
+      description: 'التحذيرات، مثل اقتراب قيمة من الحد',
+      consequence: 'يستمر تسجيل التحذيرات، ولا تتأثر الإنذارات.',
+      mutedUntil: 'الإشعارات مكتومة حتى {{time}}',
+    },
+  },
+  durationLabel: 'المدة',
+  durations: { today: 'اليوم', week: 'هذا الأسبوع', month: 'هذا الشهر', custom: 'مدة مخصصة' },
+  until: 'حتى {{time}}',
+  period: 'من {{from}} إلى {{until}}',
+  customHint: 'حتى {{maxDays}} يومًا',
+  errors: {
+    endNotAfterStart: 'يجب أن تكون النهاية بعد البداية.',
+    endInPast: 'يجب أن تكون النهاية في المستقبل.',
+    tooLong: 'أقصى مدة للكتم {{maxDays}} يومًا.',
+    notSaved: 'تعذّر الحفظ. أفرغ بعض المساحة في هاتفك وحاول مرة أخرى.',
+  },
+  listTitle: 'فترات الكتم',
+  statuses: {
+    active: 'نشط',
+    scheduled: 'مجدول',
+    pending: 'قيد الإرسال',
+    cancelPending: 'قيد الإلغاء',
+  },
+  notes: {
+    pending: 'بانتظار الاتصال. حتى ذلك الحين يرنّ هاتفك عندما يكون التطبيق مغلقًا.',
+    cancelPending: 'بانتظار الاتصال لإلغاء الكتم. حتى ذلك الحين يبقى هاتفك صامتًا.',
+  },
+  cancelMute: 'إلغاء الكتم',
+  cancelMuteLabel: 'إلغاء الكتم: {{kind}}، {{period}}',
+  emptyTitle: 'لا يوجد كتم',
+  emptyMessage: 'استخدم أحد المفتاحين أعلاه لإسكات هاتفك مدة محددة.',
+  change: 'تغيير',
+};

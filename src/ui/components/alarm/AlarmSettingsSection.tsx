@@ -1,0 +1,89 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Siren from 'lucide-react-native/icons/siren';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import uuid from 'react-native-uuid';
+
+import { COLORS } from '~/common/constants/colors';
+import { formatError } from '~/common/format/errors';
+import { ringStarted } from '~/features/Alarm/alarmSlice';
+import { selectDevice, testAlarmRequested } from '~/features/Alarm/deviceSlice';
+import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import { useServices } from '~/ui/hooks/useServices';
+import { Badge } from '~/ui/presentation/Badge';
+import { Card } from '~/ui/presentation/Card';
+import { Column } from '~/ui/presentation/Column';
+import { Divider } from '~/ui/presentation/Divider';
+import { InlineError } from '~/ui/presentation/InlineError';
+import { ListRow } from '~/ui/presentation/ListRow';
+import { SectionHeader } from '~/ui/presentation/SectionHeader';
+
+import { AlarmProblemBanner } from './AlarmProblemBanner';
+
+function TestAlarmRow(): ReactElement {
+  const { t } = useTranslation('alarm');
+  const dispatch = useAppDispatch();
+  const { registeredToken, testAlarmStatus } = useAppSelector(selectDevice);
+  const rowProps = { icon: Siren, title: t('settings.testAlarm') };
+
+  if (registeredToken === null) {
+    const subtitle = t('settings.testAlarmUnavailable');
+    return <ListRow {...rowProps} titleColor="textSecondary" subtitle={subtitle} />;
+  }
+  const isScheduled = testAlarmStatus === 'scheduled';
+  const isBusy = testAlarmStatus !== 'idle';
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={t(isScheduled ? 'settings.testAlarmScheduled' : 'settings.testAlarmHint')}
+      disabled={isBusy}
+      trailing={isBusy ? <ActivityIndicator color={COLORS.accent} /> : undefined}
+      onPress={() => dispatch(testAlarmRequested())}
+    />
+  );
+}
+
+export function AlarmSettingsSection(): ReactElement {
+  const { t } = useTranslation('alarm');
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+  const { pushGateway } = useServices();
+  const { permission, testAlarmError } = useAppSelector(selectDevice);
+
+  return (
+    <Column gap="xs">
+      <SectionHeader title={t('settings.title')} />
+      <AlarmProblemBanner />
+      <Card isList>
+        <ListRow
+          icon={Bell}
+          title={t('settings.permission')}
+          subtitle={t('settings.permissionHint')}
+          trailing={
+            permission && (
+              <Badge
+                label={t(`settings.${permission}`)}
+                tone={permission === 'granted' ? 'normal' : 'danger'}
+              />
+            )
+          }
+          onPress={() => pushGateway.openSettings()}
+        />
+        <Divider />
+        <ListRow
+          icon={Volume2}
+          title={t('settings.soundTest')}
+          subtitle={t('settings.soundTestHint')}
+          onPress={() => dispatch(ringStarted({ kind: 'test', ringId: uuid.v4() }))}
+        />
+        <Divider />
+        <TestAlarmRow />
+      </Card>
+      {testAlarmError && <InlineError message={formatError(language, testAlarmError)} />}
+    </Column>
+  );
+}
