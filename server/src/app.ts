@@ -9,6 +9,7 @@ import { createRoutes } from './routes.js';
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', context.config.TRUST_PROXY);
   app.use(helmet());
   app.use(createApiRouter(context, createRoutes(context)));
   app.use(request => {

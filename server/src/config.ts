@@ -1,5 +1,23 @@
 import { z } from 'zod';
 
+const trustedProxiesSchema = z
+  .string()
+  .transform(list => list.split(',').map(entry => entry.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [
+          z.enum(['loopback', 'linklocal', 'uniquelocal']),
+          z.ipv4(),
+          z.ipv6(),
+          z.cidrv4(),
+          z.cidrv6(),
+        ],
+        'Must be an IP address, a CIDR range, loopback, linklocal or uniquelocal'
+      )
+    )
+  );
+
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
 });
@@ -8,6 +26,7 @@ export const configSchema = databaseSettingsSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  TRUST_PROXY: trustedProxiesSchema.default([]),
   JWT_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),

@@ -1,6 +1,10 @@
 import { Alert } from '../modules/alert/alert.entity.js';
 import { AlertAction } from '../modules/alert/alertAction.entity.js';
 import { AlertEvent } from '../modules/alert/alertEvent.entity.js';
+import { AuditEntry } from '../modules/audit/auditEntry.entity.js';
+import { PasswordLink } from '../modules/auth/passwordLink.entity.js';
+import { RateLimit } from '../modules/auth/rateLimit.entity.js';
+import { Session } from '../modules/auth/session.entity.js';
 import { Device } from '../modules/device/device.entity.js';
 import { Mute } from '../modules/mute/mute.entity.js';
 import { Customer } from '../modules/organisation/customer.entity.js';
@@ -18,15 +22,19 @@ export const entities = [
   Alert,
   AlertAction,
   AlertEvent,
+  AuditEntry,
   Customer,
   Device,
   Mute,
+  PasswordLink,
+  RateLimit,
   Reading,
   RejectedReading,
   Room,
   Sensor,
   SensorLimit,
   SensorStatus,
+  Session,
   Site,
   Subscription,
   User,
