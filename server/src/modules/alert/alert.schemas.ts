@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkPeriodOrder } from '../../http/checkPeriodOrder.js';
 import {
   idParamsSchema,
   idSchema,
@@ -93,14 +94,16 @@ export const alertContracts = {
     path: '/alerts',
     summary: 'List alerts, newest first. from and to keep those that overlap the period',
     authentication: 'accessToken',
-    query: z.object({
-      status: statusSchema.optional(),
-      severity: severitySchema.optional(),
-      sensorId: idSchema.optional(),
-      from: timeInputSchema.optional(),
-      to: timeInputSchema.optional(),
-      ...pageQueryShape,
-    }),
+    query: z
+      .object({
+        status: statusSchema.optional(),
+        severity: severitySchema.optional(),
+        sensorId: idSchema.optional(),
+        from: timeInputSchema.optional(),
+        to: timeInputSchema.optional(),
+        ...pageQueryShape,
+      })
+      .superRefine(checkPeriodOrder),
     status: 200,
     response: z.object({
       items: z.array(alertSchema),

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { DAY_MS, HOUR_MS } from '../../clock.js';
+import { checkPeriodOrder } from '../../http/checkPeriodOrder.js';
 import {
   idParamsSchema,
   idSchema,
@@ -10,6 +12,30 @@ import { defineContract } from '../../http/contract.js';
 import { limitsShape } from '../sensor/sensor.schemas.js';
 
 const MAX_SPARKLINE_SENSOR_COUNT = 50;
+const MAX_PERIOD_DAYS = 366;
+
+/** A clock change can make 366 calendar days an hour longer. */
+const MAX_PERIOD_MS = MAX_PERIOD_DAYS * DAY_MS + HOUR_MS;
+
+/** 7 days of 10-second readings are 60,480. */
+export const MAX_READING_BUCKET_COUNT = 65_000;
+
+const historyQuerySchema = z
+  .object({
+    from: timeInputSchema,
+    to: timeInputSchema.describe('A reading exactly at from or to is included'),
+    resolution: z
+      .enum(['reading', 'hour', 'day'])
+      .describe(`reading allows at most ${MAX_READING_BUCKET_COUNT} readings`),
+    timeZone: timeZoneSchema.default('UTC'),
+  })
+  .superRefine(checkPeriodOrder)
+  .refine(({ from, to }) => Number(to) - Number(from) <= MAX_PERIOD_MS, {
+    path: ['to'],
+    error: `Must be at most ${MAX_PERIOD_DAYS} days after from`,
+    when: ({ issues }) => issues.length === 0,
+  });
+export type HistoryQuery = z.output<typeof historyQuerySchema>;
 
 const statisticsShape = {
   count: z.int().describe('0 when the bucket holds only the rest of an earlier reading'),
@@ -56,6 +82,7 @@ export const historySchema = z
       .describe('The limits at from, with validFrom equal to from, then each change'),
   })
   .meta({ id: 'History' });
+export type History = z.output<typeof historySchema>;
 
 export const sparklineSchema = z
   .object({
@@ -72,12 +99,7 @@ export const historyContracts = {
     summary: "Get a sensor's statistics for a period of at most 366 days",
     authentication: 'accessToken',
     params: idParamsSchema,
-    query: z.object({
-      from: timeInputSchema,
-      to: timeInputSchema,
-      resolution: z.enum(['reading', 'hour', 'day']),
-      timeZone: timeZoneSchema.default('UTC'),
-    }),
+    query: historyQuerySchema,
     status: 200,
     response: historySchema,
     problems: ['too_many_readings'],

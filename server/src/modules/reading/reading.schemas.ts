@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkPeriodOrder } from '../../http/checkPeriodOrder.js';
 import {
   idParamsSchema,
   idSchema,
@@ -27,11 +28,13 @@ export const readingContracts = {
     summary: "List a sensor's readings, newest first. Both ends of the period are inclusive",
     authentication: 'accessToken',
     params: idParamsSchema,
-    query: z.object({
-      from: timeInputSchema.optional(),
-      to: timeInputSchema.optional(),
-      ...pageQueryShape,
-    }),
+    query: z
+      .object({
+        from: timeInputSchema.optional(),
+        to: timeInputSchema.optional(),
+        ...pageQueryShape,
+      })
+      .superRefine(checkPeriodOrder),
     status: 200,
     response: z.object({ items: z.array(readingSchema), ...pageShape }),
   }),

@@ -20,3 +20,12 @@ export function buildScopeCondition(userId: string, roomId: string): string {
     SELECT room.id FROM room JOIN app_user ON app_user.id = ${userId} AND ${SCOPE_CONDITION}
   )`;
 }
+
+/** SQL that is true when the user may see the whole customer. Each argument is an SQL expression. */
+export function buildCustomerScopeCondition(userId: string, customerId: string): string {
+  return `EXISTS (
+    SELECT FROM app_user
+    WHERE app_user.id = ${userId}
+      AND (app_user.role = 'owner' OR (app_user.role = 'manager' AND app_user.customer_id = ${customerId}))
+  )`;
+}

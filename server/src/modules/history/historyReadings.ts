@@ -1,0 +1,90 @@
+import type { EntityManager } from 'typeorm';
+
+export interface HistoryReading {
+  atMs: number;
+  temperature: number;
+  humidity: number | null;
+}
+
+interface Period {
+  from: Date;
+  to: Date;
+}
+
+/** Bounds the memory of a request, and the time for which it blocks the event loop. */
+const BATCH_SIZE = 20_000;
+
+/** Counts no further than `maxCount`, so that the cost is bounded. */
+export async function countReadings(
+  manager: EntityManager,
+  sensorId: string,
+  { from, to }: Period,
+  maxCount: number
+): Promise<number> {
+  const [{ count }] = await manager.query<[{ count: number }]>(
+    `SELECT count(*)::int FROM (
+       SELECT FROM reading WHERE sensor_id = $1 AND at BETWEEN $2 AND $3 LIMIT $4
+     ) AS counted`,
+    [sensorId, from, to, maxCount]
+  );
+  return count;
+}
+
+/** Extends the period to the nearest reading on each side, which decide the durations at its ends. */
+export async function extendPeriod(
+  manager: EntityManager,
+  sensorId: string,
+  { from, to }: Period
+): Promise<Period> {
+  const [period] = await manager.query<[Period]>(
+    `SELECT coalesce((SELECT max(at) FROM reading WHERE sensor_id = $1 AND at <= $2), $2) AS "from",
+            coalesce((SELECT min(at) FROM reading WHERE sensor_id = $1 AND at >= $3), $3) AS "to"`,
+    [sensorId, from, to]
+  );
+  return period;
+}
+
+/** Returns the latest interval between two readings up to `time` that is not a gap. */
+export async function findLatestIntervalMs(
+  manager: EntityManager,
+  sensorId: string,
+  time: Date,
+  maxIntervalMs: number
+): Promise<number | undefined> {
+  const [row] = await manager.query<{ intervalMs: number }[]>(
+    `SELECT "intervalMs" FROM (
+       SELECT at, round(date_part('epoch', at - lead(at) OVER (ORDER BY at DESC)) * 1000) AS "intervalMs"
+       FROM reading
+       WHERE sensor_id = $1 AND at <= $2
+     ) AS intervals
+     WHERE "intervalMs" <= $3
+     ORDER BY at DESC
+     LIMIT 1`,
+    [sensorId, time, maxIntervalMs]
+  );
+  return row?.intervalMs;
+}
+
+/** Yields the readings of the period, both ends included, oldest first. */
+export async function* readReadingBatches(
+  manager: EntityManager,
+  sensorId: string,
+  { from, to }: Period
+): AsyncGenerator<HistoryReading[]> {
+  let batchStart = from;
+  while (true) {
+    // A number is several times cheaper to parse than a timestamp.
+    const batch = await manager.query<HistoryReading[]>(
+      `SELECT round(date_part('epoch', at) * 1000) AS "atMs", temperature, humidity
+       FROM reading
+       WHERE sensor_id = $1 AND at BETWEEN $2 AND $3
+       ORDER BY at
+       LIMIT ${BATCH_SIZE}`,
+      [sensorId, batchStart, to]
+    );
+    yield batch;
+    const lastOfFullBatch = batch[BATCH_SIZE - 1];
+    if (!lastOfFullBatch) return;
+    batchStart = new Date(lastOfFullBatch.atMs + 1);
+  }
+}
