@@ -72,3 +72,8 @@ export function formatDay(language: Language, value: DateInput, now: DateInput):
   if (isSameDay(date, subDays(today, 1))) return i18n.t('yesterday', { lng: language });
   return formatDateRelativeToYear(language, value, now);
 }
+
+/** The IANA name of the phone's time zone. */
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

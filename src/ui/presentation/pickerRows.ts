@@ -1,4 +1,5 @@
 import { createSearchMatcher, normalizeSearchText } from '~/common/format/text';
+import { groupBy } from '~/common/groupBy';
 
 export interface PickerOption {
   id: string;
@@ -14,15 +15,11 @@ export type PickerRow =
 /** Returns the options that match `query`, each group after its heading, in first-seen order. */
 export function buildPickerRows(options: readonly PickerOption[], query: string): PickerRow[] {
   const matchesQuery = createSearchMatcher(query);
-  const optionsByGroup = new Map<string, PickerOption[]>();
-
-  for (const option of options) {
-    const { label, description = '', group = '' } = option;
-    if (query && !matchesQuery(normalizeSearchText(`${label} ${description} ${group}`))) continue;
-    const groupOptions = optionsByGroup.get(group) ?? [];
-    groupOptions.push(option);
-    optionsByGroup.set(group, groupOptions);
-  }
+  const matchingOptions = options.filter(
+    ({ label, description = '', group = '' }) =>
+      query === '' || matchesQuery(normalizeSearchText(`${label} ${description} ${group}`))
+  );
+  const optionsByGroup = groupBy(matchingOptions, ({ group }) => group);
 
   return [...optionsByGroup].flatMap(([title, groupOptions]): PickerRow[] => {
     const rows = groupOptions.map((option): PickerRow => ({ type: 'option', option }));

@@ -1,0 +1,50 @@
+import type { Bucket, Metric } from './History';
+
+export type Statistics = NonNullable<Bucket['humidity']>;
+
+/** Adds up one metric of `buckets`. Of equal extremes, the first one's time is kept. */
+export function sumBuckets(buckets: readonly Bucket[], metric: Metric): Statistics {
+  const total: Statistics = {
+    count: 0,
+    min: null,
+    minAt: null,
+    max: null,
+    maxAt: null,
+    sum: 0,
+    durationMs: 0,
+    durationAboveMs: 0,
+    durationBelowMs: 0,
+  };
+  for (const { [metric]: part } of buckets) {
+    if (!part) continue;
+    total.count += part.count;
+    total.sum += part.sum;
+    total.durationMs += part.durationMs;
+    total.durationAboveMs += part.durationAboveMs;
+    total.durationBelowMs += part.durationBelowMs;
+    if (part.min !== null && part.min < (total.min ?? Infinity)) {
+      total.min = part.min;
+      total.minAt = part.minAt;
+    }
+    if (part.max !== null && part.max > (total.max ?? -Infinity)) {
+      total.max = part.max;
+      total.maxAt = part.maxAt;
+    }
+  }
+  return total;
+}
+
+export function getMean({ sum, count }: Pick<Statistics, 'sum' | 'count'>): number | null {
+  return count > 0 ? sum / count : null;
+}
+
+export function getInRangeDurationMs(statistics: Statistics): number {
+  return statistics.durationMs - statistics.durationAboveMs - statistics.durationBelowMs;
+}
+
+/** The share of the measured time, rounded down so that any excursion shows as less than 100. */
+export function getInRangePercent(statistics: Statistics): number | null {
+  return statistics.durationMs > 0
+    ? Math.floor((100 * getInRangeDurationMs(statistics)) / statistics.durationMs)
+    : null;
+}
