@@ -5,17 +5,25 @@ import { deviceSlice } from '~/features/Alarm/deviceSlice';
 import { authSlice, signedOut } from '~/features/Auth/authSlice';
 import { passwordResetSlice } from '~/features/Auth/passwordResetSlice';
 import { connectivitySlice } from '~/features/Connectivity/connectivitySlice';
+import { historySlice } from '~/features/History/historySlice';
 import { muteSlice } from '~/features/Mute/muteSlice';
+import { dashboardSlice } from '~/features/Sensor/dashboardSlice';
+import { sensorSlice } from '~/features/Sensor/sensorSlice';
+import { sparklineSlice } from '~/features/Sensor/sparklineSlice';
 import { settingsSlice } from '~/features/Settings/settingsSlice';
 
 const combinedReducer = combineSlices(
   alarmSlice,
   authSlice,
   connectivitySlice,
+  dashboardSlice,
   deviceSlice,
+  historySlice,
   muteSlice,
   passwordResetSlice,
-  settingsSlice
+  sensorSlice,
+  settingsSlice,
+  sparklineSlice
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -6,11 +6,23 @@ import { watchDevice } from '~/features/Alarm/deviceSaga';
 import { runAuthentication } from '~/features/Auth/authSaga';
 import { watchPasswordReset } from '~/features/Auth/passwordResetSaga';
 import { watchConnectivity } from '~/features/Connectivity/connectivitySaga';
+import { watchHistory } from '~/features/History/historySaga';
 import { watchMutes } from '~/features/Mute/muteSaga';
+import { watchDashboard } from '~/features/Sensor/dashboardSaga';
+import { watchSensors } from '~/features/Sensor/sensorSaga';
+import { watchSparklines } from '~/features/Sensor/sparklineSaga';
 import { watchSettings } from '~/features/Settings/settingsSaga';
 
 /** Started at sign-in and cancelled at sign-out. */
-const USER_SAGAS: FeatureSaga[] = [watchAlarms, watchDevice, watchMutes];
+const USER_SAGAS: FeatureSaga[] = [
+  watchSensors,
+  watchDashboard,
+  watchSparklines,
+  watchHistory,
+  watchAlarms,
+  watchDevice,
+  watchMutes,
+];
 
 /** Started at launch. */
 const APP_SAGAS: FeatureSaga[] = [

@@ -37,7 +37,9 @@ function getExtremePoints(statistics: Bucket[Metric]): ChartPoint[] {
 /** The history's gaps, and the buckets whose readings lack `metric`. */
 function getMetricGaps(history: History, metric: Metric): Period[] {
   const bucketsWithoutMetric = history.items.flatMap((bucket, index) =>
-    bucket[metric] ? [] : [{ from: bucket.start, to: history.items[index + 1]?.start ?? history.to }]
+    bucket[metric]
+      ? []
+      : [{ from: bucket.start, to: history.items[index + 1]?.start ?? history.to }]
   );
   return mergePeriods([...history.gaps, ...bucketsWithoutMetric].map(parsePeriod));
 }

@@ -2,6 +2,11 @@ import type { Bucket, Metric } from './History';
 
 export type Statistics = NonNullable<Bucket['humidity']>;
 
+/** The activation energy over the gas constant, as in the server's `mktSum`. */
+const ACTIVATION_RATIO_KELVIN = 10_000;
+
+const ZERO_CELSIUS_IN_KELVIN = 273.15;
+
 /** Adds up one metric of `buckets`. Of equal extremes, the first one's time is kept. */
 export function sumBuckets(buckets: readonly Bucket[], metric: Metric): Statistics {
   const total: Statistics = {
@@ -47,4 +52,12 @@ export function getInRangePercent(statistics: Statistics): number | null {
   return statistics.durationMs > 0
     ? Math.floor((100 * getInRangeDurationMs(statistics)) / statistics.durationMs)
     : null;
+}
+
+/** In °C, or null without data. */
+export function getMeanKineticTemperature(buckets: readonly Bucket[]): number | null {
+  const { durationMs } = sumBuckets(buckets, 'temperature');
+  if (durationMs === 0) return null;
+  const mktSum = buckets.reduce((sum, { temperature }) => sum + temperature.mktSum, 0);
+  return ACTIVATION_RATIO_KELVIN / -Math.log(mktSum / durationMs) - ZERO_CELSIUS_IN_KELVIN;
 }

@@ -39,7 +39,9 @@ export function filterSensors<Located extends LocatedSensor>(
       (siteId === null || site.id === siteId) &&
       (roomId === null || room.id === roomId) &&
       (query === '' ||
-        matchesQuery(`${[sensor, room, site, customer].map(getSearchText).join(' ')} ${sensor.imei}`))
+        matchesQuery(
+          `${[sensor, room, site, customer].map(getSearchText).join(' ')} ${sensor.imei}`
+        ))
   );
 }
 

@@ -37,7 +37,10 @@ function* restoreFleet(): SagaGenerator<void> {
 function* loadFleet(): SagaGenerator<void> {
   try {
     const received = yield* callApi(fetchFleet);
-    const loaded = { updatedAt: Date.now(), data: mergeFleet(yield* select(selectFleet), received) };
+    const loaded = {
+      updatedAt: Date.now(),
+      data: mergeFleet(yield* select(selectFleet), received),
+    };
     yield* put(fleetLoaded(loaded));
     yield* writeCache(FLEET_CACHE_ENTRY, loaded);
   } catch (error) {

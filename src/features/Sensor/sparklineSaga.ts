@@ -45,6 +45,10 @@ function* loadVisibleSparklines(): SagaGenerator<void> {
 export function* watchSparklines(): SagaGenerator<void> {
   const cached = yield* readCache(SPARKLINE_CACHE_ENTRY);
   if (cached) yield* put(sparklinesLoaded(cached));
-  yield* debounce(SCROLL_DEBOUNCE_MS, [sparklineShown.type, fleetLoaded.type], loadVisibleSparklines);
+  yield* debounce(
+    SCROLL_DEBOUNCE_MS,
+    [sparklineShown.type, fleetLoaded.type],
+    loadVisibleSparklines
+  );
   yield* call(loadVisibleSparklines);
 }

@@ -1,0 +1,79 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatPercent } from '~/common/format/numbers';
+import { formatMetricValue } from '~/features/History/formatMetric';
+import type { History, Metric } from '~/features/History/History';
+import { getLimitSpans } from '~/features/History/limits';
+import { getInRangePercent, getMean, sumBuckets } from '~/features/History/statistics';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import { Card } from '~/ui/presentation/Card';
+import { Column } from '~/ui/presentation/Column';
+import { Divider } from '~/ui/presentation/Divider';
+import { Row } from '~/ui/presentation/Row';
+import { Stat } from '~/ui/presentation/Stat';
+import { Tag } from '~/ui/presentation/Tag';
+import { Text } from '~/ui/presentation/Text';
+
+import { getChartFindings } from './describeChart';
+import { HistoryChart } from './HistoryChart';
+
+const FINDING_APPEARANCES = {
+  aboveFor: { icon: ArrowUp, color: 'danger' },
+  belowFor: { icon: ArrowDown, color: 'danger' },
+  noDataFor: { icon: WifiOff, color: 'textSecondary' },
+} as const;
+
+interface ChartCardProps {
+  history: History;
+  metric: Metric;
+  endsNow: boolean;
+}
+
+export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactElement {
+  const { history, metric } = props;
+  const { t } = useTranslation(['sensor', 'common']);
+  const language = useLanguage();
+  const statistics = sumBuckets(history.items, metric);
+  const hasLimits = getLimitSpans(history, metric).some(
+    ({ min, max }) => min !== null || max !== null
+  );
+  const findings = getChartFindings(language, history, metric);
+  const formatValue = (value: number | null): string => formatMetricValue(language, metric, value);
+
+  return (
+    <Card gap="md">
+      <Row wrap gap="sm" justify="space-between">
+        <Text variant="label" role="heading">
+          {t(`common:metric.${metric}`)}
+        </Text>
+        {hasLimits && (
+          <Text variant="caption" color="textSecondary">
+            {t('chart.inRange', {
+              percent: formatPercent(language, getInRangePercent(statistics)),
+            })}
+          </Text>
+        )}
+      </Row>
+      <HistoryChart {...props} />
+      <Row wrap gap="md" justify="space-between">
+        <Stat label={t('chart.min')} value={formatValue(statistics.min)} />
+        <Stat label={t('chart.average')} value={formatValue(getMean(statistics))} />
+        <Stat label={t('chart.max')} value={formatValue(statistics.max)} />
+      </Row>
+      {findings.length > 0 && (
+        <>
+          <Divider />
+          <Column gap="xs">
+            {findings.map(({ kind, text }) => (
+              <Tag key={kind} label={text} {...FINDING_APPEARANCES[kind]} />
+            ))}
+          </Column>
+        </>
+      )}
+    </Card>
+  );
+});

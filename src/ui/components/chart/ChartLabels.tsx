@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS } from '~/common/constants/colors';
+import { SPACING } from '~/common/constants/sizes';
+import { DAY_MS } from '~/common/constants/time';
+import { formatShortDate, formatTime } from '~/common/format/dates';
+import { getTimeTicks } from '~/features/History/chartAxes';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import { Text } from '~/ui/presentation/Text';
+
+import { CHART_PADDING, PLOT_BOTTOM, PLOT_HEIGHT, type ChartLayout } from './ChartLayout';
+
+const TIME_LABEL_WIDTH = 72;
+const MARKER_LABEL_WIDTH = 96;
+const MIN_LABELLED_GAP_WIDTH = 16;
+const MIN_WIDTH_FOR_FIVE_TICKS = 300;
+
+export interface ChartMarker {
+  /** Epoch milliseconds. */
+  time: number;
+  label: string;
+}
+
+interface ChartLabelsProps {
+  layout: ChartLayout;
+  endsNow: boolean;
+  marker?: ChartMarker;
+}
+
+/** Words are native text over the plot, because react-native-svg does not join Arabic letters. */
+export function ChartLabels({ layout, endsNow, marker }: ChartLabelsProps): ReactElement {
+  const { t } = useTranslation('sensor');
+  const language = useLanguage();
+  const { series, width, getX } = layout;
+  const { from, to } = series.period;
+  const formatTick = to - from > 2 * DAY_MS ? formatShortDate : formatTime;
+  const ticks = getTimeTicks(series, width >= MIN_WIDTH_FOR_FIVE_TICKS ? 5 : 3);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      {ticks.map((time, index) => {
+        const isLast = index === ticks.length - 1;
+        return (
+          <View
+            key={index}
+            style={[
+              styles.tick,
+              isLast ? styles.lastTick : { left: getX(time) - TIME_LABEL_WIDTH / 2 },
+            ]}
+          >
+            <Text variant="micro" weight="regular" color="textSecondary" numberOfLines={1}>
+              {isLast && endsNow ? t('chart.now') : formatTick(language, time)}
+            </Text>
+          </View>
+        );
+      })}
+      {series.gaps
+        .filter(gap => getX(gap.to) - getX(gap.from) >= MIN_LABELLED_GAP_WIDTH)
+        .map(gap => (
+          <View
+            key={gap.from}
+            style={[styles.gap, { left: getX((gap.from + gap.to) / 2) - PLOT_HEIGHT / 2 }]}
+          >
+            <Text variant="micro" weight="regular" color="textSecondary">
+              {t('chart.noData')}
+            </Text>
+          </View>
+        ))}
+      {marker && (
+        <View style={[styles.marker, { left: getX(marker.time) - MARKER_LABEL_WIDTH }]}>
+          <Text variant="micro">{marker.label}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: {
+    position: 'absolute',
+    top: PLOT_BOTTOM + SPACING.sm,
+    width: TIME_LABEL_WIDTH,
+    alignItems: 'center',
+  },
+  lastTick: { right: 0, alignItems: 'flex-end' },
+  gap: {
+    position: 'absolute',
+    top: CHART_PADDING.top,
+    width: PLOT_HEIGHT,
+    height: PLOT_HEIGHT,
+    padding: SPACING.sm,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    transform: [{ rotate: '-90deg' }],
+  },
+  marker: {
+    position: 'absolute',
+    top: CHART_PADDING.top,
+    width: MARKER_LABEL_WIDTH,
+    height: PLOT_HEIGHT,
+    padding: SPACING.xs,
+    alignItems: 'flex-end',
+    borderRightWidth: 1,
+    borderRightColor: COLORS.textSecondary,
+  },
+});
