@@ -38,3 +38,8 @@ export function toApiError(error: unknown): ApiError {
 export function isConnectionError({ code }: ApiError): boolean {
   return code === CLIENT_ERROR_CODES.network || code === CLIENT_ERROR_CODES.timeout;
 }
+
+/** True when the record does not exist or is outside the user's scope or role. */
+export function isUnavailableError({ code }: ApiError): boolean {
+  return code === 'not_found' || code === 'forbidden';
+}
