@@ -2,6 +2,8 @@ import { ApiMock } from './ApiMock';
 import { mockAlarmRoutes } from './handlers/alarm';
 import { mockAuthRoutes } from './handlers/auth';
 import { mockMuteRoutes } from './handlers/mute';
+import { mockOverviewRoutes } from './handlers/overview';
+import { mockSubscriptionRoutes } from './handlers/subscription';
 
 /** An API mock whose routes answer with the fixtures. */
 export function createApiMock(): ApiMock {
@@ -9,5 +11,7 @@ export function createApiMock(): ApiMock {
   mockAlarmRoutes(apiMock);
   mockAuthRoutes(apiMock);
   mockMuteRoutes(apiMock);
+  mockOverviewRoutes(apiMock);
+  mockSubscriptionRoutes(apiMock);
   return apiMock;
 }

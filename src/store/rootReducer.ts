@@ -7,10 +7,15 @@ import { passwordResetSlice } from '~/features/Auth/passwordResetSlice';
 import { connectivitySlice } from '~/features/Connectivity/connectivitySlice';
 import { historySlice } from '~/features/History/historySlice';
 import { muteSlice } from '~/features/Mute/muteSlice';
+import { overviewSlice } from '~/features/Overview/overviewSlice';
 import { dashboardSlice } from '~/features/Sensor/dashboardSlice';
 import { sensorSlice } from '~/features/Sensor/sensorSlice';
 import { sparklineSlice } from '~/features/Sensor/sparklineSlice';
 import { settingsSlice } from '~/features/Settings/settingsSlice';
+import {
+  subscriptionDetailSlice,
+  subscriptionListSlice,
+} from '~/features/Subscription/subscriptionSlice';
 
 const combinedReducer = combineSlices(
   alarmSlice,
@@ -20,9 +25,12 @@ const combinedReducer = combineSlices(
   deviceSlice,
   historySlice,
   muteSlice,
+  overviewSlice,
   passwordResetSlice,
   sensorSlice,
   settingsSlice,
+  subscriptionDetailSlice,
+  subscriptionListSlice,
   sparklineSlice
 );
 

@@ -8,10 +8,12 @@ import { watchPasswordReset } from '~/features/Auth/passwordResetSaga';
 import { watchConnectivity } from '~/features/Connectivity/connectivitySaga';
 import { watchHistory } from '~/features/History/historySaga';
 import { watchMutes } from '~/features/Mute/muteSaga';
+import { watchOverview } from '~/features/Overview/overviewSaga';
 import { watchDashboard } from '~/features/Sensor/dashboardSaga';
 import { watchSensors } from '~/features/Sensor/sensorSaga';
 import { watchSparklines } from '~/features/Sensor/sparklineSaga';
 import { watchSettings } from '~/features/Settings/settingsSaga';
+import { watchSubscriptions } from '~/features/Subscription/subscriptionSaga';
 
 /** Started at sign-in and cancelled at sign-out. */
 const USER_SAGAS: FeatureSaga[] = [
@@ -22,6 +24,8 @@ const USER_SAGAS: FeatureSaga[] = [
   watchAlarms,
   watchDevice,
   watchMutes,
+  watchOverview,
+  watchSubscriptions,
 ];
 
 /** Started at launch. */

@@ -24,7 +24,9 @@ export interface RequestSlice<Name extends string, Data> {
 }
 
 /** A slice that holds read-only server data by id, with the state of each id's latest request. */
-export function createRequestSlice<Name extends string, Data>(name: Name): RequestSlice<Name, Data> {
+export function createRequestSlice<Name extends string, Data>(
+  name: Name
+): RequestSlice<Name, Data> {
   type Result = { id: string; data: Data; updatedAt: number };
   const requested = createAction<{ id: string }, string>(`${name}/requested`);
   const restored = createAction<Result, string>(`${name}/restored`);

@@ -5,8 +5,10 @@ import { arDashboard } from './ar/dashboard';
 import { arErrors } from './ar/errors';
 import { arMute } from './ar/mute';
 import { arNavigation } from './ar/navigation';
+import { arOverview } from './ar/overview';
 import { arSensor } from './ar/sensor';
 import { arSettings } from './ar/settings';
+import { arSubscription } from './ar/subscription';
 import { enAlarm } from './en/alarm';
 import { enAuth } from './en/auth';
 import { enCommon } from './en/common';
@@ -14,30 +16,36 @@ import { enDashboard } from './en/dashboard';
 import { enErrors } from './en/errors';
 import { enMute } from './en/mute';
 import { enNavigation } from './en/navigation';
+import { enOverview } from './en/overview';
 import { enSensor } from './en/sensor';
 import { enSettings } from './en/settings';
+import { enSubscription } from './en/subscription';
 
 export const resources = {
   en: {
     alarm: enAlarm,
     auth: enAuth,
     common: enCommon,
-    errors: enErrors,
-    sensor: enSensor,
     dashboard: enDashboard,
+    errors: enErrors,
     mute: enMute,
     navigation: enNavigation,
+    overview: enOverview,
+    sensor: enSensor,
     settings: enSettings,
+    subscription: enSubscription,
   },
   ar: {
     alarm: arAlarm,
     auth: arAuth,
     common: arCommon,
-    errors: arErrors,
-    sensor: arSensor,
     dashboard: arDashboard,
+    errors: arErrors,
     mute: arMute,
     navigation: arNavigation,
+    overview: arOverview,
+    sensor: arSensor,
     settings: arSettings,
+    subscription: arSubscription,
   },
 };

@@ -6,7 +6,11 @@ import type { ScreenRequest } from '~/ui/hooks/useRequest';
 import { LastUpdatedBanner } from '~/ui/presentation/LastUpdatedBanner';
 
 /** Says how old the data is once a refresh has failed. */
-export function RequestBanner({ request }: { request: ScreenRequest<unknown> }): ReactElement | null {
+export function RequestBanner({
+  request,
+}: {
+  request: ScreenRequest<unknown>;
+}): ReactElement | null {
   const language = useLanguage();
   if (!request.error || request.updatedAt === null) return null;
   return (

@@ -6,7 +6,11 @@ import { selectUser } from '~/features/Auth/authSlice';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useReducedMotion } from '~/ui/hooks/useReducedMotion';
 import { ForgotPasswordScreen } from '~/ui/screens/ForgotPasswordScreen';
+import { OverviewCustomerScreen } from '~/ui/screens/OverviewCustomerScreen';
+import { OverviewScreen } from '~/ui/screens/OverviewScreen';
+import { OverviewSiteScreen } from '~/ui/screens/OverviewSiteScreen';
 import { SignInScreen } from '~/ui/screens/SignInScreen';
+import { SubscriptionDetailScreen } from '~/ui/screens/SubscriptionDetailScreen';
 
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -28,6 +32,10 @@ export function RootNavigator(): ReactElement {
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
+          <Stack.Screen name="Overview" component={OverviewScreen} />
+          <Stack.Screen name="OverviewCustomer" component={OverviewCustomerScreen} />
+          <Stack.Screen name="OverviewSite" component={OverviewSiteScreen} />
         </Stack.Group>
       ) : (
         <Stack.Group>

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { selectIsManagerOrOwner } from '~/features/Auth/authSlice';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { SettingsScreen } from '~/ui/screens/SettingsScreen';
+import { SubscriptionsScreen } from '~/ui/screens/SubscriptionsScreen';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -9,8 +12,10 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const isManagerOrOwner = useAppSelector(selectIsManagerOrOwner);
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {isManagerOrOwner && <Tab.Screen name="Subscriptions" component={SubscriptionsScreen} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -9,11 +9,12 @@ import type { SubscriptionStatus } from '~/features/Subscription/getSubscription
 import { Badge } from '~/ui/presentation/Badge';
 import type { IconComponent } from '~/ui/presentation/Icon';
 
-export const SUBSCRIPTION_STYLES: Record<SubscriptionStatus, { tone: Tone; icon: IconComponent }> = {
-  active: { tone: 'normal', icon: BadgeCheck },
-  expiring_soon: { tone: 'caution', icon: Hourglass },
-  expired: { tone: 'danger', icon: BadgeX },
-};
+export const SUBSCRIPTION_STYLES: Record<SubscriptionStatus, { tone: Tone; icon: IconComponent }> =
+  {
+    active: { tone: 'normal', icon: BadgeCheck },
+    expiring_soon: { tone: 'caution', icon: Hourglass },
+    expired: { tone: 'danger', icon: BadgeX },
+  };
 
 export function SubscriptionBadge({ status }: { status: SubscriptionStatus }): ReactElement {
   const { t } = useTranslation('subscription');
