@@ -1,0 +1,75 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { mockResult } from '~tests/support/mockNotifications';
+import { createAlarmPlayer } from '~/common/services/native/alarmPlayer';
+
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-notifications', () =>
+  jest.requireActual('~tests/support/mockNotifications').createNotificationsMock()
+);
+
+let audioPlayer: { loop: boolean; play: jest.Mock; pause: jest.Mock };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  audioPlayer = { loop: false, play: jest.fn(), pause: jest.fn() };
+  mockResult(createAudioPlayer, audioPlayer);
+  mockResult(Notifications.getPermissionsAsync, { status: 'granted' });
+  mockResult(Notifications.getNotificationChannelAsync, {
+    importance: Notifications.AndroidImportance.MAX,
+    sound: 'custom',
+  });
+});
+
+describe('on Android', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+
+  it('plays through the alarm channel', async () => {
+    await createAlarmPlayer().start('Alarm');
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ content: { title: 'Alarm' }, trigger: { channelId: 'alarms-v1' } })
+    );
+  });
+
+  it('stops by dismissing the notification that it posted', async () => {
+    const player = createAlarmPlayer();
+    await player.start('Alarm');
+    await player.stop();
+    const request = jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall?.[0];
+    expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(request?.identifier);
+  });
+
+  it('plays through expo-audio when notifications are denied', async () => {
+    mockResult(Notifications.getPermissionsAsync, { status: 'denied' });
+    await createAlarmPlayer().start('Alarm');
+    expect(audioPlayer.play).toHaveBeenCalled();
+  });
+});
+
+describe('on iOS', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  it('loops the sound', async () => {
+    await createAlarmPlayer().start('Alarm');
+    expect(audioPlayer.loop).toBe(true);
+    expect(audioPlayer.play).toHaveBeenCalled();
+  });
+
+  it('plays in silent mode', async () => {
+    await createAlarmPlayer().start('Alarm');
+    expect(setAudioModeAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ playsInSilentMode: true })
+    );
+  });
+
+  it('stops the sound after two starts', async () => {
+    const player = createAlarmPlayer();
+    await player.start('Alarm');
+    await player.start('Alarm');
+    await player.stop();
+    expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+    expect(audioPlayer.pause).toHaveBeenCalled();
+  });
+});
