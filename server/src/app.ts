@@ -4,6 +4,7 @@ import type { ServerContext } from './context.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { ProblemError } from './http/problem.js';
 import { createApiRouter } from './http/route.js';
+import { createPasswordPageRouter } from './modules/auth/passwordPage.routes.js';
 import { createRoutes } from './routes.js';
 
 export function createApp(context: ServerContext): Express {
@@ -12,6 +13,7 @@ export function createApp(context: ServerContext): Express {
   app.set('trust proxy', context.config.TRUST_PROXY);
   app.use(helmet());
   app.use(createApiRouter(context, createRoutes(context)));
+  app.use(createPasswordPageRouter(context));
   app.use(request => {
     throw new ProblemError('not_found', `No route matches ${request.method} ${request.path}.`);
   });

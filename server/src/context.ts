@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
+import type { BackgroundTasks } from './backgroundTasks.js';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
 import type { DeliveryQueue } from './modules/delivery/deliveryQueue.js';
@@ -18,4 +19,5 @@ export interface ServerContext extends ServerServices {
   config: Config;
   dataSource: DataSource;
   deliveryQueue: DeliveryQueue;
+  backgroundTasks: BackgroundTasks;
 }

@@ -1,11 +1,11 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import type { RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import { createApp } from './app.js';
+import { BackgroundTasks } from './backgroundTasks.js';
 import type { Config } from './config.js';
 import type { ServerContext, ServerServices } from './context.js';
-import { connectDatabase } from './database/dataSource.js';
+import { connectMigratedDatabase } from './database/dataSource.js';
+import { startHttpServer, stopHttpServer } from './http/httpServer.js';
 import { DeliveryQueue } from './modules/delivery/deliveryQueue.js';
 
 export interface RunningServer {
@@ -19,17 +19,24 @@ export async function startServer(
   services: ServerServices,
   createListener: (context: ServerContext) => RequestListener = createApp
 ): Promise<RunningServer> {
-  const dataSource = await connectDatabase(config.DATABASE_URL);
+  const dataSource = await connectMigratedDatabase(config.DATABASE_URL);
   const deliveryQueue = new DeliveryQueue(config.DATABASE_URL, services.clock);
-  const context: ServerContext = { ...services, config, dataSource, deliveryQueue };
-  const httpServer = createServer(createListener(context)).listen(config.PORT, config.HOST);
-  await once(httpServer, 'listening');
+  const backgroundTasks = new BackgroundTasks(services.logger);
+  const context: ServerContext = {
+    ...services,
+    config,
+    dataSource,
+    deliveryQueue,
+    backgroundTasks,
+  };
+  const httpServer = await startHttpServer(createListener(context), config.HOST, config.PORT);
 
   return {
     context,
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await promisify(httpServer.close.bind(httpServer))();
+      await stopHttpServer(httpServer);
+      await backgroundTasks.waitUntilIdle();
       await dataSource.destroy();
     },
   };

@@ -14,9 +14,30 @@ export function createDataSource(databaseUrl: string): DataSource {
     uuidExtension: 'pgcrypto',
     installExtensions: false,
     connectTimeoutMS: 5000,
+    // Detects a database host that disappeared without closing its connections.
+    extra: { keepAlive: true, keepAliveInitialDelayMillis: 10_000 },
   });
 }
 
-export function connectDatabase(databaseUrl: string): Promise<DataSource> {
-  return createDataSource(databaseUrl).initialize();
+export async function connectDatabase(databaseUrl: string): Promise<DataSource> {
+  try {
+    return await createDataSource(databaseUrl).initialize();
+  } catch (error) {
+    const { host, pathname } = new URL(databaseUrl);
+    // Node gives an empty message when every address of a host name has failed.
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${host}${pathname} (${message || code}). ` +
+        'Set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.',
+      { cause: error }
+    );
+  }
+}
+
+export async function connectMigratedDatabase(databaseUrl: string): Promise<DataSource> {
+  const dataSource = await connectDatabase(databaseUrl);
+  const hasPendingMigrations = await dataSource.showMigrations();
+  if (!hasPendingMigrations) return dataSource;
+  await dataSource.destroy();
+  throw new Error('The database has pending migrations. Run "npm run build && npm run migrate".');
 }

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import supertest from 'supertest';
 import { Device } from '../../src/modules/device/device.entity.js';
 import { hashPassword } from '../../src/modules/auth/password.js';
 import type { User } from '../../src/modules/user/user.entity.js';
 import { createOrganisation, createUser } from './factories.js';
 import type { TestServer } from './testServer.js';
+
+type Server = Pick<TestServer, 'url'>;
 
 export const PASSWORD = 'correct horse battery';
 
@@ -13,12 +16,12 @@ export async function createAccount(server: TestServer, values: Partial<User> = 
   return createUser(server, await createOrganisation(server), { passwordHash, ...values });
 }
 
-export function postSignIn(server: TestServer, email: string, password = PASSWORD) {
-  return server.createClient().post('/auth/login').send({ email, password });
+export function postSignIn(server: Server, email: string, password = PASSWORD) {
+  return supertest(server.url).post('/auth/login').send({ email, password });
 }
 
-export function postRefresh(server: TestServer, refreshToken: string) {
-  return server.createClient().post('/auth/refresh').send({ refreshToken });
+export function postRefresh(server: Server, refreshToken: string) {
+  return supertest(server.url).post('/auth/refresh').send({ refreshToken });
 }
 
 /** Returns the token of a new device of the user. */
@@ -35,4 +38,16 @@ export async function registerDevice(server: TestServer, user: { id: string }) {
     registeredAt: server.clock.now(),
   });
   return token;
+}
+
+/** Returns the path and query of the password link in the text of an e-mail. */
+export function getLinkPath(mailText = '') {
+  const linkPath = /\/auth\/password\?\S+/.exec(mailText)?.[0];
+  if (!linkPath) throw new Error(`The e-mail has no password link: ${mailText}`);
+  return linkPath;
+}
+
+export function postNewPassword(server: Server, linkPath: string, password: string) {
+  const token = new URL(linkPath, server.url).searchParams.get('token');
+  return supertest(server.url).post('/auth/password').type('form').send({ token, password });
 }

@@ -10,7 +10,7 @@ export function generateRefreshToken(sessionId: string): string {
 
 /** Deterministic, so that a repeated or concurrent refresh gets the same token as the first. */
 export function deriveNextRefreshToken(sessionId: string, token: string, secret: string): string {
-  return `${sessionId}.${createHmac('sha256', secret).update(`refresh:${token}`).digest('base64url')}`;
+  return `${sessionId}.${createHmac('sha256', secret).update(`refresh:${token}`).digest('hex')}`;
 }
 
 export function parseSessionId(refreshToken: string): string | undefined {
