@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const executablePath =
+    CHROMIUM_PATH ??
+    PATH.split(path.delimiter)
+      .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) {
+    throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Set CHROMIUM_PATH.`);
+  }
+  return executablePath;
+}
