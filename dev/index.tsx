@@ -17,7 +17,8 @@ import {
 import { createBrowserPushGateway } from './services/browserPushGateway';
 import { browserStorage } from './services/browserStorage';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+// The server of the browser tests serves the exported preview itself.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL || location.origin;
 const httpTransport = createHttpTransport({ apiUrl, isHttpsRequired: false });
 
 const services: Services = {

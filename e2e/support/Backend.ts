@@ -47,7 +47,11 @@ export class Backend {
   createOrganisation(
     values: { name?: string; subscription?: Partial<Organisation['subscription']> } = {}
   ): Promise<Organisation> {
-    const subscription = { startDate: getRelativeDate(-165), endDate: getRelativeDate(200), ...values.subscription };
+    const subscription = {
+      startDate: getRelativeDate(-165),
+      endDate: getRelativeDate(200),
+      ...values.subscription,
+    };
     return this.post('/fixtures/organisations', { ...values, subscription });
   }
 

@@ -32,7 +32,9 @@ export function createFixtureRouter(context: ServerContext, mails: ParsedMail[])
     })
     .post('/users', async ({ body }, response) => {
       const passwordHash = await hashPassword(body.password);
-      response.json(await createUser(database, body.organisation, { ...body.values, passwordHash }));
+      response.json(
+        await createUser(database, body.organisation, { ...body.values, passwordHash })
+      );
     })
     .get('/mails', ({ query }, response) => {
       const received = mails.filter(({ to }) => [to].flat()[0]?.text === query.to);

@@ -1,13 +1,14 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import type { EntityManager } from 'typeorm';
+import type { Clock } from '../../src/clock.js';
 import { Customer } from '../../src/modules/organisation/customer.entity.js';
 import { Room } from '../../src/modules/organisation/room.entity.js';
 import { Site } from '../../src/modules/organisation/site.entity.js';
 import { insertSensor, type NewSensor } from '../../src/modules/sensor/insertSensor.js';
 import { Subscription } from '../../src/modules/subscription/subscription.entity.js';
 import { User } from '../../src/modules/user/user.entity.js';
-import type { TestServer } from './testServer.js';
 
-type Database = Pick<TestServer, 'manager' | 'clock'>;
+type Database = { manager: EntityManager; clock: Clock };
 
 export function createRoom({ manager }: Database, site: Site, values: Partial<Room> = {}) {
   const defaults = { name: 'Vaccine cold room', type: 'cold_room' as const };
