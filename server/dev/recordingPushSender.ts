@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
+import { getChannelId } from '../src/modules/push/fcmSender.js';
 import type { Push, PushResult, PushSender } from '../src/modules/push/pushSender.js';
 
 const MAX_RECORDED_PUSH_COUNT = 1000;
@@ -27,7 +28,10 @@ export function createRecordedPushRouter(sender: RecordingPushSender): Router {
     if (!query.success) return void response.status(400).json(z.flattenError(query.error));
     const items = sender.pushes
       .filter(push => push.device.token === query.data.token && push.sequence > query.data.after)
-      .map(({ sequence, title, body, data }) => ({ sequence, title, body, data }));
+      .map(push => {
+ const { sequence, title, body, data } = push;
+ return { sequence, title, body, channelId: getChannelId(push), data };
+ });
     response.json({ items });
   });
 }

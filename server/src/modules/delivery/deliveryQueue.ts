@@ -3,8 +3,9 @@ import { EventEmitter } from 'node:events';
 import PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
 import { SECOND_MS, type Clock } from '../../clock.js';
+import type { AlertSeverity } from '../alert/alert.schemas.js';
 import type { DevicePlatform } from '../device/device.schemas.js';
-import { createFirstAttempt, type PushJob, type QueuedJob, type QueueName } from './jobs.js';
+import { createFirstAttempt, type DeliveryJob, type PushJob, type QueuedJob, type QueueName } from './jobs.js';
 import { RECIPIENT_CONDITION } from './recipients.js';
 
 interface Recipient {
@@ -12,11 +13,12 @@ interface Recipient {
   userId: string;
   deviceToken: string;
   platform: DevicePlatform;
+  severity: AlertSeverity;
 }
 
 const RECIPIENTS_QUERY = `
   SELECT alert.id AS "alertId", app_user.id AS "userId", device.token AS "deviceToken",
-    device.platform
+    device.platform, alert.severity
   FROM alert
   JOIN sensor ON sensor.id = alert.sensor_id
   JOIN room ON room.id = sensor.room_id
@@ -29,6 +31,10 @@ function useTransaction(manager: EntityManager): PgBoss.ConnectionOptions {
   return {
     db: { executeSql: async (sql, values) => ({ rows: await manager.query(sql, values) }) },
   };
+}
+
+function isFirstAttempt(job: DeliveryJob): boolean {
+  return job.dueAt === job.createdAt;
 }
 
 /**
@@ -62,7 +68,7 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
     if (alertIds.length === 0) return;
     const now = this.clock.now();
     const recipients: Recipient[] = await manager.query(RECIPIENTS_QUERY, [alertIds]);
-    const jobs = recipients.map(({ alertId, userId, deviceToken, platform }): QueuedJob => ({
+    const jobs = recipients.map(({ alertId, userId, deviceToken, platform, severity }): QueuedJob => ({
       queueName: `push-${platform}`,
       job: {
         ...createFirstAttempt(userId, now),
@@ -70,7 +76,8 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
         alertId,
         deviceToken,
         ringId: randomUUID(),
-        repeatIndex: 0,
+        isRepeated: platform === 'ios' && severity !== 'warning',
+repeatIndex: 0,
       },
     }));
     await this.enqueueJobs(manager, jobs);
@@ -82,8 +89,8 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
     const inserts = jobs.map(({ queueName, job }) => ({
       name: queueName,
       data: job,
-      // A backlog of retries never delays a first attempt.
-      priority: job.attemptNumber === 1 ? 1 : 0,
+      // A backlog of retries and iOS repeats never delays a new alarm.
+      priority: isFirstAttempt(job) ? 1 : 0,
       // A delay in seconds, because pg-boss compares with the database's clock.
       startAfter: String(Math.max(0, Date.parse(job.dueAt) - now) / SECOND_MS),
     }));

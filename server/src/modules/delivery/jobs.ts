@@ -22,17 +22,22 @@ export interface PushJob extends Job {
   alertId: string | null;
   ringId: string;
   deviceToken: string;
+  /** True for an alert's alarm on iOS, where one sound cannot last 2 min. */
+  isRepeated: boolean;
   /** 0 for the first push of a ring, then 1 to 3 for the iOS repeats. */
   repeatIndex: number;
 }
 
 export interface MailJob extends Job {
+  reason: 'escalation';
   alertId: string;
 }
 
+export type DeliveryJob = PushJob | MailJob;
+
 export interface QueuedJob {
   queueName: QueueName;
-  job: PushJob | MailJob;
+  job: DeliveryJob;
 }
 
 /** After this time the job of a server that died is released. It exceeds the send timeouts. */

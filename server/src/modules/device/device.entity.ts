@@ -19,4 +19,7 @@ export class Device {
   @Column('boolean') allowsCriticalAlerts!: boolean;
   @Column('text') apnsEnvironment!: ApnsEnvironment;
   @Column('timestamptz') registeredAt!: Date;
+
+  /** When the last requested test alarm is or was due. */
+  @Column('timestamptz', { nullable: true }) testAlarmAt!: Date | null;
 }

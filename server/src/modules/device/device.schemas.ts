@@ -16,11 +16,15 @@ export const deviceRegistrationSchema = z
     token: deviceTokenSchema,
     platform: platformSchema,
     locale: localeSchema,
-    timeZone: timeZoneSchema.default('UTC'),
+    // An unknown zone must not leave a phone without alarms.
+    timeZone: z
+.string().max(64).default('UTC').transform(name => timeZoneSchema.safeParse(name).data ?? 'UTC'),
     allowsCriticalAlerts: z.boolean().default(false),
     apnsEnvironment: apnsEnvironmentSchema.default('production'),
   })
   .meta({ id: 'DeviceRegistration' });
+
+export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
 
 export const deviceContracts = {
   registerDevice: defineContract({

@@ -17,6 +17,8 @@ export const muteSchema = z
   .object({ id: idSchema, kind: muteKindSchema, from: timeSchema, until: timeSchema })
   .meta({ id: 'Mute' });
 
+export type MuteRule = z.output<typeof muteSchema>;
+
 export const newMuteSchema = z
   .object({ id: idSchema, kind: muteKindSchema, from: timeInputSchema, until: timeInputSchema })
   .refine(({ from, until }) => until > from, { path: ['until'], error: 'Must be after from' })

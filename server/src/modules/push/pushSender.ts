@@ -27,4 +27,6 @@ export interface PushResult {
 export interface PushSender {
   /** Makes one attempt. A rejection counts as a temporary error. */
   send(push: Push): Promise<PushResult>;
+  /** Closes connections that would keep the process alive. The server calls it when it stops. */
+  close?(): Promise<void>;
 }

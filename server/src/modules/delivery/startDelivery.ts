@@ -1,0 +1,56 @@
+import { startBackgroundLoop, type BackgroundLoop } from '../../backgroundLoop.js';
+import { HOUR_MS, SECOND_MS } from '../../clock.js';
+import type { ServerContext } from '../../context.js';
+import { deleteExpiredRecords } from './deleteExpiredRecords.js';
+import { enqueueDueEscalations } from './escalations.js';
+import type { DeliveryJob } from './jobs.js';
+import { JobWorker, type JobHandler } from './jobWorker.js';
+import { createMailJobHandler } from './mailJobHandler.js';
+import { createPushJobHandler } from './pushJobHandler.js';
+import { enqueueDueReminders } from './reminders.js';
+
+/** Polling finds delayed jobs and those of other processes. This server's own jobs wake it. */
+const POLL_INTERVAL_MS = SECOND_MS / 2;
+
+const PERIODIC_TASKS = [
+  { name: 'Reminder check', intervalMs: 5 * SECOND_MS, run: enqueueDueReminders },
+  { name: 'Escalation check', intervalMs: 5 * SECOND_MS, run: enqueueDueEscalations },
+  { name: 'Delivery clean-up', intervalMs: HOUR_MS, run: deleteExpiredRecords },
+];
+
+type Stoppable = Pick<BackgroundLoop, 'stop'>;
+
+export function createJobHandlers(context: ServerContext): JobHandler<DeliveryJob>[] {
+  return [
+    createPushJobHandler(context, 'android'),
+    createPushJobHandler(context, 'ios'),
+    createMailJobHandler(context),
+  ];
+}
+
+function startWorker(context: ServerContext, handler: JobHandler<DeliveryJob>): Stoppable {
+  const { deliveryQueue, logger } = context;
+  const name = `Worker of ${handler.queueName}`;
+  const worker = new JobWorker(context, handler, () => loop.wake());
+  const runStep = (): Promise<number> => worker.runStep();
+  const loop = startBackgroundLoop({ name, intervalMs: POLL_INTERVAL_MS, logger, runStep });
+  deliveryQueue.on('wake', loop.wake);
+  return {
+    async stop() {
+      deliveryQueue.off('wake', loop.wake);
+      await loop.stop();
+      await worker.drain().catch(error => logger.error({ err: error }, `${name} failed`));
+    },
+  };
+}
+
+/** Starts the workers and the periodic checks. The delivery queue must be open. */
+export function startDelivery(context: ServerContext): Stoppable[] {
+  const { logger } = context;
+  return [
+    ...createJobHandlers(context).map(handler => startWorker(context, handler)),
+    ...PERIODIC_TASKS.map(({ name, intervalMs, run }) =>
+      startBackgroundLoop({ name, intervalMs, logger, runStep: () => run(context) })
+    ),
+  ];
+}

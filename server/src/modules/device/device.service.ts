@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import type { EntityManager } from 'typeorm';
+import { SECOND_MS } from '../../clock.js';
+import type { ServerContext } from '../../context.js';
+import { ProblemError } from '../../http/problem.js';
+import { createFirstAttempt, type PushJob } from '../delivery/jobs.js';
+import { Device } from './device.entity.js';
+import type { DeviceRegistration } from './device.schemas.js';
+
+/** Time for the user to lock the phone. */
+const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
+
+export async function registerDevice(
+  { clock, dataSource }: ServerContext,
+  userId: string,
+  registration: DeviceRegistration
+): Promise<void> {
+  const device = { ...registration, userId, registeredAt: clock.now() };
+  await dataSource.manager.upsert(Device, device, ['token']);
+}
+
+/** Throws not_found for an unknown token and for another user's alike. */
+async function lockOwnDevice(
+  manager: EntityManager,
+  userId: string,
+  token: string
+): Promise<Device> {
+  const device = await manager.findOne(Device, {
+    where: { token, userId },
+    lock: { mode: 'pessimistic_write' },
+  });
+  if (!device) throw new ProblemError('not_found', 'deviceToken is not registered for this user.');
+  return device;
+}
+
+export function requestTestAlarm(
+  { clock, dataSource, deliveryQueue }: ServerContext,
+  userId: string,
+  deviceToken: string
+): Promise<void> {
+  return dataSource.transaction(async manager => {
+    const { platform, testAlarmAt } = await lockOwnDevice(manager, userId, deviceToken);
+    const now = clock.now();
+    if (testAlarmAt && testAlarmAt > now) {
+      throw new ProblemError('rate_limited', 'A test alarm for deviceToken is already pending.', {
+        retryAfterSeconds: Math.ceil((testAlarmAt.getTime() - now.getTime()) / SECOND_MS),
+      });
+    }
+    const dueAt = new Date(now.getTime() + TEST_ALARM_DELAY_MS);
+    await manager.update(Device, { token: deviceToken }, { testAlarmAt: dueAt });
+    const job: PushJob = {
+      ...createFirstAttempt(userId, dueAt),
+      reason: 'test',
+      alertId: null,
+      deviceToken,
+      ringId: randomUUID(),
+      isRepeated: false,
+      repeatIndex: 0,
+    };
+    await deliveryQueue.enqueueJobs(manager, [{ queueName: `push-${platform}`, job }]);
+  });
+}
