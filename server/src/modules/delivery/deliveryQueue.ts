@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
 import { SECOND_MS, type Clock } from '../../clock.js';
 import type { AlertSeverity } from '../alert/alert.schemas.js';
@@ -26,11 +27,14 @@ const RECIPIENTS_QUERY = `
   JOIN device ON device.user_id = app_user.id
   WHERE alert.id = ANY ($1)`;
 
-/** Makes pg-boss run its statement in the manager's transaction. */
-function useTransaction(manager: EntityManager): PgBoss.ConnectionOptions {
-  return {
-    db: { executeSql: async (sql, values) => ({ rows: await manager.query(sql, values) }) },
+/** Makes pg-boss run its statement through the manager, and so in the manager's transaction. */
+function useManager(manager: EntityManager): PgBoss.ConnectionOptions {
+  const executeSql: PgBoss.Db['executeSql'] = async (sql, values) => {
+    const result = await manager.query(sql, values);
+    // TypeORM returns [rows, rowCount] for an UPDATE, and the rows alone for other statements.
+    return { rows: Array.isArray(result[0]) ? result[0] : result };
   };
+  return { db: { executeSql } };
 }
 
 function isFirstAttempt(job: DeliveryJob): boolean {
@@ -38,11 +42,11 @@ function isFirstAttempt(job: DeliveryJob): boolean {
 }
 
 /**
- * The durable queue of pushes and e-mails. It opens no connection of its own until the workers
- * start it, so the CLI can enqueue with it and has nothing to close.
+ * The durable queue of pushes and e-mails. It opens no connection until `start`, which only
+ * a server calls, so the CLI can enqueue with it and has nothing to close.
  */
 export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
-  readonly boss: PgBoss;
+  private readonly boss: PgBoss;
 
   constructor(
     databaseUrl: string,
@@ -51,12 +55,23 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
     super();
     this.boss = new PgBoss({
       connectionString: databaseUrl,
-      max: 3,
+      // Only pg-boss's maintenance uses its own connection.
+max: 1,
       migrate: false,
       schedule: false,
       maintenanceIntervalSeconds: 5,
       deleteAfterDays: 7,
     });
+  }
+
+  /** Starts the maintenance that releases the jobs of a server that died. */
+  async start(logger: Logger): Promise<void> {
+    this.boss.on('error', error => logger.error({ err: error }, 'Job maintenance failed'));
+    await this.boss.start();
+  }
+
+  stop(): Promise<void> {
+    return this.boss.stop({ graceful: false });
   }
 
   /** Queues a ring of each alert for each device in scope, in the manager's transaction. */
@@ -94,12 +109,17 @@ repeatIndex: 0,
       // A delay in seconds, because pg-boss compares with the database's clock.
       startAfter: String(Math.max(0, Date.parse(job.dueAt) - now) / SECOND_MS),
     }));
-    await this.boss.insert(inserts, useTransaction(manager));
+    await this.boss.insert(inserts, useManager(manager));
+  }
+
+  /** Takes due jobs that no other worker holds. */
+  fetchJobs<Job>(manager: EntityManager, queueName: QueueName, batchSize: number): Promise<PgBoss.Job<Job>[]> {
+    return this.boss.fetch(queueName, { batchSize, ...useManager(manager) });
   }
 
   /** Finished jobs are deleted, not archived: delivery_attempt is the record. */
   async deleteJobs(manager: EntityManager, queueName: QueueName, jobIds: string[]): Promise<void> {
-    await this.boss.deleteJob(queueName, jobIds, useTransaction(manager));
+    await this.boss.deleteJob(queueName, jobIds, useManager(manager));
   }
 
   /** Call after the commit, so that this server's workers need not wait for their next poll. */

@@ -61,7 +61,8 @@ export class JobWorker<Job extends DeliveryJob> {
     const { queueName, maxInFlightCount } = this.handler;
     const batchSize = Math.min(BATCH_SIZE, maxInFlightCount - this.attemptsInFlight.size);
     if (batchSize === 0) return 0;
-    const jobs = await this.context.deliveryQueue.boss.fetch<Job>(queueName, { batchSize });
+    const { dataSource, deliveryQueue } = this.context;
+const jobs = await deliveryQueue.fetchJobs<Job>(dataSource.manager, queueName, batchSize);
     if (jobs.length === 0) return 0;
     const attemptJob = await this.handler.prepareBatch(jobs.map(job => job.data));
     jobs.forEach((job, index) => this.trackAttempt(job, attemptJob(job.data, index)));

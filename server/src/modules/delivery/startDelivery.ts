@@ -44,7 +44,7 @@ function startWorker(context: ServerContext, handler: JobHandler<DeliveryJob>): 
   };
 }
 
-/** Starts the workers and the periodic checks. The delivery queue must be open. */
+/** Starts the workers and the periodic checks. */
 export function startDelivery(context: ServerContext): Stoppable[] {
   const { logger } = context;
   return [
