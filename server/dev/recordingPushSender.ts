@@ -29,9 +29,9 @@ export function createRecordedPushRouter(sender: RecordingPushSender): Router {
     const items = sender.pushes
       .filter(push => push.device.token === query.data.token && push.sequence > query.data.after)
       .map(push => {
- const { sequence, title, body, data } = push;
- return { sequence, title, body, channelId: getChannelId(push), data };
- });
+        const { sequence, title, body, data } = push;
+        return { sequence, title, body, channelId: getChannelId(push), data };
+      });
     response.json({ items });
   });
 }

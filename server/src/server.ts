@@ -7,10 +7,13 @@ import type { ServerContext, ServerServices } from './context.js';
 import { connectMigratedDatabase } from './database/dataSource.js';
 import { startHttpServer, stopHttpServer } from './http/httpServer.js';
 import { DeliveryQueue } from './modules/delivery/deliveryQueue.js';
+import { startDelivery } from './modules/delivery/startDelivery.js';
 
 export interface RunningServer {
   context: ServerContext;
   port: number;
+  /** The server goes on answering requests. */
+  stopBackgroundLoops(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -30,13 +33,23 @@ export async function startServer(
     backgroundTasks,
   };
   const httpServer = await startHttpServer(createListener(context), config.HOST, config.PORT);
+  await deliveryQueue.start(services.logger);
+  const backgroundLoops = [...startDelivery(context)];
+
+  async function stopBackgroundLoops(): Promise<void> {
+    await Promise.all(backgroundLoops.map(loop => loop.stop()));
+    await deliveryQueue.stop();
+  }
 
   return {
     context,
     port: (httpServer.address() as AddressInfo).port,
+    stopBackgroundLoops,
     async stop() {
       await stopHttpServer(httpServer);
       await backgroundTasks.waitUntilIdle();
+      await stopBackgroundLoops();
+      await services.pushSender.close?.();
       await dataSource.destroy();
     },
   };

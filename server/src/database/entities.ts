@@ -5,6 +5,9 @@ import { AuditEntry } from '../modules/audit/auditEntry.entity.js';
 import { PasswordLink } from '../modules/auth/passwordLink.entity.js';
 import { RateLimit } from '../modules/auth/rateLimit.entity.js';
 import { Session } from '../modules/auth/session.entity.js';
+import { DeliveryAttempt } from '../modules/delivery/deliveryAttempt.entity.js';
+import { Escalation } from '../modules/delivery/escalation.entity.js';
+import { OpenedAlarm } from '../modules/delivery/openedAlarm.entity.js';
 import { Device } from '../modules/device/device.entity.js';
 import { Mute } from '../modules/mute/mute.entity.js';
 import { Customer } from '../modules/organisation/customer.entity.js';
@@ -24,8 +27,11 @@ export const entities = [
   AlertEvent,
   AuditEntry,
   Customer,
+  DeliveryAttempt,
   Device,
+  Escalation,
   Mute,
+  OpenedAlarm,
   PasswordLink,
   RateLimit,
   Reading,

@@ -1,4 +1,9 @@
 import { CreateSchema1799569014558 } from './migrations/1799569014558-CreateSchema.js';
 import { CreateAccountTables1799569397156 } from './migrations/1799569397156-CreateAccountTables.js';
+import { CreateDeliveryTables1799569709203 } from './migrations/1799569709203-CreateDeliveryTables.js';
 
-export const migrations = [CreateSchema1799569014558, CreateAccountTables1799569397156];
+export const migrations = [
+  CreateSchema1799569014558,
+  CreateAccountTables1799569397156,
+  CreateDeliveryTables1799569709203,
+];

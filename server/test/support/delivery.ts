@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { enqueueDueEscalations } from '../../src/modules/delivery/escalations.js';
-import { JobWorker } from '../../src/modules/delivery/jobWorker.js';
 import { enqueueDueReminders } from '../../src/modules/delivery/reminders.js';
-import { createJobHandlers } from '../../src/modules/delivery/startDelivery.js';
+import { createJobWorkers } from '../../src/modules/delivery/startDelivery.js';
 import { Device } from '../../src/modules/device/device.entity.js';
 import type { TestServer } from './testServer.js';
 
@@ -43,8 +42,7 @@ export async function releaseDueJobs({ context }: DeliveryServer) {
 export async function deliverDueJobs({ context }: DeliveryServer) {
   await enqueueDueReminders(context);
   await enqueueDueEscalations(context);
-  for (const handler of createJobHandlers(context)) {
-    const worker = new JobWorker(context, handler, () => undefined);
+  for (const worker of createJobWorkers(context)) {
     let startedCount;
     do {
       await releaseDueJobs({ context });

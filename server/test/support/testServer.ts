@@ -65,6 +65,8 @@ export class TestServer {
       mailer: { send: async message => void this.sentMails.push(message) },
       pushSender: this.pushSender,
     });
+    // Tests run the loops' steps themselves, at the test clock's time.
+    await this.server.stopBackgroundLoops();
   }
 
   async stop() {

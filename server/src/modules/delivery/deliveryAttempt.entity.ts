@@ -4,12 +4,7 @@ import type { DeliveryJob, QueueName } from './jobs.js';
 
 /** Why a job that was due sent nothing. */
 export type SkipReason =
-  | 'not_recipient'
-  | 'muted'
-  | 'opened'
-  | 'acknowledged'
-  | 'ended'
-  | 'superseded';
+  'not_recipient' | 'muted' | 'opened' | 'acknowledged' | 'ended' | 'superseded';
 
 export type AttemptStatus = PushResult['status'] | SkipReason;
 

@@ -6,7 +6,13 @@ import type { EntityManager } from 'typeorm';
 import { SECOND_MS, type Clock } from '../../clock.js';
 import type { AlertSeverity } from '../alert/alert.schemas.js';
 import type { DevicePlatform } from '../device/device.schemas.js';
-import { createFirstAttempt, type DeliveryJob, type PushJob, type QueuedJob, type QueueName } from './jobs.js';
+import {
+  createFirstAttempt,
+  type DeliveryJob,
+  type PushJob,
+  type QueuedJob,
+  type QueueName,
+} from './jobs.js';
 import { RECIPIENT_CONDITION } from './recipients.js';
 
 interface Recipient {
@@ -56,7 +62,7 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
     this.boss = new PgBoss({
       connectionString: databaseUrl,
       // Only pg-boss's maintenance uses its own connection.
-max: 1,
+      max: 1,
       migrate: false,
       schedule: false,
       maintenanceIntervalSeconds: 5,
@@ -83,18 +89,20 @@ max: 1,
     if (alertIds.length === 0) return;
     const now = this.clock.now();
     const recipients: Recipient[] = await manager.query(RECIPIENTS_QUERY, [alertIds]);
-    const jobs = recipients.map(({ alertId, userId, deviceToken, platform, severity }): QueuedJob => ({
-      queueName: `push-${platform}`,
-      job: {
-        ...createFirstAttempt(userId, now),
-        reason,
-        alertId,
-        deviceToken,
-        ringId: randomUUID(),
-        isRepeated: platform === 'ios' && severity !== 'warning',
-repeatIndex: 0,
-      },
-    }));
+    const jobs = recipients.map(
+      ({ alertId, userId, deviceToken, platform, severity }): QueuedJob => ({
+        queueName: `push-${platform}`,
+        job: {
+          ...createFirstAttempt(userId, now),
+          reason,
+          alertId,
+          deviceToken,
+          ringId: randomUUID(),
+          isRepeated: platform === 'ios' && severity !== 'warning',
+          repeatIndex: 0,
+        },
+      })
+    );
     await this.enqueueJobs(manager, jobs);
   }
 
@@ -113,7 +121,11 @@ repeatIndex: 0,
   }
 
   /** Takes due jobs that no other worker holds. */
-  fetchJobs<Job>(manager: EntityManager, queueName: QueueName, batchSize: number): Promise<PgBoss.Job<Job>[]> {
+  fetchJobs<Job>(
+    manager: EntityManager,
+    queueName: QueueName,
+    batchSize: number
+  ): Promise<PgBoss.Job<Job>[]> {
     return this.boss.fetch(queueName, { batchSize, ...useManager(manager) });
   }
 

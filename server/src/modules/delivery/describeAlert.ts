@@ -67,7 +67,7 @@ export function describeAlert(alert: AlertFacts, settings: TextSettings, now: Da
     value: formatValue(locale, alert.metric, alert.value),
     limit: formatValue(locale, alert.metric, alert.threshold),
     start: formatTime(settings, alert.lastReadingAt ?? alert.startedAt, now),
-    end: alert.endedAt && formatTime(settings, alert.endedAt, now),
+    end: formatTime(settings, alert.endedAt ?? now, now),
   };
   // A line takes the direction of its first letter, and names can be in either script.
   const directionMark = i18n.dir(locale) === 'rtl' ? RIGHT_TO_LEFT_MARK : '';

@@ -36,12 +36,10 @@ export async function enqueueDueEscalations(context: ServerContext): Promise<voi
       RECORD_DUE_ESCALATIONS_QUERY,
       [new Date(now.getTime() - ESCALATION_DELAY_MINUTES * MINUTE_MS)]
     );
-    const jobs = recipients.map(
-      ({ alertId, userId }): QueuedJob => ({
-        queueName: 'escalation-mail',
-        job: { ...createFirstAttempt(userId, now), reason: 'escalation', alertId },
-      })
-    );
+    const jobs = recipients.map(({ alertId, userId }): QueuedJob => ({
+      queueName: 'escalation-mail',
+      job: { ...createFirstAttempt(userId, now), reason: 'escalation', alertId },
+    }));
     await deliveryQueue.enqueueJobs(manager, jobs);
   });
   deliveryQueue.wake();

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import type PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
 import type { ServerContext } from '../../context.js';
@@ -34,15 +35,16 @@ export interface JobHandler<Job> {
  * request that hangs holds up no other. (pg-boss's own worker waits for a whole batch.) A job is
  * deleted only with the record of its attempt; if that fails, the job expires and runs again.
  */
-export class JobWorker<Job extends DeliveryJob> {
+export class JobWorker<Job extends DeliveryJob> extends EventEmitter<{ stepDue: [] }> {
   private readonly attemptsInFlight = new Set<Promise<void>>();
   private readonly finishedAttempts: Attempt<Job>[] = [];
 
   constructor(
     private readonly context: ServerContext,
-    private readonly handler: JobHandler<Job>,
-    private readonly requestStep: () => void
-  ) {}
+    readonly handler: JobHandler<Job>
+  ) {
+    super();
+  }
 
   /** Starts the due jobs and records the finished ones. Returns the number of jobs started. */
   async runStep(): Promise<number> {
@@ -62,11 +64,11 @@ export class JobWorker<Job extends DeliveryJob> {
     const batchSize = Math.min(BATCH_SIZE, maxInFlightCount - this.attemptsInFlight.size);
     if (batchSize === 0) return 0;
     const { dataSource, deliveryQueue } = this.context;
-const jobs = await deliveryQueue.fetchJobs<Job>(dataSource.manager, queueName, batchSize);
+    const jobs = await deliveryQueue.fetchJobs<Job>(dataSource.manager, queueName, batchSize);
     if (jobs.length === 0) return 0;
     const attemptJob = await this.handler.prepareBatch(jobs.map(job => job.data));
     jobs.forEach((job, index) => this.trackAttempt(job, attemptJob(job.data, index)));
-    if (jobs.length === batchSize) this.requestStep();
+    if (jobs.length === batchSize) this.emit('stepDue');
     return jobs.length;
   }
 
@@ -77,7 +79,7 @@ const jobs = await deliveryQueue.fetchJobs<Job>(dataSource.manager, queueName, b
       .then(result => {
         this.attemptsInFlight.delete(attempt);
         this.finishedAttempts.push({ ...result, jobId: id, job: data, at });
-        this.requestStep();
+        this.emit('stepDue');
       });
     this.attemptsInFlight.add(attempt);
   }

@@ -80,7 +80,9 @@ export function createMailJobHandler({
     },
 
     async applyAttempts(manager, attempts) {
-      const alertIds = attempts.flatMap(({ job, status }) => (status === 'sent' ? job.alertId : []));
+      const alertIds = attempts.flatMap(({ job, status }) =>
+        status === 'sent' ? job.alertId : []
+      );
       await manager.query(RECORD_FIRST_MAIL_QUERY, [alertIds, clock.now()]);
     },
   };

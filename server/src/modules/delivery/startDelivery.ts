@@ -3,8 +3,8 @@ import { HOUR_MS, SECOND_MS } from '../../clock.js';
 import type { ServerContext } from '../../context.js';
 import { deleteExpiredRecords } from './deleteExpiredRecords.js';
 import { enqueueDueEscalations } from './escalations.js';
-import type { DeliveryJob } from './jobs.js';
-import { JobWorker, type JobHandler } from './jobWorker.js';
+import type { MailJob, PushJob } from './jobs.js';
+import { JobWorker } from './jobWorker.js';
 import { createMailJobHandler } from './mailJobHandler.js';
 import { createPushJobHandler } from './pushJobHandler.js';
 import { enqueueDueReminders } from './reminders.js';
@@ -20,24 +20,24 @@ const PERIODIC_TASKS = [
 
 type Stoppable = Pick<BackgroundLoop, 'stop'>;
 
-export function createJobHandlers(context: ServerContext): JobHandler<DeliveryJob>[] {
+type DeliveryWorker = JobWorker<PushJob> | JobWorker<MailJob>;
+
+export function createJobWorkers(context: ServerContext): DeliveryWorker[] {
   return [
-    createPushJobHandler(context, 'android'),
-    createPushJobHandler(context, 'ios'),
-    createMailJobHandler(context),
+    new JobWorker(context, createPushJobHandler(context, 'android')),
+    new JobWorker(context, createPushJobHandler(context, 'ios')),
+    new JobWorker(context, createMailJobHandler(context)),
   ];
 }
 
-function startWorker(context: ServerContext, handler: JobHandler<DeliveryJob>): Stoppable {
-  const { deliveryQueue, logger } = context;
-  const name = `Worker of ${handler.queueName}`;
-  const worker = new JobWorker(context, handler, () => loop.wake());
+function startWorker({ deliveryQueue, logger }: ServerContext, worker: DeliveryWorker): Stoppable {
+  const name = `Worker of ${worker.handler.queueName}`;
   const runStep = (): Promise<number> => worker.runStep();
   const loop = startBackgroundLoop({ name, intervalMs: POLL_INTERVAL_MS, logger, runStep });
+  worker.on('stepDue', loop.wake);
   deliveryQueue.on('wake', loop.wake);
   return {
     async stop() {
-      deliveryQueue.off('wake', loop.wake);
       await loop.stop();
       await worker.drain().catch(error => logger.error({ err: error }, `${name} failed`));
     },
@@ -48,7 +48,7 @@ function startWorker(context: ServerContext, handler: JobHandler<DeliveryJob>): 
 export function startDelivery(context: ServerContext): Stoppable[] {
   const { logger } = context;
   return [
-    ...createJobHandlers(context).map(handler => startWorker(context, handler)),
+    ...createJobWorkers(context).map(worker => startWorker(context, worker)),
     ...PERIODIC_TASKS.map(({ name, intervalMs, run }) =>
       startBackgroundLoop({ name, intervalMs, logger, runStep: () => run(context) })
     ),

@@ -18,7 +18,10 @@ export const deviceRegistrationSchema = z
     locale: localeSchema,
     // An unknown zone must not leave a phone without alarms.
     timeZone: z
-.string().max(64).default('UTC').transform(name => timeZoneSchema.safeParse(name).data ?? 'UTC'),
+      .string()
+      .max(64)
+      .default('UTC')
+      .transform(name => timeZoneSchema.safeParse(name).data ?? 'UTC'),
     allowsCriticalAlerts: z.boolean().default(false),
     apnsEnvironment: apnsEnvironmentSchema.default('production'),
   })

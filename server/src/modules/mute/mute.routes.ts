@@ -8,7 +8,9 @@ export function createMuteRoutes(context: ServerContext): Route[] {
     implementRoute(muteContracts.listMutes, async ({ user }) => ({
       items: await listMutes(context, user.id),
     })),
-    implementRoute(muteContracts.createMute, ({ user, body }) => createMute(context, user.id, body)),
+    implementRoute(muteContracts.createMute, ({ user, body }) =>
+      createMute(context, user.id, body)
+    ),
     implementRoute(muteContracts.cancelMute, ({ user, params }) =>
       cancelMute(context, user.id, params.id)
     ),

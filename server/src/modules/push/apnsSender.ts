@@ -1,12 +1,7 @@
 import apn from '@parse/node-apn';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import type { ApnsEnvironment } from '../device/device.schemas.js';
-import {
-  PUSH_TIMEOUT_MS,
-  type Push,
-  type PushResult,
-  type PushSender,
-} from './pushSender.js';
+import { PUSH_TIMEOUT_MS, type Push, type PushResult, type PushSender } from './pushSender.js';
 
 /** The app bundles this file. */
 const ALARM_SOUND = 'alarm.wav';

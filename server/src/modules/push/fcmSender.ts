@@ -100,7 +100,11 @@ export function createFcmSender(
     key: account.private_key,
     scopes: FCM_SCOPE,
     // The queue retries. Retries here as well would outlast the job's expiry.
-    transporterOptions: { fetchImplementation, timeout: PUSH_TIMEOUT_MS, retryConfig: { retry: 0 } },
+    transporterOptions: {
+      fetchImplementation,
+      timeout: PUSH_TIMEOUT_MS,
+      retryConfig: { retry: 0 },
+    },
   });
 
   async function postMessage(push: Push): Promise<Response> {
