@@ -10,6 +10,7 @@ import { Escalation } from '../modules/delivery/escalation.entity.js';
 import { OpenedAlarm } from '../modules/delivery/openedAlarm.entity.js';
 import { Device } from '../modules/device/device.entity.js';
 import { Mute } from '../modules/mute/mute.entity.js';
+import { OfflineCheck } from '../modules/offlineCheck/offlineCheck.entity.js';
 import { Customer } from '../modules/organisation/customer.entity.js';
 import { Room } from '../modules/organisation/room.entity.js';
 import { Site } from '../modules/organisation/site.entity.js';
@@ -31,6 +32,7 @@ export const entities = [
   Device,
   Escalation,
   Mute,
+  OfflineCheck,
   OpenedAlarm,
   PasswordLink,
   RateLimit,

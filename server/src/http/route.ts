@@ -18,6 +18,8 @@ export interface RouteInput<Contract extends RouteContract> {
 
 export interface Route {
   contract: RouteContract;
+  /** Runs before the body is read, so that a refusal costs no parsing. */
+  admitRequest?(request: Request): Promise<void>;
   handle(input: unknown): Promise<unknown>;
 }
 
@@ -59,12 +61,24 @@ function createRequestHandler(context: ServerContext, route: Route): RequestHand
   };
 }
 
+function createAdmissionHandler(route: Route): RequestHandler {
+  return async (request, _response, next) => {
+    await route.admitRequest?.(request);
+    next();
+  };
+}
+
 export function createApiRouter(context: ServerContext, routes: Route[]): Router {
   const router = express.Router();
-  router.use(express.json({ limit: '1mb' }));
+  const parseJsonBody = express.json({ limit: '1mb' });
   for (const route of routes) {
     const expressPath = route.contract.path.replace(/\{(\w+)\}/g, ':$1');
-    router[route.contract.method](expressPath, createRequestHandler(context, route));
+    router[route.contract.method](
+      expressPath,
+      createAdmissionHandler(route),
+      parseJsonBody,
+      createRequestHandler(context, route)
+    );
   }
   return router;
 }

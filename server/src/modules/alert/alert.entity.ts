@@ -10,6 +10,7 @@ import type { AlertEndReason, AlertMetric, AlertSeverity, AlertStatus } from './
   where: 'ended_at IS NULL',
 })
 @Index('alert_sensor_index', ['sensorId', 'startedAt'])
+@Index('alert_unresolved_index', ['sensorId'], { where: `status <> 'resolved'` })
 export class Alert {
   @PrimaryGeneratedColumn('uuid') id!: string;
 
@@ -32,6 +33,13 @@ export class Alert {
   @Column('timestamptz') startedAt!: Date;
   @Column('timestamptz', { nullable: true }) endedAt!: Date | null;
   @Column('text', { nullable: true }) endReason!: AlertEndReason | null;
+
+  /** The newest reading that broke the rule. */
+  @Column('timestamptz', { nullable: true }) lastBreachAt!: Date | null;
+
+  /** The first reading of the current 10 min that would end the alert, and that would resolve it. */
+  @Column('timestamptz', { nullable: true }) recoveringSince!: Date | null;
+  @Column('timestamptz', { nullable: true }) normalSince!: Date | null;
 
   /** The server's time when it recorded the alert. */
   @Column('timestamptz') raisedAt!: Date;

@@ -20,4 +20,14 @@ export class SensorStatus {
 
   /** The first authenticated request. The offline deadline counts from it until a reading exists. */
   @Column('timestamptz', { nullable: true }) firstSeenAt!: Date | null;
+
+  /** The newest reading with a humidity, and the first of the readings without one after it. */
+  @Column('timestamptz', { nullable: true }) lastHumidityAt!: Date | null;
+  @Column('timestamptz', { nullable: true }) humidityMissingSince!: Date | null;
+
+  /** Null while the sensor has its first limits. Only an older reading needs the limit history. */
+  @Column('timestamptz', { nullable: true }) limitsChangedAt!: Date | null;
+
+  /** The server's time of the last alarm for an excursion that was already over. */
+  @Column('timestamptz', { nullable: true }) pastAlarmAt!: Date | null;
 }

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import type { EntityManager } from 'typeorm';
+import type { StoredSensor } from './loadSensors.js';
+import { ALERT_FORMAT, STATUS_FORMAT, type WithSensorId } from './rowFormats.js';
+import type { AlertValues, SensorSnapshot } from './rules/types.js';
+
+export interface Evaluation {
+  stored: StoredSensor;
+  result: SensorSnapshot;
+}
+
+interface AlertChange {
+  row: WithSensorId<AlertValues> & { id: string };
+  /** Undefined for a new alert. */
+  stored: AlertValues | undefined;
+}
+
+const UPDATE_STATUSES = `
+  UPDATE sensor_status SET ${STATUS_FORMAT.buildAssignments([
+    'temperature',
+    'humidity',
+    'battery',
+    'signal',
+    'lastReadingAt',
+    'readingState',
+    'lastHumidityAt',
+    'humidityMissingSince',
+    'limitsChangedAt',
+    'pastAlarmAt',
+  ])}
+  FROM ${STATUS_FORMAT.input} WHERE sensor_status.sensor_id = input.sensor_id`;
+
+// Leaves alone what users set: the acknowledgement, and the time of a resolution by hand.
+const UPDATE_ALERTS = `
+  UPDATE alert SET ${ALERT_FORMAT.buildAssignments([
+    'value',
+    'peakValue',
+    'threshold',
+    'startedAt',
+    'lastBreachAt',
+    'recoveringSince',
+    'normalSince',
+    'endedAt',
+    'endReason',
+    'notifiedAt',
+  ])},
+    resolved_at = CASE WHEN alert.resolved_by IS NULL THEN input.resolved_at ELSE alert.resolved_at END,
+    status = CASE WHEN input.resolved_at IS NULL THEN alert.status ELSE 'resolved' END
+  FROM ${ALERT_FORMAT.input} WHERE alert.id = input.id`;
+
+const INSERT_ALERTS = `
+  INSERT INTO alert (${ALERT_FORMAT.columnList}, status, raised_at)
+  SELECT input.*, CASE WHEN resolved_at IS NULL THEN 'open' ELSE 'resolved' END,
+    $${ALERT_FORMAT.columnCount + 1}
+  FROM ${ALERT_FORMAT.input}`;
+
+const INSERT_EXTENDED_EVENTS = `
+  INSERT INTO alert_event (alert_id, type, at) SELECT unnest($1::uuid[]), 'extended', $2`;
+
+function listAlertChanges({ stored, result }: Evaluation): AlertChange[] {
+  const storedAlerts = new Map(stored.alerts.map(alert => [alert.id, alert]));
+  return result.alerts
+    .filter(alert => alert !== storedAlerts.get(alert.id))
+    .map(alert => ({
+      row: { ...alert, id: alert.id ?? randomUUID(), sensorId: stored.id },
+      stored: storedAlerts.get(alert.id),
+    }));
+}
+
+function isExtended({ row, stored }: AlertChange): boolean {
+  if (!stored) return false;
+  return row.startedAt < stored.startedAt || (row.endedAt ?? 0) > (stored.endedAt ?? Infinity);
+}
+
+function isNewlyNotified({ row, stored }: AlertChange): boolean {
+  return row.notifiedAt !== (stored?.notifiedAt ?? null);
+}
+
+/** Writes what the rules changed, and returns the ids of the alerts whose first push is due. */
+export async function saveEvaluations(
+  manager: EntityManager,
+  evaluations: Evaluation[],
+  now: Date
+): Promise<string[]> {
+  const statuses = evaluations
+    .filter(({ stored, result }) => result.status !== stored.status)
+    .map(({ stored, result }) => ({ ...result.status, sensorId: stored.id }));
+  await STATUS_FORMAT.writeRows(manager, UPDATE_STATUSES, statuses);
+
+  const changes = evaluations.flatMap(listAlertChanges);
+  const updatedRows = changes.filter(({ stored }) => stored).map(({ row }) => row);
+  const newRows = changes.filter(({ stored }) => !stored).map(({ row }) => row);
+  // In this order, because a unique index allows one ongoing alert a metric and severity.
+  await ALERT_FORMAT.writeRows(manager, UPDATE_ALERTS, updatedRows);
+  await ALERT_FORMAT.writeRows(manager, INSERT_ALERTS, newRows, [now]);
+
+  const extendedIds = changes.filter(isExtended).map(({ row }) => row.id);
+  if (extendedIds.length > 0) await manager.query(INSERT_EXTENDED_EVENTS, [extendedIds, now]);
+  return changes.filter(isNewlyNotified).map(({ row }) => row.id);
+}

@@ -1,0 +1,35 @@
+import type { Request } from 'express';
+import type { ServerContext } from '../../context.js';
+import { getBearerToken } from '../../http/getBearerToken.js';
+import { ProblemError } from '../../http/problem.js';
+import { implementRoute, type Route } from '../../http/route.js';
+import { createInvalidKeyError, DeviceAuthenticator } from './deviceAuthenticator.js';
+import { ingestContracts, MAX_READINGS_PER_REQUEST } from './ingest.schemas.js';
+import { parseReading } from './parseReading.js';
+import { storeUploads } from './storeUploads.js';
+import { UploadQueue } from './uploadQueue.js';
+
+export function createIngestRoutes(context: ServerContext): Route[] {
+  const authenticator = new DeviceAuthenticator(context);
+  const uploadQueue = new UploadQueue(uploads => storeUploads(context, uploads));
+
+  async function admitRequest(request: Request): Promise<void> {
+    const { sensorId } = await authenticator.authenticateKey(getBearerToken(request));
+    uploadQueue.assertCapacity(sensorId);
+  }
+
+  const route = implementRoute(ingestContracts.ingestReadings, async ({ body, request }) => {
+    if (body.readings.length > MAX_READINGS_PER_REQUEST) {
+      const detail = `readings has ${body.readings.length} items; the limit is ${MAX_READINGS_PER_REQUEST}.`;
+      throw new ProblemError('payload_too_large', detail);
+    }
+    const device = await authenticator.authenticateKey(getBearerToken(request));
+    const now = context.clock.now().getTime();
+    const readings = body.readings.map(input => ({ input, parsed: parseReading(input, now) }));
+    const result = await uploadQueue.addUpload({ ...device, readings });
+    if (result) return result;
+    authenticator.evictDevice(device);
+    throw createInvalidKeyError();
+  });
+  return [{ ...route, admitRequest }];
+}

@@ -1,0 +1,62 @@
+import type { EntityManager } from 'typeorm';
+import { RowFormat } from '../../database/rowFormat.js';
+import { READING_FORMAT, type WithSensorId } from '../alertEngine/rowFormats.js';
+import type { ReadingValues } from '../alertEngine/rules/types.js';
+import type { Rejection } from './classifyReadings.js';
+
+const MAX_PAYLOAD_LENGTH = 500;
+
+export type ReadingRow = WithSensorId<ReadingValues>;
+export type ReadingKey = Pick<ReadingRow, 'sensorId' | 'at'>;
+
+const KEY_FORMAT = new RowFormat<ReadingKey>({ sensorId: 'uuid', at: 'time' });
+
+const REJECTION_FORMAT = new RowFormat<WithSensorId<{ reason: string; payload: string }>>({
+  sensorId: 'uuid',
+  reason: 'text',
+  payload: 'text',
+});
+
+const FIND_READINGS = `
+  SELECT ${READING_FORMAT.buildSelectList('reading')}
+  FROM ${KEY_FORMAT.input} JOIN reading USING (sensor_id, at)`;
+
+const INSERT_READINGS = `
+  INSERT INTO reading (${READING_FORMAT.columnList}) SELECT * FROM ${READING_FORMAT.input}`;
+
+const INSERT_REJECTIONS = `
+  INSERT INTO rejected_reading (${REJECTION_FORMAT.columnList}, received_at)
+  SELECT input.*, $${REJECTION_FORMAT.columnCount + 1} FROM ${REJECTION_FORMAT.input}`;
+
+/** Omits nested values, because JSON.stringify overflows the stack on deep nesting. */
+function formatPayload(input: unknown): string {
+  const json = JSON.stringify(input, (_key, value: unknown) =>
+    value !== input && value instanceof Object ? '[nested value]' : value
+  );
+  return json.slice(0, MAX_PAYLOAD_LENGTH);
+}
+
+export async function findReadings(
+  manager: EntityManager,
+  keys: ReadingKey[]
+): Promise<ReadingRow[]> {
+  if (keys.length === 0) return [];
+  return manager.query(FIND_READINGS, KEY_FORMAT.createParameters(keys));
+}
+
+export function insertReadings(manager: EntityManager, rows: ReadingRow[]): Promise<void> {
+  return READING_FORMAT.writeRows(manager, INSERT_READINGS, rows);
+}
+
+export function insertRejections(
+  manager: EntityManager,
+  rejections: WithSensorId<Rejection>[],
+  receivedAt: Date
+): Promise<void> {
+  const rows = rejections.map(({ sensorId, reason, input }) => ({
+    sensorId,
+    reason,
+    payload: formatPayload(input),
+  }));
+  return REJECTION_FORMAT.writeRows(manager, INSERT_REJECTIONS, rows, [receivedAt]);
+}
