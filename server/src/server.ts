@@ -8,6 +8,7 @@ import { connectMigratedDatabase } from './database/dataSource.js';
 import { startHttpServer, stopHttpServer } from './http/httpServer.js';
 import { DeliveryQueue } from './modules/delivery/deliveryQueue.js';
 import { startDelivery } from './modules/delivery/startDelivery.js';
+import { startOfflineCheck } from './modules/offlineCheck/runOfflineCheck.js';
 
 export interface RunningServer {
   context: ServerContext;
@@ -34,7 +35,7 @@ export async function startServer(
   };
   const httpServer = await startHttpServer(createListener(context), config.HOST, config.PORT);
   await deliveryQueue.start(services.logger);
-  const backgroundLoops = [...startDelivery(context)];
+  const backgroundLoops = [startOfflineCheck(context), ...startDelivery(context)];
 
   async function stopBackgroundLoops(): Promise<void> {
     await Promise.all(backgroundLoops.map(loop => loop.stop()));
