@@ -1,6 +1,5 @@
 import type { Action } from '@reduxjs/toolkit';
 import {
-  all,
   call,
   fork,
   put,
@@ -14,10 +13,10 @@ import {
 import { toApiError } from '~/common/api/ApiError';
 import { callApi, readCache, writeCache } from '~/common/saga/context';
 
-import { repeatInForeground } from '../Connectivity/repeatInForeground';
-import { REFRESH_INTERVAL_MS } from '../Sensor/dashboardSaga';
+import { refreshWhileVisible } from '../Sensor/dashboardSaga';
 import { fetchSensorDetail } from '../Sensor/sensorApi';
 import { getServerNow } from '../Sensor/sensorSaga';
+import { selectFleet, selectLocatedSensor } from '../Sensor/sensorSlice';
 import { getChartResolution, getRangePeriod } from './chartRange';
 import type { Period } from './History';
 import { fetchHistory, fetchReadingsPage } from './historyApi';
@@ -40,6 +39,8 @@ import {
 } from './historySlice';
 
 function* restoreSensor(sensorId: string): SagaGenerator<void> {
+  // The cache may hold a sensor that has since left the user's scope.
+  if ((yield* select(selectFleet)) && !(yield* select(selectLocatedSensor, sensorId))) return;
   const detail = yield* readCache(getSensorCacheEntry(sensorId));
   const history = yield* readCache(getHistoryCacheEntry(sensorId));
   yield* put(sensorRestored({ detail, history }));
@@ -90,12 +91,8 @@ function* loadRange(sensorId: string): SagaGenerator<void> {
 function* keepSensorCurrent(sensorId: string): SagaGenerator<void> {
   yield* takeLatest(sensorRefreshRequested, () => loadDetail(sensorId));
   yield* takeLatest([sensorRefreshRequested.type, rangeChanged.type], () => loadRange(sensorId));
-  yield* all([
-    call(restoreSensor, sensorId),
-    call(repeatInForeground, REFRESH_INTERVAL_MS, function* () {
-      yield* put(sensorRefreshRequested());
-    }),
-  ]);
+  yield* fork(restoreSensor, sensorId);
+  yield* call(refreshWhileVisible, sensorRefreshRequested());
 }
 
 export function* watchHistory(): SagaGenerator<void> {

@@ -1,7 +1,18 @@
-import { call, delay, fork, put, select, takeLatest, type SagaGenerator } from 'typed-redux-saga';
+import type { Action } from '@reduxjs/toolkit';
+import {
+  call,
+  debounce,
+  delay,
+  fork,
+  put,
+  select,
+  takeLatest,
+  type SagaGenerator,
+} from 'typed-redux-saga';
 
 import { SECOND_MS } from '~/common/constants/time';
 
+import { pushReceived } from '../Alarm/alarmSlice';
 import { repeatInForeground } from '../Connectivity/repeatInForeground';
 import { dashboardVisibilityChanged } from './dashboardSlice';
 import { clockTicked, fleetRequested, selectFleetRequest } from './sensorSlice';
@@ -10,8 +21,16 @@ export const REFRESH_INTERVAL_MS = 60 * SECOND_MS;
 
 export const CLOCK_TICK_INTERVAL_MS = 10 * SECOND_MS;
 
-function* requestFleet(): SagaGenerator<void> {
-  yield* put(fleetRequested());
+/** Pushes can arrive by the hundred, and one refresh covers them all. */
+const PUSH_DEBOUNCE_MS = 500;
+
+/** Dispatches `refreshAction` now, on a timer and after a push. Blocks until it is cancelled. */
+export function* refreshWhileVisible(refreshAction: Action): SagaGenerator<void> {
+  function* requestRefresh(): SagaGenerator<void> {
+    yield* put(refreshAction);
+  }
+  yield* debounce(PUSH_DEBOUNCE_MS, pushReceived, requestRefresh);
+  yield* call(repeatInForeground, REFRESH_INTERVAL_MS, requestRefresh);
 }
 
 function* tickClock(): SagaGenerator<never> {
@@ -26,6 +45,6 @@ export function* watchDashboard(): SagaGenerator<void> {
   yield* takeLatest(dashboardVisibilityChanged, function* ({ payload: isVisible }) {
     if (!isVisible) return;
     yield* fork(tickClock);
-    yield* call(repeatInForeground, REFRESH_INTERVAL_MS, requestFleet);
+    yield* call(refreshWhileVisible, fleetRequested());
   });
 }

@@ -1,4 +1,5 @@
-import { fork, put, select, takeLatest, type SagaGenerator } from 'typed-redux-saga';
+import type { Task } from 'redux-saga';
+import { fork, join, put, select, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 
 import { toApiError } from '~/common/api/ApiError';
 import type { TimestampedData } from '~/common/api/RequestState';
@@ -16,7 +17,6 @@ import {
   fleetRestored,
   selectClockOffsetMs,
   selectFleet,
-  selectFleetRequest,
 } from './sensorSlice';
 
 const FLEET_CACHE_ENTRY: StorageEntry<TimestampedData<Fleet>> = { key: 'fleet', version: 1 };
@@ -28,13 +28,10 @@ export function* getServerNow(): SagaGenerator<number> {
 
 function* restoreFleet(): SagaGenerator<void> {
   const cached = yield* readCache(FLEET_CACHE_ENTRY);
-  if (!cached) return;
-  yield* put(fleetRestored(cached));
-  // Without a network, the first request fails before the cache has been read.
-  if ((yield* select(selectFleetRequest)).error) yield* put(clockTicked(Date.now()));
+  if (cached) yield* put(fleetRestored(cached));
 }
 
-function* loadFleet(): SagaGenerator<void> {
+function* loadFleet(restoreTask: Task): SagaGenerator<void> {
   try {
     const received = yield* callApi(fetchFleet);
     const loaded = {
@@ -44,12 +41,14 @@ function* loadFleet(): SagaGenerator<void> {
     yield* put(fleetLoaded(loaded));
     yield* writeCache(FLEET_CACHE_ENTRY, loaded);
   } catch (error) {
+    // Without a network, the first request fails before the cache has been read.
+    yield* join(restoreTask);
     yield* put(fleetFailed(toApiError(error)));
     yield* put(clockTicked(Date.now()));
   }
 }
 
 export function* watchSensors(): SagaGenerator<void> {
-  yield* fork(restoreFleet);
-  yield* takeLatest(fleetRequested, loadFleet);
+  const restoreTask = yield* fork(restoreFleet);
+  yield* takeLatest(fleetRequested, () => loadFleet(restoreTask));
 }

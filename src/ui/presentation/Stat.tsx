@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { ColorName } from '~/common/constants/colors';
 
@@ -9,18 +9,22 @@ interface StatProps {
   label: string;
   value: string;
   color?: ColorName;
+  /** Drawn in place of `value`, which screen readers still read. */
+  children?: ReactNode;
 }
 
 /** A caption above a value. */
-export function Stat({ label, value, color }: StatProps): ReactElement {
+export function Stat({ label, value, color, children }: StatProps): ReactElement {
   return (
     <Column gap="xxs" accessible accessibilityLabel={`${label}: ${value}`}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="label" color={color}>
-        {value}
-      </Text>
+      {children ?? (
+        <Text variant="label" color={color}>
+          {value}
+        </Text>
+      )}
     </Column>
   );
 }

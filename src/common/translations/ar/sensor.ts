@@ -68,7 +68,6 @@ export const arSensor: ArabicTranslation<typeof enSensor> = {
   },
   readings: {
     title: 'القراءات',
-    time: 'الوقت',
     temperature: 'الحرارة',
     above: 'أعلى من الحد',
     below: 'أدنى من الحد',

@@ -65,7 +65,6 @@ export const enSensor = {
   },
   readings: {
     title: 'Readings',
-    time: 'Time',
     temperature: 'Temp.',
     above: 'above the limit',
     below: 'below the limit',

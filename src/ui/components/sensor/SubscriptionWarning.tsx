@@ -1,5 +1,3 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +5,7 @@ import type { SubscriptionStatus } from '~/features/Subscription/getSubscription
 import { Badge } from '~/ui/presentation/Badge';
 import { Row } from '~/ui/presentation/Row';
 
-const APPEARANCES = {
-  expiring_soon: { icon: CalendarClock, tone: 'caution' },
-  expired: { icon: CalendarX, tone: 'danger' },
-} as const;
+import { SUBSCRIPTION_STYLES } from '../subscription/SubscriptionBadge';
 
 /** Renders nothing for an active subscription. */
 export function SubscriptionWarning({
@@ -22,7 +17,7 @@ export function SubscriptionWarning({
   if (status === 'active') return null;
   return (
     <Row>
-      <Badge label={t(`subscription.${status}`)} {...APPEARANCES[status]} />
+      <Badge label={t(`subscription.${status}`)} {...SUBSCRIPTION_STYLES[status]} />
     </Row>
   );
 }

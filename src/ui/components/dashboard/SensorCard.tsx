@@ -1,0 +1,111 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Droplet from 'lucide-react-native/icons/droplet';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '~/common/constants/sizes';
+import { formatPercent, formatTemperature } from '~/common/format/numbers';
+import type { SensorState, SensorStatus } from '~/features/Sensor/Sensor';
+import type { SubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import { Card } from '~/ui/presentation/Card';
+import { Row } from '~/ui/presentation/Row';
+import { Tag } from '~/ui/presentation/Tag';
+import { Text } from '~/ui/presentation/Text';
+
+import { getBatteryColor, getMetricColor } from '../sensor/sensorColors';
+import { SignalBars } from '../sensor/SignalBars';
+import { SubscriptionWarning } from '../sensor/SubscriptionWarning';
+import { TemperatureValue } from '../sensor/TemperatureValue';
+import { StateBadge } from '../StateBadge';
+import { Sparkline } from './Sparkline';
+
+interface SensorCardProps {
+  sensor: SensorStatus;
+  state: SensorState;
+  /** Formatted, so that the card renders only when the text changes. */
+  age: string;
+  subscriptionStatus: SubscriptionStatus;
+  onPress: (sensorId: string) => void;
+}
+
+export const SensorCard = memo(function SensorCard({
+  sensor,
+  state,
+  age,
+  subscriptionStatus,
+  onPress,
+}: SensorCardProps): ReactElement {
+  const { t } = useTranslation(['common', 'sensor']);
+  const language = useLanguage();
+  const { temperature, humidity, battery } = sensor;
+  const signalLevel = state === 'offline' ? 0 : (sensor.signal ?? 0);
+  const batteryColor = getBatteryColor(sensor);
+
+  const sentence = [
+    sensor.name,
+    t(`state.${state}`),
+    temperature !== null && formatTemperature(language, temperature),
+    humidity !== null && `${t('metric.humidity')} ${formatPercent(language, humidity)}`,
+    battery !== null && `${t('metric.battery')} ${formatPercent(language, battery)}`,
+    `${t('metric.signal')} ${t('sensor:signalStrength', { level: signalLevel })}`,
+    age,
+    subscriptionStatus !== 'active' && t(`sensor:subscription.${subscriptionStatus}`),
+  ]
+    .filter(Boolean)
+    .join(t('format.listSeparator'));
+
+  return (
+    <Card
+      testID="sensor-card"
+      accessibilityLabel={sentence}
+      isDanger={state === 'danger'}
+      gap="xs"
+      onPress={() => onPress(sensor.sensorId)}
+      style={styles.card}
+    >
+      <Row gap="sm">
+        <Text variant="label" numberOfLines={2} style={styles.name}>
+          {sensor.name}
+        </Text>
+        <StateBadge state={state} cause={sensor.stateCause} />
+      </Row>
+      <Row gap="md" justify="space-between">
+        <TemperatureValue
+          celsius={temperature}
+          variant="value"
+          color={getMetricColor(sensor, state, 'temperature') ?? 'text'}
+        />
+        <Sparkline sensor={sensor} state={state} />
+      </Row>
+      <Row wrap gap="xs" justify="space-between">
+        <Row gap="md">
+          {humidity !== null && (
+            <Tag
+              icon={Droplet}
+              label={formatPercent(language, humidity)}
+              color={getMetricColor(sensor, state, 'humidity')}
+            />
+          )}
+          <Tag
+            icon={batteryColor ? BatteryLow : BatteryMedium}
+            label={formatPercent(language, battery)}
+            color={batteryColor}
+          />
+          <SignalBars level={signalLevel} />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {age}
+        </Text>
+      </Row>
+      <SubscriptionWarning status={subscriptionStatus} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm, paddingVertical: SPACING.md },
+  name: { flex: 1 },
+});

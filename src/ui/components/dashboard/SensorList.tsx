@@ -1,0 +1,144 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '~/common/constants/sizes';
+import { formatAge } from '~/common/format/durations';
+import type { DashboardRow } from '~/features/Sensor/dashboardRows';
+import { selectDashboardRows } from '~/features/Sensor/dashboardSelectors';
+import { filtersCleared, selectDashboardFilters } from '~/features/Sensor/dashboardSlice';
+import type { Fleet } from '~/features/Sensor/Sensor';
+import { getSubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
+import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import { useServerNow } from '~/ui/hooks/useServerNow';
+import { useToday } from '~/ui/hooks/useToday';
+import { LIST_CONTENT_STYLE } from '~/ui/layouts/ScreenLayout';
+import { Column } from '~/ui/presentation/Column';
+import { EmptyState } from '~/ui/presentation/EmptyState';
+import { RefreshControl } from '~/ui/presentation/RefreshControl';
+import { Row } from '~/ui/presentation/Row';
+import { Tag } from '~/ui/presentation/Tag';
+
+import { ROOM_ICONS } from '../sensorIcons';
+import { LocationFilters } from './LocationFilters';
+import { OverviewRow } from './OverviewRow';
+import { SensorCard } from './SensorCard';
+import { SiteHeading } from './SiteHeading';
+import { SummaryTiles } from './SummaryTiles';
+
+interface SensorListProps {
+  fleet: Fleet;
+  /** Scrolls with the list, above the summary. */
+  banners: ReactNode;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function SensorList({
+  fleet,
+  banners,
+  isRefreshing,
+  onRefresh,
+}: SensorListProps): ReactElement {
+  const { t } = useTranslation(['dashboard', 'sensor']);
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const now = useServerNow();
+  const today = useToday();
+  const rows = useAppSelector(selectDashboardRows);
+  const filters = useAppSelector(selectDashboardFilters);
+
+  const listRef = useRef<FlashListRef<DashboardRow>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
+
+  const openSensor = useCallback(
+    (sensorId: string) => navigation.navigate('SensorDetail', { sensorId }),
+    [navigation]
+  );
+
+  // The first site's heading shares a line with the filters, in the list's header.
+  const [firstRow] = rows;
+  const remainingRows = useMemo(() => rows.slice(1), [rows]);
+
+  function renderRow({ item: row }: { item: DashboardRow }): ReactElement {
+    if (row.type === 'site') {
+      return (
+        <View style={styles.site}>
+          <SiteHeading site={row.site} customer={row.customer} />
+        </View>
+      );
+    }
+    if (row.type === 'room') {
+      return (
+        <View accessible role="heading" style={styles.room}>
+          <Tag icon={ROOM_ICONS[row.room.type]} label={row.room.name} />
+        </View>
+      );
+    }
+    const { lastReadingAt, subscriptionEndDate } = row.sensor;
+    return (
+      <SensorCard
+        sensor={row.sensor}
+        state={row.state}
+        age={
+          lastReadingAt
+            ? formatAge(language, now - Date.parse(lastReadingAt))
+            : t('sensor:status.neverReported')
+        }
+        subscriptionStatus={getSubscriptionStatus(subscriptionEndDate, today)}
+        onPress={openSensor}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={remainingRows}
+      renderItem={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      // A sensor that moves to the top must come into view, not push the list's start away.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+      ListHeaderComponent={
+        <Column gap="sm">
+          {banners}
+          <SummaryTiles />
+          <OverviewRow />
+          <Row style={styles.filters}>
+            {firstRow?.type === 'site' && (
+              <SiteHeading site={firstRow.site} customer={firstRow.customer} />
+            )}
+            <LocationFilters fleet={fleet} />
+          </Row>
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title={t('noMatches')}
+          message={t('noMatchesHint')}
+          action={{ label: t('clearFilters'), onPress: () => dispatch(filtersCleared()) }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // When both do not fit on one line, the filters go above the heading.
+  filters: { flexWrap: 'wrap-reverse', columnGap: SPACING.md },
+  site: { paddingTop: SPACING.md },
+  room: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { COLORS, TINTS } from '~/common/constants/colors';
+import { RADIUS, SPACING } from '~/common/constants/sizes';
+import { selectStateCounts } from '~/features/Sensor/dashboardSelectors';
+import { selectDashboardFilters, stateFilterToggled } from '~/features/Sensor/dashboardSlice';
+import type { SensorState } from '~/features/Sensor/Sensor';
+import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { Icon } from '~/ui/presentation/Icon';
+import { Row } from '~/ui/presentation/Row';
+import { Text } from '~/ui/presentation/Text';
+import { Touchable } from '~/ui/presentation/Touchable';
+
+import { STATE_ICONS } from '../sensorIcons';
+
+const TILE_STATES: SensorState[] = ['danger', 'caution', 'offline', 'normal'];
+
+/** The count of each state. A tile also switches the filter for its state on and off. */
+export function SummaryTiles(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const counts = useAppSelector(selectStateCounts);
+  const selectedState = useAppSelector(root => selectDashboardFilters(root).state);
+
+  return (
+    <Row wrap gap="sm" align="stretch">
+      {TILE_STATES.map(state => {
+        const isSelected = state === selectedState;
+        const color = counts[state] > 0 ? state : 'offline';
+        return (
+          <Touchable
+            key={state}
+            role="checkbox"
+            aria-checked={isSelected}
+            accessibilityLabel={`${t(`state.${state}`)}: ${counts[state]}`}
+            onPress={() => dispatch(stateFilterToggled(state))}
+            style={[
+              styles.tile,
+              isSelected && { borderColor: COLORS[state], backgroundColor: TINTS[state] },
+            ]}
+          >
+            <Row justify="space-between">
+              <Text variant="headline" weight="bold" color={color}>
+                {counts[state]}
+              </Text>
+              <Icon icon={STATE_ICONS[state]} size="sm" color={color} />
+            </Row>
+            <Text variant="caption" color={isSelected ? 'text' : 'textSecondary'}>
+              {t(`state.${state}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+});

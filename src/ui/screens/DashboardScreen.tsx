@@ -1,0 +1,81 @@
+import { useFocusEffect } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatRecentTime } from '~/common/format/dates';
+import { joinWithDots } from '~/common/format/text';
+import { selectStateCounts } from '~/features/Sensor/dashboardSelectors';
+import { dashboardVisibilityChanged, searchQueryChanged } from '~/features/Sensor/dashboardSlice';
+import { fleetRequested, selectFleetRequest } from '~/features/Sensor/sensorSlice';
+import { DashboardContent } from '~/ui/components/dashboard/DashboardContent';
+import { SensorSearch } from '~/ui/components/dashboard/SensorSearch';
+import type { TabScreenProps } from '~/ui/containers/routes';
+import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import { useManualRefresh } from '~/ui/hooks/useManualRefresh';
+import { useServerNow } from '~/ui/hooks/useServerNow';
+import { TabScreenLayout } from '~/ui/layouts/TabScreenLayout';
+import { IconButton } from '~/ui/presentation/IconButton';
+
+export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const language = useLanguage();
+  const now = useServerNow();
+  const dispatch = useAppDispatch();
+  const request = useManualRefresh(useAppSelector(selectFleetRequest), () =>
+    dispatch(fleetRequested())
+  );
+  const sensorCount = useAppSelector(state =>
+    Object.values(selectStateCounts(state)).reduce((sum, count) => sum + count)
+  );
+  const [isSearching, setIsSearching] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(dashboardVisibilityChanged(true));
+      return () => dispatch(dashboardVisibilityChanged(false));
+    }, [dispatch])
+  );
+
+  function toggleSearch(): void {
+    if (isSearching) dispatch(searchQueryChanged(''));
+    setIsSearching(!isSearching);
+  }
+
+  const subtitle =
+    request.data &&
+    joinWithDots([
+      t('common:sensorCount', { count: sensorCount }),
+      t('updated', { time: formatRecentTime(language, request.data.serverTime, now) }),
+    ]);
+
+  return (
+    <TabScreenLayout
+      title={t('title')}
+      subtitle={subtitle ?? undefined}
+      actions={
+        <>
+          <IconButton
+            icon={isSearching ? X : Search}
+            label={t(isSearching ? 'closeSearch' : 'searchSensors')}
+            onPress={toggleSearch}
+          />
+          <IconButton
+            icon={Volume2}
+            isDirectional
+            label={t('muteSettings')}
+            onPress={() => navigation.navigate('MuteSettings')}
+          />
+        </>
+      }
+      toolbar={isSearching && <SensorSearch />}
+      isScrollable={false}
+    >
+      <DashboardContent request={request} />
+    </TabScreenLayout>
+  );
+}

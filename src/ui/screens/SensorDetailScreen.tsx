@@ -1,0 +1,56 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinWithDots } from '~/common/format/text';
+import { RequestBanner } from '~/ui/components/RequestBanner';
+import { RequestContent } from '~/ui/components/RequestContent';
+import { DeviceSection } from '~/ui/components/sensor/DeviceSection';
+import { HistorySection } from '~/ui/components/sensor/HistorySection';
+import { ReadingsSection } from '~/ui/components/sensor/ReadingsSection';
+import { SensorSummary } from '~/ui/components/sensor/SensorSummary';
+import type { RootScreenProps } from '~/ui/containers/routes';
+import { useSensorDetail } from '~/ui/hooks/useSensorDetail';
+import { DetailScreenLayout } from '~/ui/layouts/DetailScreenLayout';
+import { Button } from '~/ui/presentation/Button';
+
+const SKELETON_HEIGHTS = [92, 72, 44, 300];
+
+export function SensorDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SensorDetail'>): ReactElement {
+  const { sensorId } = route.params;
+  const { t } = useTranslation('sensor');
+  const request = useSensorDetail(sensorId);
+  const { data } = request;
+
+  return (
+    <DetailScreenLayout
+      title={data?.sensor.name ?? t('title')}
+      subtitle={joinWithDots([data?.site.name, data?.room.name])}
+      onBack={navigation.goBack}
+      isScrollable={data !== null}
+      isRefreshing={request.isRefreshing}
+      onRefresh={request.refresh}
+    >
+      <RequestContent request={request} skeletonHeights={SKELETON_HEIGHTS}>
+        {view => (
+          <>
+            <RequestBanner request={request} />
+            <SensorSummary {...view} />
+            <HistorySection sensorId={sensorId} />
+            <Button
+              variant="secondary"
+              icon={FileText}
+              label={t('createReport')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Reports', params: { sensorId } })}
+            />
+            <ReadingsSection sensorId={sensorId} />
+            <DeviceSection {...view} />
+          </>
+        )}
+      </RequestContent>
+    </DetailScreenLayout>
+  );
+}
