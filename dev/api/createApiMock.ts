@@ -3,6 +3,7 @@ import { mockAlarmRoutes } from './handlers/alarm';
 import { mockAuthRoutes } from './handlers/auth';
 import { mockMuteRoutes } from './handlers/mute';
 import { mockOverviewRoutes } from './handlers/overview';
+import { mockSensorRoutes } from './handlers/sensor';
 import { mockSubscriptionRoutes } from './handlers/subscription';
 
 /** An API mock whose routes answer with the fixtures. */
@@ -12,6 +13,7 @@ export function createApiMock(): ApiMock {
   mockAuthRoutes(apiMock);
   mockMuteRoutes(apiMock);
   mockOverviewRoutes(apiMock);
+  mockSensorRoutes(apiMock);
   mockSubscriptionRoutes(apiMock);
   return apiMock;
 }

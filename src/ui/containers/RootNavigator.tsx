@@ -9,6 +9,7 @@ import { ForgotPasswordScreen } from '~/ui/screens/ForgotPasswordScreen';
 import { OverviewCustomerScreen } from '~/ui/screens/OverviewCustomerScreen';
 import { OverviewScreen } from '~/ui/screens/OverviewScreen';
 import { OverviewSiteScreen } from '~/ui/screens/OverviewSiteScreen';
+import { SensorDetailScreen } from '~/ui/screens/SensorDetailScreen';
 import { SignInScreen } from '~/ui/screens/SignInScreen';
 import { SubscriptionDetailScreen } from '~/ui/screens/SubscriptionDetailScreen';
 
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
           <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
           <Stack.Screen name="Overview" component={OverviewScreen} />
           <Stack.Screen name="OverviewCustomer" component={OverviewCustomerScreen} />

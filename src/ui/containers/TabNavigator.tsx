@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { selectIsManagerOrOwner } from '~/features/Auth/authSlice';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { DashboardScreen } from '~/ui/screens/DashboardScreen';
 import { SettingsScreen } from '~/ui/screens/SettingsScreen';
 import { SubscriptionsScreen } from '~/ui/screens/SubscriptionsScreen';
 
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactElement {
   const isManagerOrOwner = useAppSelector(selectIsManagerOrOwner);
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
       {isManagerOrOwner && <Tab.Screen name="Subscriptions" component={SubscriptionsScreen} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
