@@ -96,11 +96,9 @@ test('the link in the reset e-mail sets a password that signs in', async ({ page
   const [mail] = await backend.getMails(user.email);
 
   await page.goto(String(mail?.text.match(/http:\S+/)));
-  for (const input of await page.locator('input[type=password]').all()) {
-    await input.fill(newPassword);
-  }
-  await page.getByRole('button').click();
-  await expect(page.locator('form')).toHaveCount(0);
+  await page.getByLabel('New password').fill(newPassword);
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(page.getByRole('heading', { name: 'Password saved' })).toBeVisible();
 
   await page.goto('/');
   await submitSignIn(page, user.email, newPassword);

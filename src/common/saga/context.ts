@@ -3,7 +3,7 @@ import { call, getContext, type SagaGenerator } from 'typed-redux-saga';
 import type { ApiClient } from '../api/ApiClient';
 import type { Services } from '../services/Services';
 import type { CacheStorage } from '../storage/cacheStorage';
-import type { DurableStorage } from '../storage/durableStorage';
+import type { DurableStorage, ValueUpdater } from '../storage/durableStorage';
 import type { StorageEntry } from '../storage/StorageEntry';
 
 /** Available to every saga. */
@@ -62,6 +62,15 @@ export function* writeDurable<Value>(
 ): SagaGenerator<void> {
   const durableStorage = yield* getContextValue('durableStorage');
   yield* waitForPromise(durableStorage.write(entry, value));
+}
+
+/** Returns the changed value once it is on disk. Throws when it cannot be stored. */
+export function* updateDurable<Value>(
+  entry: StorageEntry<Value>,
+  changeValue: ValueUpdater<Value>
+): SagaGenerator<Value> {
+  const durableStorage = yield* getContextValue('durableStorage');
+  return yield* waitForPromise(durableStorage.update(entry, changeValue));
 }
 
 // `call` cannot infer the result of a promise whose type is a type parameter.

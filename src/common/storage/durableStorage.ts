@@ -3,12 +3,16 @@ import type { CacheStorage } from './cacheStorage';
 import { createSerialQueue } from './createSerialQueue';
 import type { StorageEntry } from './StorageEntry';
 
+export type ValueUpdater<Value> = (value: Value | undefined) => Value;
+
 /** One user's data that exists nowhere else. Signing out does not clear it. */
 export interface DurableStorage {
   /** Rejects when the storage is unreadable, so that the caller does not overwrite the entry. */
   read<Value>(entry: StorageEntry<Value>): Promise<Value | undefined>;
   /** Resolves once the value is on disk, and rejects when it cannot be stored. */
   write<Value>(entry: StorageEntry<Value>, value: Value): Promise<void>;
+  /** Reads, changes and writes the value with no other access in between. Resolves to the result. */
+  update<Value>(entry: StorageEntry<Value>, changeValue: ValueUpdater<Value>): Promise<Value>;
 }
 
 interface VersionedValue<Value> {
@@ -57,9 +61,18 @@ export function createDurableStorage(
     }
   }
 
+  function writeValue<Value>({ key, version }: StorageEntry<Value>, value: Value): Promise<void> {
+    return writeItem(getStorageKey(key), JSON.stringify({ version, value }));
+  }
+
   return {
     read: entry => enqueue(() => readValue(entry)),
-    write: ({ key, version }, value) =>
-      enqueue(() => writeItem(getStorageKey(key), JSON.stringify({ version, value }))),
+    write: (entry, value) => enqueue(() => writeValue(entry, value)),
+    update: (entry, changeValue) =>
+      enqueue(async () => {
+        const value = changeValue(await readValue(entry));
+        await writeValue(entry, value);
+        return value;
+      }),
   };
 }
