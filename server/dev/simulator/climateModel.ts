@@ -1,0 +1,74 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/clock.js';
+import type { ReadingValues } from '../../src/modules/alertEngine/rules/types.js';
+import type { DemoDevice } from '../demo/demoFleet.js';
+import type { Fault } from '../demo/demoTypes.js';
+
+/** The time constant with which a probe follows the air around it. */
+const PROBE_LAG_MS = 15 * MINUTE_MS;
+
+const DOOR_OPEN_MS = 5 * MINUTE_MS;
+const DOOR_OPENINGS_PER_HOUR = 0.3;
+const WORKING_HOURS_UTC = { from: 6, until: 16 };
+
+/** A fault damps the cycle, so that the value stays on one side of a limit. */
+const FAULT_CYCLE_FACTOR = 0.15;
+
+/** Returns a value in [0, 1) that depends only on the arguments. */
+function getPseudoRandom(deviceIndex: number, sequence: number): number {
+  const value = Math.sin(deviceIndex * 12.9898 + (sequence % 100_003) * 78.233) * 43_758.5453;
+  return value - Math.floor(value);
+}
+
+/** Returns the cycle's position, from −1 to 1. A slower wave varies its length. */
+function getCycle({ index, room }: DemoDevice, atMs: number): number {
+  const phase = (2 * Math.PI * atMs) / (room.profile.cycleMin * MINUTE_MS) + index;
+  return Math.sin(phase + 0.6 * Math.sin(phase / 4.3));
+}
+
+function isDoorOpen({ index }: DemoDevice, atMs: number): boolean {
+  const hourIndex = Math.floor(atMs / HOUR_MS);
+  const hourOfDay = hourIndex % 24;
+  return (
+    hourOfDay >= WORKING_HOURS_UTC.from &&
+    hourOfDay < WORKING_HOURS_UTC.until &&
+    atMs % HOUR_MS < DOOR_OPEN_MS &&
+    getPseudoRandom(index, hourIndex) < DOOR_OPENINGS_PER_HOUR
+  );
+}
+
+function getAirTemperature(device: DemoDevice, atMs: number, fault?: Fault): number {
+  const { setpoint, cycleAmplitude, doorOffset } = device.room.profile;
+  const cycle = cycleAmplitude * getCycle(device, atMs);
+  if (fault?.temperature !== undefined) return fault.temperature + FAULT_CYCLE_FACTOR * cycle;
+  return setpoint + cycle + (isDoorOpen(device, atMs) ? doorOffset : 0);
+}
+
+function getAirHumidity(device: DemoDevice, atMs: number, fault?: Fault): number | null {
+  const humidity = fault?.humidity ?? device.room.profile.humidity;
+  if (humidity === null) return null;
+  return humidity - 2.5 * getCycle(device, atMs) + 2 * Math.sin(atMs / DAY_MS + device.index);
+}
+
+function approachValue(previous: number | null | undefined, target: number, elapsedMs: number): number {
+  const remainder = ((previous ?? target) - target) * Math.exp(-elapsedMs / PROBE_LAG_MS);
+  return Math.round((target + remainder) * 100) / 100;
+}
+
+/** Without `previous`, the probe has no lag and shows the air's values at once. */
+export function simulateReading(
+  device: DemoDevice,
+  atMs: number,
+  fault: Fault | undefined,
+  previous?: { at: number; temperature: number | null; humidity: number | null }
+): ReadingValues {
+  const elapsedMs = atMs - (previous?.at ?? atMs);
+  const airTemperature = getAirTemperature(device, atMs, fault);
+  const airHumidity = getAirHumidity(device, atMs, fault);
+  return {
+    at: atMs,
+    temperature: approachValue(previous?.temperature, airTemperature, elapsedMs),
+    humidity: airHumidity === null ? null : approachValue(previous?.humidity, airHumidity, elapsedMs),
+    battery: device.battery ?? 55 + Math.floor(45 * getPseudoRandom(device.index, 1)),
+    signal: 4 - (device.index % 3),
+  };
+}
