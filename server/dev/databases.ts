@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { connectDatabase } from '../src/database/dataSource.js';
 
 /** Returns the address of another database on the PostgreSQL server of `databaseUrl`. */
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
@@ -15,13 +16,12 @@ async function runMaintenanceQuery(
   databaseUrl: string,
   sql: string,
   parameters: unknown[] = []
-): Promise<pg.QueryResult> {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
-  await client.connect();
+): Promise<unknown[]> {
+  const dataSource = await connectDatabase(replaceDatabaseName(databaseUrl, 'postgres'));
   try {
-    return await client.query(sql, parameters);
+    return await dataSource.query(sql, parameters);
   } finally {
-    await client.end();
+    await dataSource.destroy();
   }
 }
 
@@ -33,7 +33,7 @@ export async function ensureDatabase(databaseUrl: string, templateUrl?: string):
     'SELECT FROM pg_database WHERE datname = $1',
     [name]
   );
-  if (existing.rowCount) return;
+  if (existing.length > 0) return;
   const templateName = templateUrl ? getDatabaseName(templateUrl) : 'template0';
   await runMaintenanceQuery(
     databaseUrl,

@@ -21,7 +21,8 @@ const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 function createDevMailer({ SMTP_URL, MAIL_FROM }: Config): Mailer {
   if (SMTP_URL && MAIL_FROM) return createSmtpMailer(SMTP_URL, MAIL_FROM);
   return {
-    send: async ({ to, subject, text }) => console.log(`\nE-mail to ${to}: ${subject}\n\n${text}\n`),
+    send: async ({ to, subject, text }) =>
+      console.log(`\nE-mail to ${to}: ${subject}\n\n${text}\n`),
   };
 }
 

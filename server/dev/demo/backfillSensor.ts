@@ -4,7 +4,10 @@ import { DAY_MS, MINUTE_MS } from '../../src/clock.js';
 import { Alert } from '../../src/modules/alert/alert.entity.js';
 import { AlertAction } from '../../src/modules/alert/alertAction.entity.js';
 import { lockAndLoadSensors } from '../../src/modules/alertEngine/loadSensors.js';
-import { evaluateOfflineDeadline, evaluateReadings } from '../../src/modules/alertEngine/rules/evaluate.js';
+import {
+  evaluateOfflineDeadline,
+  evaluateReadings,
+} from '../../src/modules/alertEngine/rules/evaluate.js';
 import type { ReadingValues, SensorSnapshot } from '../../src/modules/alertEngine/rules/types.js';
 import { saveEvaluations } from '../../src/modules/alertEngine/saveEvaluations.js';
 import { insertReadings } from '../../src/modules/ingest/readingStore.js';
@@ -96,7 +99,10 @@ export async function backfillSensor(
   const period = { fromMs, untilMs: until.getTime() };
 
   const { snapshot, readings } = replayPeriod(device, stored, period, nowMs);
-  await insertReadings(manager, readings.map(reading => ({ sensorId, ...reading })));
+  await insertReadings(
+    manager,
+    readings.map(reading => ({ sensorId, ...reading }))
+  );
   await saveEvaluations(manager, [{ stored, result: snapshot }], now);
   await manager.update(Alert, { sensorId, raisedAt: now }, { raisedAt: () => 'started_at' });
   await respondToIncidents(manager, sensorId, device, period, nowMs);

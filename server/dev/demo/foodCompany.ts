@@ -12,22 +12,50 @@ export const FOOD_COMPANY: DemoCustomer = {
       subscription: { plan: 'Enterprise', endsInDays: 310 },
       rooms: [
         {
-          name: 'Milk cold room', type: 'cold_room', profile: PROFILES.fridge,
+          name: 'Milk cold room',
+          type: 'cold_room',
+          profile: PROFILES.fridge,
           sensors: [
             { name: 'Tank side' },
-            { name: 'Pallet row A', incidents: [{ startedHoursAgo: 170, durationMin: 90, temperature: 11, note: 'Evaporator fan had iced up. Technician cleared it.' }] },
+            {
+              name: 'Pallet row A',
+              incidents: [
+                {
+                  startedHoursAgo: 170,
+                  durationMin: 90,
+                  temperature: 11,
+                  note: 'Evaporator fan had iced up. Technician cleared it.',
+                },
+              ],
+            },
             { name: 'Pallet row B', battery: 14 },
           ],
         },
         {
-          name: 'Ice cream freezer', type: 'freezer', profile: PROFILES.freezer,
+          name: 'Ice cream freezer',
+          type: 'freezer',
+          profile: PROFILES.freezer,
           sensors: [
-            { name: 'Entrance', incidents: [{ startedHoursAgo: 3, temperature: -12.4, note: 'Door seal is torn. Technician called, and pallets moved to the far wall.' }] },
+            {
+              name: 'Entrance',
+              incidents: [
+                {
+                  startedHoursAgo: 3,
+                  temperature: -12.4,
+                  note: 'Door seal is torn. Technician called, and pallets moved to the far wall.',
+                },
+              ],
+            },
             { name: 'Far wall' },
             { name: 'Mezzanine' },
           ],
         },
-        { name: 'Packaging store', type: 'store', profile: PROFILES.ambient, sensors: [{ name: 'Carton racks' }, { name: 'Label shelf' }] },
+        {
+          name: 'Packaging store',
+          type: 'store',
+          profile: PROFILES.ambient,
+          sensors: [{ name: 'Carton racks' }, { name: 'Label shelf' }],
+        },
       ],
     },
     {
@@ -35,15 +63,37 @@ export const FOOD_COMPANY: DemoCustomer = {
       branchCode: 'ED-02',
       subscription: { plan: 'Standard', endsInDays: 95 },
       rooms: [
-        { name: 'Produce cold room', type: 'cold_room', profile: PROFILES.fridge, sensors: [{ name: 'Fruit bay' }, { name: 'Vegetable bay' }] },
         {
-          name: 'Delivery vans', type: 'other', profile: PROFILES.fridge,
+          name: 'Produce cold room',
+          type: 'cold_room',
+          profile: PROFILES.fridge,
+          sensors: [{ name: 'Fruit bay' }, { name: 'Vegetable bay' }],
+        },
+        {
+          name: 'Delivery vans',
+          type: 'other',
+          profile: PROFILES.fridge,
           sensors: [
-            { name: 'Van 1', incidents: [{ startedHoursAgo: 75, durationMin: 360, isSilent: true, note: 'Van was in the workshop, empty.' }] },
+            {
+              name: 'Van 1',
+              incidents: [
+                {
+                  startedHoursAgo: 75,
+                  durationMin: 360,
+                  isSilent: true,
+                  note: 'Van was in the workshop, empty.',
+                },
+              ],
+            },
             { name: 'Van 2' },
           ],
         },
-        { name: 'IT room', type: 'server_room', profile: PROFILES.serverRoom, sensors: [{ name: 'Rack inlet' }, { name: 'UPS corner' }] },
+        {
+          name: 'IT room',
+          type: 'server_room',
+          profile: PROFILES.serverRoom,
+          sensors: [{ name: 'Rack inlet' }, { name: 'UPS corner' }],
+        },
       ],
     },
   ],

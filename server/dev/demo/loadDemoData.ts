@@ -5,6 +5,10 @@ import { Alert } from '../../src/modules/alert/alert.entity.js';
 import { changeSensorLimits } from '../../src/modules/alertEngine/changeSensorLimits.js';
 import { retireSensor } from '../../src/modules/alertEngine/retireSensor.js';
 import { DeliveryQueue } from '../../src/modules/delivery/deliveryQueue.js';
+import {
+  OFFLINE_CHECK_ID,
+  OfflineCheck,
+} from '../../src/modules/offlineCheck/offlineCheck.entity.js';
 import { Subscription } from '../../src/modules/subscription/subscription.entity.js';
 import { User } from '../../src/modules/user/user.entity.js';
 import { backfillSensor } from './backfillSensor.js';
@@ -36,10 +40,20 @@ async function replayAdministration(
 async function advanceToNow(manager: EntityManager, now: Date): Promise<void> {
   for (const { sensor, device } of await findDemoSensors(manager)) {
     await backfillSensor(manager, sensor.id, device, now, now);
-    await manager.update(Subscription, sensor.subscriptionId, getSubscriptionDates(device.site, now));
+    await manager.update(
+      Subscription,
+      sensor.subscriptionId,
+      getSubscriptionDates(device.site, now)
+    );
   }
   // Reminders and escalations count from now. Otherwise each ongoing alert would ring at once.
-  await manager.update(Alert, { endedAt: IsNull(), notifiedAt: Not(IsNull()) }, { notifiedAt: now });
+  await manager.update(
+    Alert,
+    { endedAt: IsNull(), notifiedAt: Not(IsNull()) },
+    { notifiedAt: now }
+  );
+  // The downtime is filled in, so the offline check needs no grace period after it.
+  await manager.delete(OfflineCheck, OFFLINE_CHECK_ID);
 }
 
 /**
@@ -52,7 +66,11 @@ export async function loadDemoData(databaseUrl: string, now: Date): Promise<void
     await dataSource.transaction(async manager => {
       if (!(await manager.existsBy(User, { email: DEMO_OWNER.email }))) {
         await createDemoRecords(manager, now);
-        await replayAdministration(manager, new DeliveryQueue(databaseUrl, { now: () => now }), now);
+        await replayAdministration(
+          manager,
+          new DeliveryQueue(databaseUrl, { now: () => now }),
+          now
+        );
       }
       await advanceToNow(manager, now);
     });

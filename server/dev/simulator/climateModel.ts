@@ -49,7 +49,11 @@ function getAirHumidity(device: DemoDevice, atMs: number, fault?: Fault): number
   return humidity - 2.5 * getCycle(device, atMs) + 2 * Math.sin(atMs / DAY_MS + device.index);
 }
 
-function approachValue(previous: number | null | undefined, target: number, elapsedMs: number): number {
+function approachValue(
+  previous: number | null | undefined,
+  target: number,
+  elapsedMs: number
+): number {
   const remainder = ((previous ?? target) - target) * Math.exp(-elapsedMs / PROBE_LAG_MS);
   return Math.round((target + remainder) * 100) / 100;
 }
@@ -67,7 +71,8 @@ export function simulateReading(
   return {
     at: atMs,
     temperature: approachValue(previous?.temperature, airTemperature, elapsedMs),
-    humidity: airHumidity === null ? null : approachValue(previous?.humidity, airHumidity, elapsedMs),
+    humidity:
+      airHumidity === null ? null : approachValue(previous?.humidity, airHumidity, elapsedMs),
     battery: device.battery ?? 55 + Math.floor(45 * getPseudoRandom(device.index, 1)),
     signal: 4 - (device.index % 3),
   };

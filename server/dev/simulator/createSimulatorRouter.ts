@@ -17,7 +17,9 @@ export function createSimulatorRouter(simulator: Simulator): Router {
 
     const sensors = await simulator.listSensors();
     const selector = command.sensor.toLowerCase();
-    const match = sensors.find(({ sensor }) => [sensor.imei, sensor.name.toLowerCase()].includes(selector));
+    const match = sensors.find(({ sensor }) =>
+      [sensor.imei, sensor.name.toLowerCase()].includes(selector)
+    );
     if (!match) {
       const heading = `No simulated sensor has the name or IMEI "${command.sensor}". Choose one of:`;
       return void response.status(404).send([heading, ...sensors.map(describeSensor)].join('\n'));

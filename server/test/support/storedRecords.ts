@@ -50,6 +50,7 @@ export function insertAlert(
       peakValue: 10.4,
       threshold: 8,
       startedAt: clock.now(),
+      lastBreachAt: clock.now(),
       endedAt: clock.now(),
       raisedAt: clock.now(),
       ...values,

@@ -136,7 +136,12 @@ describe('GET /alerts/{id}', () => {
   it('is muted only for the user whose mute covers the time it was raised', async () => {
     const { organisation, user, addAlert } = await createFixture();
     const colleague = await createUser(server, organisation);
-    const mute = { id: randomUUID(), kind: 'alarms', from: toTime('12:00'), until: toTime('13:00') };
+    const mute = {
+      id: randomUUID(),
+      kind: 'alarms',
+      from: toTime('12:00'),
+      until: toTime('13:00'),
+    };
     await server.sendAs(user, 'post', '/mutes', mute);
     const alert = await addAlert({ raisedAt: toTime('12:30') });
 

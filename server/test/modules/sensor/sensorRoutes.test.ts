@@ -21,7 +21,9 @@ async function createFixture() {
 describe('GET /sensors/status', () => {
   it("gives a sensor's newest reading with its limits and the end of its subscription", async () => {
     const { sensor, getBody } = await createFixture();
-    await postReadings(server, sensor, [{ temperature: 4.6, humidity: 52, battery: 88, signal: 3 }]);
+    await postReadings(server, sensor, [
+      { temperature: 4.6, humidity: 52, battery: 88, signal: 3 },
+    ]);
 
     const { items } = await getBody('/sensors/status');
 
@@ -110,7 +112,9 @@ describe('GET /sensors/retired', () => {
 
     const { items } = await getBody('/sensors/retired');
 
-    expect(items).toMatchObject([{ sensorId: sensor.id, retiredAt: TEST_START_TIME.toISOString() }]);
+    expect(items).toMatchObject([
+      { sensorId: sensor.id, retiredAt: TEST_START_TIME.toISOString() },
+    ]);
   });
 });
 

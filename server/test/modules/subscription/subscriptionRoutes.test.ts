@@ -37,7 +37,11 @@ describe('GET /subscriptions', () => {
   it('lists the earliest end date first', async () => {
     const { customer, getBody } = await createFixture();
     const period = { startDate: '2025-06-01', endDate: '2026-05-31' };
-    await server.manager.insert(Subscription, { customerId: customer.id, plan: 'Basic', ...period });
+    await server.manager.insert(Subscription, {
+      customerId: customer.id,
+      plan: 'Basic',
+      ...period,
+    });
 
     const { items } = await getBody('/subscriptions');
 
