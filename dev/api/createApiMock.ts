@@ -1,5 +1,6 @@
 import { ApiMock } from './ApiMock';
 import { mockAlarmRoutes } from './handlers/alarm';
+import { mockAlertRoutes } from './handlers/alert';
 import { mockAuthRoutes } from './handlers/auth';
 import { mockMuteRoutes } from './handlers/mute';
 import { mockOverviewRoutes } from './handlers/overview';
@@ -10,6 +11,7 @@ import { mockSubscriptionRoutes } from './handlers/subscription';
 export function createApiMock(): ApiMock {
   const apiMock = new ApiMock();
   mockAlarmRoutes(apiMock);
+  mockAlertRoutes(apiMock);
   mockAuthRoutes(apiMock);
   mockMuteRoutes(apiMock);
   mockOverviewRoutes(apiMock);

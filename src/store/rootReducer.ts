@@ -2,11 +2,19 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { alarmSlice } from '~/features/Alarm/alarmSlice';
 import { deviceSlice } from '~/features/Alarm/deviceSlice';
+import { alertResponseSlice } from '~/features/Alert/alertResponseSlice';
+import {
+  alertChartSlice,
+  alertDetailSlice,
+  alertPageSlice,
+  alertSlice,
+} from '~/features/Alert/alertSlice';
 import { authSlice, signedOut } from '~/features/Auth/authSlice';
 import { passwordResetSlice } from '~/features/Auth/passwordResetSlice';
 import { connectivitySlice } from '~/features/Connectivity/connectivitySlice';
 import { historySlice } from '~/features/History/historySlice';
 import { muteSlice } from '~/features/Mute/muteSlice';
+import { offlineQueueSlice } from '~/features/OfflineQueue/offlineQueueSlice';
 import { overviewSlice } from '~/features/Overview/overviewSlice';
 import { dashboardSlice } from '~/features/Sensor/dashboardSlice';
 import { sensorSlice } from '~/features/Sensor/sensorSlice';
@@ -19,12 +27,18 @@ import {
 
 const combinedReducer = combineSlices(
   alarmSlice,
+  alertChartSlice,
+  alertDetailSlice,
+  alertPageSlice,
+  alertResponseSlice,
+  alertSlice,
   authSlice,
   connectivitySlice,
   dashboardSlice,
   deviceSlice,
   historySlice,
   muteSlice,
+  offlineQueueSlice,
   overviewSlice,
   passwordResetSlice,
   sensorSlice,

@@ -3,11 +3,14 @@ import { fork, type SagaGenerator } from 'typed-redux-saga';
 import { runWithRestart, type FeatureSaga } from '~/common/saga/runWithRestart';
 import { watchAlarms } from '~/features/Alarm/alarmSaga';
 import { watchDevice } from '~/features/Alarm/deviceSaga';
+import { watchAlertResponses } from '~/features/Alert/alertResponseSaga';
+import { watchAlerts } from '~/features/Alert/alertSaga';
 import { runAuthentication } from '~/features/Auth/authSaga';
 import { watchPasswordReset } from '~/features/Auth/passwordResetSaga';
 import { watchConnectivity } from '~/features/Connectivity/connectivitySaga';
 import { watchHistory } from '~/features/History/historySaga';
 import { watchMutes } from '~/features/Mute/muteSaga';
+import { watchOfflineQueue } from '~/features/OfflineQueue/offlineQueueSaga';
 import { watchOverview } from '~/features/Overview/overviewSaga';
 import { watchDashboard } from '~/features/Sensor/dashboardSaga';
 import { watchSensors } from '~/features/Sensor/sensorSaga';
@@ -21,6 +24,9 @@ const USER_SAGAS: FeatureSaga[] = [
   watchDashboard,
   watchSparklines,
   watchHistory,
+  watchAlerts,
+  watchAlertResponses,
+  watchOfflineQueue,
   watchAlarms,
   watchDevice,
   watchMutes,

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { selectUser } from '~/features/Auth/authSlice';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useReducedMotion } from '~/ui/hooks/useReducedMotion';
+import { AlertDetailScreen } from '~/ui/screens/AlertDetailScreen';
 import { ForgotPasswordScreen } from '~/ui/screens/ForgotPasswordScreen';
 import { OverviewCustomerScreen } from '~/ui/screens/OverviewCustomerScreen';
 import { OverviewScreen } from '~/ui/screens/OverviewScreen';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
+          <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
           <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
           <Stack.Screen name="Overview" component={OverviewScreen} />
           <Stack.Screen name="OverviewCustomer" component={OverviewCustomerScreen} />

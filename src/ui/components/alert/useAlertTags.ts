@@ -1,0 +1,38 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDuration } from '~/common/format/durations';
+import { needsNote, type Alert } from '~/features/Alert/Alert';
+import { selectIsAlertMuted } from '~/features/Mute/muteSelectors';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import type { Tag } from '~/ui/presentation/Tag';
+
+export function useAlertTags(alert: Alert): ComponentProps<typeof Tag>[] {
+  const { t } = useTranslation('alert');
+  const language = useLanguage();
+  const isMuted = useAppSelector(
+    state => alert.muted || selectIsAlertMuted(state, alert.severity, Date.parse(alert.raisedAt))
+  );
+  const hasPendingResponse =
+    alert.isAcknowledgePending ||
+    alert.isResolvePending ||
+    alert.actions.some(note => note.isPending);
+
+  const tags: ComponentProps<typeof Tag>[] = [];
+  if (alert.endedAt) {
+    const durationMs = Date.parse(alert.endedAt) - Date.parse(alert.startedAt);
+    const duration = formatDuration(language, durationMs);
+    tags.push({ label: t('endedAfter', { duration }), icon: Timer });
+  }
+  if (needsNote(alert)) {
+    tags.push({ label: t('needsNote'), icon: MessageSquareWarning, color: 'caution' });
+  }
+  if (isMuted) tags.push({ label: t('muted'), icon: BellOff });
+  if (hasPendingResponse) tags.push({ label: t('waitingToSend'), icon: CloudUpload });
+  return tags;
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAlertPageId } from '~/features/Alert/alertApi';
+import { selectAlertList } from '~/features/Alert/alertSelectors';
+import { alertPageSlice, selectAlertFilter } from '~/features/Alert/alertSlice';
+import { AlertFilters } from '~/ui/components/alert/AlertFilters';
+import { AlertListView } from '~/ui/components/alert/AlertListView';
+import { MuteSettingsButton } from '~/ui/components/MuteSettingsButton';
+import { RequestContent } from '~/ui/components/RequestContent';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useRequest } from '~/ui/hooks/useRequest';
+import { TabScreenLayout } from '~/ui/layouts/TabScreenLayout';
+
+export function AlertsScreen(): ReactElement {
+  const { t } = useTranslation('alert');
+  const firstPageId = getAlertPageId(useAppSelector(selectAlertFilter), 1);
+  const list = useAppSelector(selectAlertList);
+  const request = {
+    ...useRequest(alertPageSlice, firstPageId),
+    data: list.updatedAt === null ? null : list,
+    updatedAt: list.updatedAt,
+  };
+
+  return (
+    <TabScreenLayout
+      title={t('title')}
+      actions={<MuteSettingsButton />}
+      toolbar={<AlertFilters />}
+      isScrollable={false}
+    >
+      <RequestContent request={request} skeletonHeights={[96, 96, 96, 96]}>
+        {() => <AlertListView key={firstPageId} request={request} list={list} />}
+      </RequestContent>
+    </TabScreenLayout>
+  );
+}
