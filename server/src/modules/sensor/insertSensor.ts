@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
+import { insertInBatches } from '../../database/insertInBatches.js';
 import { generateSecretToken, hashSecretToken } from '../../secretToken.js';
 import { Sensor } from './sensor.entity.js';
 import { SensorLimit } from './sensorLimit.entity.js';
@@ -6,21 +8,36 @@ import { SensorStatus } from './sensorStatus.entity.js';
 
 export type NewSensor = Omit<Sensor, 'id' | 'deviceKeyHash' | 'retiredAt'>;
 
-/** Stores a validated sensor with its first limits and its empty status. Run it in a transaction. */
+export interface InsertedSensor {
+  sensor: Sensor;
+  deviceKey: string;
+}
+
+/** Stores validated sensors with their first limits and empty statuses. Run it in a transaction. */
+export async function insertSensors(
+  manager: EntityManager,
+  newSensors: NewSensor[],
+  now: Date
+): Promise<InsertedSensor[]> {
+  const insertedSensors = newSensors.map(values => {
+    const deviceKey = generateSecretToken();
+    const deviceKeyHash = hashSecretToken(deviceKey);
+    return { sensor: { id: randomUUID(), ...values, deviceKeyHash, retiredAt: null }, deviceKey };
+  });
+  const sensors = insertedSensors.map(({ sensor }) => sensor);
+  const limits = sensors.map(sensor => ({ ...sensor, sensorId: sensor.id, validFrom: now }));
+  const statuses = sensors.map(sensor => ({ sensorId: sensor.id }));
+  await insertInBatches(manager, Sensor, sensors);
+  await insertInBatches(manager, SensorLimit, limits);
+  await insertInBatches(manager, SensorStatus, statuses);
+  return insertedSensors;
+}
+
 export async function insertSensor(
   manager: EntityManager,
   values: NewSensor,
   now: Date
-): Promise<{ sensor: Sensor; deviceKey: string }> {
-  const deviceKey = generateSecretToken();
-  const sensor = await manager.save(
-    manager.create(Sensor, {
-      ...values,
-      deviceKeyHash: hashSecretToken(deviceKey),
-      retiredAt: null,
-    })
-  );
-  await manager.insert(SensorLimit, { ...values, sensorId: sensor.id, validFrom: now });
-  await manager.insert(SensorStatus, { sensorId: sensor.id });
-  return { sensor, deviceKey };
+): Promise<InsertedSensor> {
+  const [insertedSensor] = await insertSensors(manager, [values], now);
+  return insertedSensor as InsertedSensor;
 }
