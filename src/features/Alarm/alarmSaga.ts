@@ -12,6 +12,7 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 
+import { SINGLETON_ID } from '~/common/api/createRequestSlice';
 import { callApi, getServices } from '~/common/saga/context';
 import { takeEveryEvent } from '~/common/saga/takeEveryEvent';
 import type { PushData, PushMessage } from '~/common/services/PushGateway';
@@ -19,7 +20,7 @@ import { i18n } from '~/common/translations/i18n';
 
 import { deviceRegistered, selectAuthStatus, selectUser } from '../Auth/authSlice';
 import { selectIsAlertMuted } from '../Mute/muteSelectors';
-import { mutesFailed, mutesReceived, mutesRequested } from '../Mute/muteSlice';
+import { serverMutesSlice } from '../Mute/muteSlice';
 import { reportAlarmOpened } from './alarmApi';
 import {
   alarmMuted,
@@ -48,8 +49,8 @@ function* isPushMuted(data: PushData): SagaGenerator<boolean> {
 
 /** The server sends nothing during a mute, so another phone may have cancelled this one. */
 function* ringIfMuteWasCancelled(data: PushData): SagaGenerator<void> {
-  yield* put(mutesRequested());
-  yield* take([mutesReceived.type, mutesFailed.type]);
+  yield* put(serverMutesSlice.requested({ id: SINGLETON_ID }));
+  yield* take([serverMutesSlice.received, serverMutesSlice.failed]);
   if (!(yield* isPushMuted(data))) yield* put(ringStarted(data));
 }
 

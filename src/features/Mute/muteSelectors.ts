@@ -1,15 +1,39 @@
-import type { ApiSchema } from '~/common/api/ApiClient';
+import { createSelector } from '@reduxjs/toolkit';
 
-import { coversTime, getMuteKind } from './Mute';
-import { selectMuteRequest } from './muteSlice';
+import type { ApiSchema } from '~/common/api/ApiClient';
+import { SINGLETON_ID } from '~/common/api/createRequestSlice';
+import type { RequestState } from '~/common/api/RequestState';
+
+import { selectPendingRequests } from '../OfflineQueue/offlineQueueSlice';
+import { mergeQueuedRequests } from './localMutes';
+import { coversTime, getMuteKind, type Mute } from './Mute';
+import { serverMutesSlice } from './muteSlice';
+
+export function selectServerMutes(
+  state: Parameters<typeof serverMutesSlice.selectRequest>[0]
+): RequestState<Mute[]> {
+  return serverMutesSlice.selectRequest(state, SINGLETON_ID);
+}
+
+export const selectLocalMutes = createSelector(
+  [selectServerMutes, selectPendingRequests],
+  ({ data }, queuedRequests) =>
+    mergeQueuedRequests(
+      data ?? [],
+      queuedRequests.map(({ request }) => request)
+    )
+);
 
 /** Whether a mute on this phone covers an alert at `time`, in epoch milliseconds. */
 export function selectIsAlertMuted(
-  state: Parameters<typeof selectMuteRequest>[0],
+  state: Parameters<typeof selectLocalMutes>[0],
   severity: ApiSchema<'AlertSeverity'>,
   time: number
 ): boolean {
-  return (selectMuteRequest(state).data ?? []).some(
-    mute => mute.kind === getMuteKind(severity) && coversTime(mute, time)
+  return selectLocalMutes(state).some(
+    mute =>
+      mute.kind === getMuteKind(severity) &&
+      mute.syncStatus !== 'cancelPending' &&
+      coversTime(mute, time)
   );
 }

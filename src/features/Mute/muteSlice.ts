@@ -1,38 +1,49 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ApiError } from '~/common/api/ApiError';
-import {
-  INITIAL_REQUEST_STATE,
-  type RequestState,
-  type TimestampedData,
-} from '~/common/api/RequestState';
+import { createRequestSlice } from '~/common/api/createRequestSlice';
 
-import type { Mute } from './Mute';
+import type { Mute, MuteKind } from './Mute';
+import type { MutePeriod, MutePreset } from './mutePeriod';
 
-interface MuteState {
-  /** The mutes that the server has. Pending changes are in the offline queue. */
-  request: RequestState<Mute[]>;
+/** The mutes that the server has. Changes that have not reached it are in the offline queue. */
+export const serverMutesSlice = createRequestSlice<'serverMutes', Mute[]>('serverMutes');
+
+interface MuteFormState {
+  /** The kind whose duration the user is choosing. */
+  kind: MuteKind | null;
+  isSaving: boolean;
+  hasSaveFailed: boolean;
 }
 
-const initialState: MuteState = { request: INITIAL_REQUEST_STATE };
+const initialState: MuteFormState = { kind: null, isSaving: false, hasSaveFailed: false };
 
-export const muteSlice = createSlice({
-  name: 'mute',
+export const muteFormSlice = createSlice({
+  name: 'muteForm',
   initialState,
   reducers: {
-    mutesRequested(state) {
-      state.request.isLoading = true;
+    muteFormOpened: (_state, action: PayloadAction<MuteKind>) => ({
+      ...initialState,
+      kind: action.payload,
+    }),
+    muteFormClosed: () => initialState,
+    muteRequested(
+      state,
+      _action: PayloadAction<{ kind: MuteKind; duration: MutePreset | MutePeriod }>
+    ) {
+      state.isSaving = true;
     },
-    mutesReceived(state, action: PayloadAction<TimestampedData<Mute[]>>) {
-      state.request = { ...action.payload, isLoading: false, error: null };
+    /** The payload is the ids of the mutes. */
+    muteCancelRequested(state, _action: PayloadAction<string[]>) {
+      state.hasSaveFailed = false;
     },
-    mutesFailed(state, action: PayloadAction<ApiError>) {
-      state.request.isLoading = false;
-      state.request.error = action.payload;
+    muteSaveFailed(state) {
+      state.isSaving = false;
+      state.hasSaveFailed = true;
     },
   },
-  selectors: { selectMuteRequest: state => state.request },
+  selectors: { selectMuteForm: state => state },
 });
 
-export const { mutesRequested, mutesReceived, mutesFailed } = muteSlice.actions;
-export const { selectMuteRequest } = muteSlice.selectors;
+export const { muteFormOpened, muteFormClosed, muteRequested, muteCancelRequested, muteSaveFailed } =
+  muteFormSlice.actions;
+export const { selectMuteForm } = muteFormSlice.selectors;

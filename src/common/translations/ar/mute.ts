@@ -39,8 +39,8 @@ export const arMute: ArabicTranslation<typeof enMute> = {
     cancelPending: 'قيد الإلغاء',
   },
   notes: {
-    pending: 'بانتظار الاتصال. حتى ذلك الحين يرنّ هاتفك عندما يكون التطبيق مغلقًا.',
-    cancelPending: 'بانتظار الاتصال لإلغاء الكتم. حتى ذلك الحين يبقى هاتفك صامتًا.',
+    pending: 'بانتظار الإرسال. حتى ذلك الحين يرنّ هاتفك عندما يكون التطبيق مغلقًا.',
+    cancelPending: 'الإلغاء بانتظار الإرسال. حتى ذلك الحين يبقى هاتفك صامتًا.',
   },
   cancelMute: 'إلغاء الكتم',
   cancelMuteLabel: 'إلغاء الكتم: {{kind}}، {{period}}',

@@ -38,8 +38,8 @@ export const enMute = {
   },
   notes: {
     pending:
-      'Waiting for a connection. Until then, your phone still sounds when the app is closed.',
-    cancelPending: 'Waiting for a connection to cancel. Until then, your phone stays silent.',
+      'Waiting to be sent. Until then, your phone still sounds when the app is closed.',
+    cancelPending: 'The cancellation is waiting to be sent. Until then, your phone stays silent.',
   },
   cancelMute: 'Cancel mute',
   cancelMuteLabel: 'Cancel mute: {{kind}}, {{period}}',

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatRecentTime } from '~/common/format/dates';
+import { listStartedMutes } from '~/features/Mute/localMutes';
+import { MUTE_KINDS } from '~/features/Mute/Mute';
+import { selectLocalMutes } from '~/features/Mute/muteSelectors';
+import { serverMutesSlice } from '~/features/Mute/muteSlice';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import { useRequest } from '~/ui/hooks/useRequest';
+import { useServerNow } from '~/ui/hooks/useServerNow';
+import { Banner } from '~/ui/presentation/Banner';
+
+/** One banner for each kind that is muted now. */
+export function MuteBanners(): ReactElement[] {
+  const { t } = useTranslation('mute');
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const now = useServerNow();
+  const mutes = useAppSelector(selectLocalMutes);
+  // Another phone of the same user can add or cancel a mute.
+  useRequest(serverMutesSlice);
+
+  return MUTE_KINDS.flatMap(kind => listStartedMutes(mutes, kind, now).slice(0, 1)).map(
+    ({ kind, until, syncStatus }) => (
+      <Banner
+        key={kind}
+        tone={kind === 'alarms' ? 'caution' : 'offline'}
+        icon={VolumeX}
+        title={t(`kinds.${kind}.mutedUntil`, { time: formatRecentTime(language, until, now) })}
+        message={syncStatus === 'synced' ? undefined : t(`notes.${syncStatus}`)}
+        action={{ label: t('change'), onPress: () => navigation.navigate('MuteSettings') }}
+      />
+    )
+  );
+}

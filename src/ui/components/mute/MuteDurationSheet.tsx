@@ -1,0 +1,119 @@
+import { addHours } from 'date-fns/addHours';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { formatDateTime } from '~/common/format/dates';
+import type { MuteKind } from '~/features/Mute/Mute';
+import {
+  getPresetPeriod,
+  MAX_MUTE_DAYS,
+  MUTE_PRESETS,
+  validateMutePeriod,
+  type MutePeriod,
+  type MutePreset,
+} from '~/features/Mute/mutePeriod';
+import { muteFormClosed, muteRequested, selectMuteForm } from '~/features/Mute/muteSlice';
+import { DateTimeField } from '~/ui/components/DateTimeField';
+import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import { BottomSheet } from '~/ui/presentation/BottomSheet';
+import { Button } from '~/ui/presentation/Button';
+import { Column } from '~/ui/presentation/Column';
+import { InlineError } from '~/ui/presentation/InlineError';
+import { ListRow } from '~/ui/presentation/ListRow';
+import { Row } from '~/ui/presentation/Row';
+import { Text } from '~/ui/presentation/Text';
+
+type Choice = MutePreset | 'custom';
+
+const CHOICES: Choice[] = [...MUTE_PRESETS, 'custom'];
+
+const DEFAULT_CUSTOM_HOURS = 2;
+
+export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }): ReactElement {
+  const { t } = useTranslation(['mute', 'common']);
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+  const { isSaving, hasSaveFailed } = useAppSelector(selectMuteForm);
+  const [choice, setChoice] = useState<Choice>('today');
+  const [period, setPeriod] = useState<MutePeriod>(() => {
+    const from = startOfMinute(now);
+    return { from, until: addHours(from, DEFAULT_CUSTOM_HOURS) };
+  });
+  const periodError = choice === 'custom' ? validateMutePeriod(period, now) : null;
+
+  function describeChoice(option: Choice): string {
+    if (option === 'custom') return t('customHint', { maxDays: MAX_MUTE_DAYS });
+    return t('until', { time: formatDateTime(language, getPresetPeriod(option, now).until, now) });
+  }
+
+  const footer = (
+    <>
+      {periodError && (
+        <InlineError message={t(`errors.${periodError}`, { maxDays: MAX_MUTE_DAYS })} />
+      )}
+      {hasSaveFailed && <InlineError message={t('errors.notSaved')} />}
+      <Button
+        label={t(`kinds.${kind}.switch`)}
+        isLoading={isSaving}
+        isDisabled={periodError !== null}
+        onPress={() =>
+          dispatch(muteRequested({ kind, duration: choice === 'custom' ? period : choice }))
+        }
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t(`kinds.${kind}.switch`)}
+      onClose={() => dispatch(muteFormClosed())}
+      footer={footer}
+    >
+      <Text color={kind === 'alarms' ? 'caution' : 'textSecondary'}>
+        {t(`kinds.${kind}.consequence`)}
+      </Text>
+      <Column role="radiogroup" accessibilityLabel={t('durationLabel')}>
+        {CHOICES.map(option => (
+          <ListRow
+            key={option}
+            role="radio"
+            aria-checked={option === choice}
+            icon={option === choice ? CircleDot : Circle}
+            iconColor={option === choice ? 'accent' : 'textSecondary'}
+            title={t(`durations.${option}`)}
+            value={describeChoice(option)}
+            trailing={null}
+            onPress={() => setChoice(option)}
+          />
+        ))}
+      </Column>
+      {choice === 'custom' && (
+        <Row wrap gap="sm" align="flex-start">
+          <DateTimeField
+            label={t('common:from')}
+            value={period.from}
+            minimumDate={startOfMinute(now)}
+            onChange={from => setPeriod({ ...period, from })}
+            style={styles.field}
+          />
+          <DateTimeField
+            label={t('common:to')}
+            value={period.until}
+            minimumDate={period.from}
+            onChange={until => setPeriod({ ...period, until })}
+            style={styles.field}
+          />
+        </Row>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 140 } });

@@ -1,0 +1,53 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatError } from '~/common/format/errors';
+import { listCurrentMutes } from '~/features/Mute/localMutes';
+import { selectLocalMutes } from '~/features/Mute/muteSelectors';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useLanguage } from '~/ui/hooks/useLanguage';
+import type { ScreenRequest } from '~/ui/hooks/useRequest';
+import { EmptyState } from '~/ui/presentation/EmptyState';
+import { ErrorState } from '~/ui/presentation/ErrorState';
+import { SectionHeader } from '~/ui/presentation/SectionHeader';
+import { Skeleton } from '~/ui/presentation/Skeleton';
+
+import { MuteCard } from './MuteCard';
+
+const SKELETON_HEIGHTS = [140];
+
+interface MuteListProps {
+  request: ScreenRequest<unknown>;
+  now: number;
+}
+
+/** Pending mutes are listed even when the server's mutes could not be loaded. */
+export function MuteList({ request, now }: MuteListProps): ReactElement {
+  const { t } = useTranslation('mute');
+  const language = useLanguage();
+  const mutes = listCurrentMutes(useAppSelector(selectLocalMutes), now);
+  const { data, error, isRefreshing, refresh } = request;
+
+  if (data !== null && mutes.length === 0) {
+    return (
+      <EmptyState icon={Volume2} tone="normal" title={t('emptyTitle')} message={t('emptyMessage')} />
+    );
+  }
+  return (
+    <>
+      <SectionHeader title={t('listTitle')} />
+      {mutes.map(mute => (
+        <MuteCard key={mute.id} mute={mute} now={now} />
+      ))}
+      {data === null && !error && <Skeleton heights={SKELETON_HEIGHTS} />}
+      {data === null && error && (
+        <ErrorState
+          message={formatError(language, error)}
+          isRetrying={isRefreshing}
+          onRetry={refresh}
+        />
+      )}
+    </>
+  );
+}
