@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/findChromium';
+
 interface ImageSpec {
   fileName: string;
   /** Width and height in pixels. */
@@ -40,7 +42,7 @@ function buildHtml({ size, markScale, background }: ImageSpec): string {
 }
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const image of IMAGES) {
     await page.setViewportSize({ width: image.size, height: image.size });

@@ -13,7 +13,7 @@ import { authSlice, signedOut } from '~/features/Auth/authSlice';
 import { passwordResetSlice } from '~/features/Auth/passwordResetSlice';
 import { connectivitySlice } from '~/features/Connectivity/connectivitySlice';
 import { historySlice } from '~/features/History/historySlice';
-import { muteSlice } from '~/features/Mute/muteSlice';
+import { muteFormSlice, serverMutesSlice } from '~/features/Mute/muteSlice';
 import { offlineQueueSlice } from '~/features/OfflineQueue/offlineQueueSlice';
 import { overviewSlice } from '~/features/Overview/overviewSlice';
 import { dashboardSlice } from '~/features/Sensor/dashboardSlice';
@@ -37,11 +37,12 @@ const combinedReducer = combineSlices(
   dashboardSlice,
   deviceSlice,
   historySlice,
-  muteSlice,
+  muteFormSlice,
   offlineQueueSlice,
   overviewSlice,
   passwordResetSlice,
   sensorSlice,
+  serverMutesSlice,
   settingsSlice,
   subscriptionDetailSlice,
   subscriptionListSlice,

@@ -89,7 +89,8 @@ describe('device registration', () => {
     expect(listRegistrations()).toHaveLength(initialCount + 1);
   });
 
-  it('is undone at sign-out', async () => {
+  it('is undone at sign-out, even when its reply was lost', async () => {
+    services.apiMock.fail('post', '/devices', 'timeout');
     (await launchApp()).store.dispatch(signOutRequested());
     await advanceTime();
     expect(services.apiMock.getRequests('post', '/auth/logout')).toMatchObject([

@@ -18,7 +18,7 @@ import { takeEveryEvent } from '~/common/saga/takeEveryEvent';
 import type { PushData, PushMessage } from '~/common/services/PushGateway';
 import { i18n } from '~/common/translations/i18n';
 
-import { deviceRegistered, selectAuthStatus, selectUser } from '../Auth/authSlice';
+import { selectAuthStatus, selectUser } from '../Auth/authSlice';
 import { selectIsAlertMuted } from '../Mute/muteSelectors';
 import { serverMutesSlice } from '../Mute/muteSlice';
 import { reportAlarmOpened } from './alarmApi';
@@ -32,7 +32,7 @@ import {
   selectIsRingHandled,
   selectRings,
 } from './alarmSlice';
-import { selectRegisteredToken } from './deviceSlice';
+import { registrationSucceeded, selectRegisteredToken } from './deviceSlice';
 import { isWarning, listAlertRings, RING_DURATION_MS } from './Ring';
 
 function logFailure(operation: string): (error: unknown) => void {
@@ -110,7 +110,8 @@ function* controlAlarmPlayer(): SagaGenerator<void> {
 function* stopNotifications(alertIds: string[]): SagaGenerator<void> {
   const { pushGateway } = yield* getServices();
   pushGateway.dismiss(alertIds).catch(logFailure('Dismissing notifications'));
-  const token = (yield* select(selectRegisteredToken)) ?? (yield* take(deviceRegistered)).payload;
+  const token =
+    (yield* select(selectRegisteredToken)) ?? (yield* take(registrationSucceeded)).payload;
   try {
     for (const alertId of alertIds) yield* callApi(reportAlarmOpened, alertId, token);
   } catch {

@@ -32,12 +32,14 @@ import {
   permissionChecked,
   registrationFailed,
   registrationRequested,
+  registrationSucceeded,
   selectRegisteredToken,
   testAlarmFinished,
   testAlarmRequested,
   testAlarmScheduled,
 } from './deviceSlice';
 
+/** Lets an offline launch know that the server already has this phone. */
 const REGISTERED_TOKEN: StorageEntry<string> = { key: 'registeredPushToken', version: 1 };
 
 export const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
@@ -71,13 +73,15 @@ function* attemptRegistration(): SagaGenerator<boolean> {
   try {
     yield* configureChannels();
     token = yield* getPushToken();
+    // Before the request, so that signing out also unregisters a token whose reply was lost.
+    yield* put(deviceRegistered(token));
     yield* callApi(registerDevice, {
       ...(yield* call(pushGateway.getDeviceInfo)),
       token,
       locale: yield* select(selectLanguage),
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     });
-    yield* put(deviceRegistered(token));
+    yield* put(registrationSucceeded(token));
     yield* writeCache(REGISTERED_TOKEN, token);
     return true;
   } catch (error) {
@@ -144,7 +148,7 @@ function* sendTestAlarm(): SagaGenerator<void> {
 
 export function* watchDevice(): SagaGenerator<void> {
   const registeredToken = yield* readCache(REGISTERED_TOKEN);
-  if (registeredToken) yield* put(deviceRegistered(registeredToken));
+  if (registeredToken) yield* put(registrationSucceeded(registeredToken));
 
   // Registering on each return also restores a token that the server has dropped.
   yield* takeLatest(

@@ -3,8 +3,6 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { ApiError } from '~/common/api/ApiError';
 import type { NotificationPermission } from '~/common/services/PushGateway';
 
-import { deviceRegistered } from '../Auth/authSlice';
-
 /** Why an alarm would not sound on this phone. */
 export type AlarmProblem = 'denied' | 'silenced' | 'unregistered';
 
@@ -33,6 +31,10 @@ export const deviceSlice = createSlice({
     permissionChecked(state, action: PayloadAction<NotificationPermission>) {
       state.permission = action.payload;
     },
+    registrationSucceeded(state, action: PayloadAction<string>) {
+      state.registeredToken = action.payload;
+      state.hasRegistrationFailed = false;
+    },
     registrationFailed(state) {
       state.hasRegistrationFailed = true;
     },
@@ -48,11 +50,6 @@ export const deviceSlice = createSlice({
       state.testAlarmError = action.payload;
     },
   },
-  extraReducers: builder =>
-    builder.addCase(deviceRegistered, (state, action) => {
-      state.registeredToken = action.payload;
-      state.hasRegistrationFailed = false;
-    }),
   selectors: {
     selectDevice: state => state,
     selectRegisteredToken: state => state.registeredToken,
@@ -67,6 +64,7 @@ export const registrationRequested = createAction('device/registrationRequested'
 
 export const {
   permissionChecked,
+  registrationSucceeded,
   registrationFailed,
   testAlarmRequested,
   testAlarmScheduled,

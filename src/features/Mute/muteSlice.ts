@@ -44,6 +44,11 @@ export const muteFormSlice = createSlice({
   selectors: { selectMuteForm: state => state },
 });
 
-export const { muteFormOpened, muteFormClosed, muteRequested, muteCancelRequested, muteSaveFailed } =
-  muteFormSlice.actions;
+export const {
+  muteFormOpened,
+  muteFormClosed,
+  muteRequested,
+  muteCancelRequested,
+  muteSaveFailed,
+} = muteFormSlice.actions;
 export const { selectMuteForm } = muteFormSlice.selectors;

@@ -7,6 +7,7 @@ import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useReducedMotion } from '~/ui/hooks/useReducedMotion';
 import { AlertDetailScreen } from '~/ui/screens/AlertDetailScreen';
 import { ForgotPasswordScreen } from '~/ui/screens/ForgotPasswordScreen';
+import { MuteSettingsScreen } from '~/ui/screens/MuteSettingsScreen';
 import { OverviewCustomerScreen } from '~/ui/screens/OverviewCustomerScreen';
 import { OverviewScreen } from '~/ui/screens/OverviewScreen';
 import { OverviewSiteScreen } from '~/ui/screens/OverviewSiteScreen';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="MuteSettings" component={MuteSettingsScreen} />
           <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
           <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
           <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />

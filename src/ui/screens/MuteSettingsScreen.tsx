@@ -5,6 +5,7 @@ import { selectMuteForm, serverMutesSlice } from '~/features/Mute/muteSlice';
 import { MuteDurationSheet } from '~/ui/components/mute/MuteDurationSheet';
 import { MuteList } from '~/ui/components/mute/MuteList';
 import { MuteSwitchRow } from '~/ui/components/mute/MuteSwitchRow';
+import { RefusedActionsBanner } from '~/ui/components/offlineQueue/RefusedActionsBanner';
 import { RequestBanner } from '~/ui/components/RequestBanner';
 import type { RootScreenProps } from '~/ui/containers/routes';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
@@ -29,6 +30,7 @@ export function MuteSettingsScreen({ navigation }: RootScreenProps<'MuteSettings
       onRefresh={request.refresh}
       isRefreshing={request.isRefreshing}
     >
+      <RefusedActionsBanner />
       <RequestBanner request={request} />
       <Card isList>
         <MuteSwitchRow kind="alarms" now={now} />

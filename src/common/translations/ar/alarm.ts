@@ -5,14 +5,6 @@ export const arAlarm: ArabicTranslation<typeof enAlarm> = {
   channels: { alarms: 'الإنذارات', warnings: 'التحذيرات' },
   ringing: {
     notificationTitle: 'إنذار',
-    ongoing: {
-      tooWarm: 'الحرارة مرتفعة',
-      tooCold: 'الحرارة منخفضة',
-      tooHumid: 'الرطوبة مرتفعة',
-      tooDry: 'الرطوبة منخفضة',
-      offline: 'غير متصل',
-      humidityMissing: 'لا توجد قراءات للرطوبة',
-    },
     ended: {
       tooWarm: 'كانت الحرارة مرتفعة',
       tooCold: 'كانت الحرارة منخفضة',
@@ -24,6 +16,7 @@ export const arAlarm: ArabicTranslation<typeof enAlarm> = {
     above: 'فوق الحد الأعلى {{limit}}',
     below: 'تحت الحد الأدنى {{limit}}',
     since: 'منذ {{time}}',
+    peakSince: { above: 'أعلى قراءة منذ {{time}}', below: 'أدنى قراءة منذ {{time}}' },
     period: 'من {{from}} إلى {{to}}',
     otherAlarms_zero: 'لا إنذارات أخرى',
     otherAlarms_one: 'إنذار آخر',

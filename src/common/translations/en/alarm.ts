@@ -2,14 +2,6 @@ export const enAlarm = {
   channels: { alarms: 'Alarms', warnings: 'Warnings' },
   ringing: {
     notificationTitle: 'Alarm',
-    ongoing: {
-      tooWarm: 'Too warm',
-      tooCold: 'Too cold',
-      tooHumid: 'Too humid',
-      tooDry: 'Too dry',
-      offline: 'Not reporting',
-      humidityMissing: 'No humidity readings',
-    },
     ended: {
       tooWarm: 'Was too warm',
       tooCold: 'Was too cold',
@@ -21,6 +13,7 @@ export const enAlarm = {
     above: 'Above the limit of {{limit}}',
     below: 'Below the limit of {{limit}}',
     since: 'Since {{time}}',
+    peakSince: { above: 'Highest since {{time}}', below: 'Lowest since {{time}}' },
     period: 'From {{from}} to {{to}}',
     otherAlarms_one: '{{count}} more alarm',
     otherAlarms_other: '{{count}} more alarms',

@@ -37,8 +37,7 @@ export const enMute = {
     cancelPending: 'Cancel pending',
   },
   notes: {
-    pending:
-      'Waiting to be sent. Until then, your phone still sounds when the app is closed.',
+    pending: 'Waiting to be sent. Until then, your phone still sounds when the app is closed.',
     cancelPending: 'The cancellation is waiting to be sent. Until then, your phone stays silent.',
   },
   cancelMute: 'Cancel mute',

@@ -27,7 +27,7 @@ export function OtherRings({ rings }: { rings: AlertPushData[] }): ReactElement 
         {t('ringing.otherAlarms', { count: rings.length })}
       </Text>
       {rings.slice(0, MAX_ROW_COUNT).map(ring => {
-        const { icon, headline, value } = describeRing(t, language, ring);
+        const { icon, headline, value } = describeRing(language, ring);
         return (
           <Row key={ring.alertId} gap="md" accessible>
             <Icon icon={icon} color="text" />

@@ -42,7 +42,7 @@ export function RingingView({ rings, onOpen }: RingingViewProps): ReactElement {
     );
   }
 
-  const { icon, headline, value, limit, period } = describeRing(t, language, ring);
+  const { icon, headline, value, limit, period } = describeRing(language, ring);
   const hasOthers = otherRings.length > 0;
   return (
     <AlarmLayout
@@ -59,12 +59,12 @@ export function RingingView({ rings, onOpen }: RingingViewProps): ReactElement {
             {value}
           </Text>
         )}
+        <Text align="center">{period}</Text>
         {limit && (
           <Text variant="section" align="center">
             {limit}
           </Text>
         )}
-        <Text align="center">{period}</Text>
       </Column>
       <Column gap="xs" accessible>
         <Text variant="headline" weight="bold" align="center">

@@ -1,30 +1,13 @@
-import type { TFunction } from 'i18next';
-import Droplets from 'lucide-react-native/icons/droplets';
-import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
-import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-
 import { formatRecentTime } from '~/common/format/dates';
-import {
-  formatHumidityLimit,
-  formatPercent,
-  formatTemperature,
-  formatTemperatureLimit,
-} from '~/common/format/numbers';
 import type { AlertPushData } from '~/common/services/PushGateway';
+import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
+import { getAlertCondition } from '~/features/Alert/alertCondition';
+import { formatMetricLimit, formatMetricValue } from '~/features/History/formatMetric';
+import { getAlertIcon } from '~/ui/components/alert/alertAppearance';
 import type { IconComponent } from '~/ui/presentation/Icon';
 
-const CONDITION_ICONS = {
-  tooWarm: ThermometerSun,
-  tooCold: ThermometerSnowflake,
-  tooHumid: Droplets,
-  tooDry: Droplets,
-  offline: WifiOff,
-  humidityMissing: Droplets,
-};
-
-export interface RingDescription {
+interface RingDescription {
   icon: IconComponent;
   headline: string;
   /** Null for a sensor that is not reporting, as is `limit`. */
@@ -33,36 +16,28 @@ export interface RingDescription {
   period: string;
 }
 
-function getCondition(ring: AlertPushData): keyof typeof CONDITION_ICONS {
-  const isHumidity = ring.metric === 'humidity';
-  if (ring.severity === 'offline') return isHumidity ? 'humidityMissing' : 'offline';
-  if (ring.direction === 'below') return isHumidity ? 'tooDry' : 'tooCold';
-  return isHumidity ? 'tooHumid' : 'tooWarm';
-}
-
-export function describeRing(
-  t: TFunction<'alarm'>,
-  language: Language,
-  ring: AlertPushData
-): RingDescription {
-  const { value, threshold, direction, endedAt } = ring;
-  const [formatValue, formatLimit] =
-    ring.metric === 'humidity'
-      ? [formatPercent, formatHumidityLimit]
-      : [formatTemperature, formatTemperatureLimit];
+export function describeRing(language: Language, ring: AlertPushData): RingDescription {
+  const t = i18n.getFixedT(language, ['alarm', 'alert']);
+  const { value, threshold, direction, startedAt, endedAt } = ring;
+  const metric = ring.metric === 'humidity' ? 'humidity' : 'temperature';
+  const condition = getAlertCondition(ring);
   const formatTime = (time: string): string => formatRecentTime(language, time, ring.sentAt);
-  const condition = getCondition(ring);
+  // `value` is the excursion's peak, which in a reminder is not the current value.
+  const sinceKey = direction ? (`ringing.peakSince.${direction}` as const) : 'ringing.since';
 
   return {
-    icon: CONDITION_ICONS[condition],
-    headline: t(`ringing.${endedAt ? 'ended' : 'ongoing'}.${condition}`),
-    value: value === null ? null : formatValue(language, value),
+    icon: getAlertIcon(ring),
+    headline:
+      endedAt && condition !== 'batteryLow'
+        ? t(`ringing.ended.${condition}`)
+        : t(`alert:condition.${condition}`),
+    value: value === null ? null : formatMetricValue(language, metric, value),
     limit:
       threshold === null || direction === null
         ? null
-        : t(`ringing.${direction}`, { limit: formatLimit(language, threshold) }),
+        : t(`ringing.${direction}`, { limit: formatMetricLimit(language, metric, threshold) }),
     period: endedAt
-      ? t('ringing.period', { from: formatTime(ring.startedAt), to: formatTime(endedAt) })
-      : t('ringing.since', { time: formatTime(ring.startedAt) }),
+      ? t('ringing.period', { from: formatTime(startedAt), to: formatTime(endedAt) })
+      : t(sinceKey, { time: formatTime(startedAt) }),
   };
 }

@@ -14,6 +14,7 @@ import { ErrorState } from '~/ui/presentation/ErrorState';
 import { Skeleton } from '~/ui/presentation/Skeleton';
 
 import { AlarmProblemBanner } from '../alarm/AlarmProblemBanner';
+import { MuteBanners } from '../mute/MuteBanners';
 import { RequestBanner } from '../RequestBanner';
 import { OverviewRow } from './OverviewRow';
 import { SensorList } from './SensorList';
@@ -28,6 +29,7 @@ export function DashboardContent({ request }: { request: ScreenRequest<Fleet> })
   const banners = (
     <>
       <AlarmProblemBanner />
+      <MuteBanners />
       <RequestBanner request={request} />
     </>
   );

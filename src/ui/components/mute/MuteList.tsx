@@ -7,7 +7,7 @@ import { listCurrentMutes } from '~/features/Mute/localMutes';
 import { selectLocalMutes } from '~/features/Mute/muteSelectors';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useLanguage } from '~/ui/hooks/useLanguage';
-import type { ScreenRequest } from '~/ui/hooks/useRequest';
+import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { EmptyState } from '~/ui/presentation/EmptyState';
 import { ErrorState } from '~/ui/presentation/ErrorState';
 import { SectionHeader } from '~/ui/presentation/SectionHeader';
@@ -31,7 +31,12 @@ export function MuteList({ request, now }: MuteListProps): ReactElement {
 
   if (data !== null && mutes.length === 0) {
     return (
-      <EmptyState icon={Volume2} tone="normal" title={t('emptyTitle')} message={t('emptyMessage')} />
+      <EmptyState
+        icon={Volume2}
+        tone="normal"
+        title={t('emptyTitle')}
+        message={t('emptyMessage')}
+      />
     );
   }
   return (
