@@ -1,0 +1,62 @@
+import { joinWithDots } from '~/common/format/text';
+import type { Language } from '~/common/translations/languages';
+
+import { formatLimits, formatShare, getTranslator, isolateText } from '../reportFormat';
+import type { SensorSummary } from '../summarizeSensor';
+import { createHeading, createParagraph, generateTable, type Block, type Cell } from './blocks';
+import { createDurationCell, createValueCell } from './values';
+
+const COLUMNS = [
+  { weight: 150 },
+  { weight: 82 },
+  ...[58, 46, 58, 46, 58, 62, 62, 58, 40].map(weight => ({ weight, isEndAligned: true })),
+];
+
+function createCells(language: Language, summary: SensorSummary, pageNumber: number): Cell[] {
+  const { sensor, site, room, verdict, temperature, period, limitSpans } = summary;
+  const digits = summary.fractionDigits.temperature;
+  const limits = limitSpans.temperature.at(-1) ?? { min: sensor.tempMin, max: sensor.tempMax };
+  return [
+    [
+      createParagraph('strong', isolateText(sensor.name)),
+      createParagraph('caption', joinWithDots([site.name, room.name].map(isolateText))),
+    ],
+    [
+      createParagraph(
+        verdict === 'out_of_range' ? 'excursion' : 'body',
+        getTranslator(language)(`result.${verdict}`)
+      ),
+      createParagraph('caption', formatLimits(language, 'temperature', limits)),
+    ],
+    createValueCell(language, temperature.min, digits, temperature.minBreach),
+    createValueCell(language, temperature.mean, 1, null),
+    createValueCell(language, temperature.max, digits, temperature.maxBreach),
+    createValueCell(language, summary.meanKineticTemperature, 1, null),
+    formatShare(language, temperature.durationInRangeMs, period),
+    createDurationCell(language, temperature.durationAboveMs, 'excursion'),
+    createDurationCell(language, temperature.durationBelowMs, 'excursion'),
+    formatShare(language, temperature.durationMissingMs, period),
+    String(pageNumber),
+  ];
+}
+
+/** `pageNumbers` holds the first page of each sensor. */
+export function createComparison(
+  language: Language,
+  sensors: SensorSummary[],
+  pageNumbers: number[]
+): Block[] {
+  const t = getTranslator(language);
+  const statisticLabels = (
+    ['shortMin', 'shortMean', 'shortMax', 'mkt', 'inRange', 'above', 'below', 'noData'] as const
+  ).map(key => t(`statistics.${key}`));
+  return [
+    createHeading(t('comparison.title'), t('comparison.caption')),
+    ...generateTable(
+      COLUMNS,
+      [t('facts.sensor'), t('result.title'), ...statisticLabels, t('comparison.page')],
+      sensors,
+      (summary, index) => createCells(language, summary, pageNumbers[index] ?? 0)
+    ),
+  ];
+}

@@ -1,0 +1,129 @@
+import { formatTemperature } from '~/common/format/numbers';
+import type { Language } from '~/common/translations/languages';
+
+import { needsNote } from '../../Alert/Alert';
+import type { Metric } from '../../History/History';
+import type { ReportContext } from '../Report';
+import {
+  formatReportDuration,
+  formatShare,
+  getMetrics,
+  getTranslator,
+  METRIC_FORMATTERS,
+} from '../reportFormat';
+import { hasLimits, type SensorSummary, type Verdict } from '../summarizeSensor';
+import { addSpaceAbove, createParagraph, createText, type Block } from './blocks';
+
+function describeExcursions(language: Language, summary: SensorSummary, metric: Metric): string[] {
+  const t = getTranslator(language);
+  const { min, minBreach, max, maxBreach, durationAboveMs, durationBelowMs } = summary[metric];
+  const sides = [
+    { breach: 'above', durationMs: durationAboveMs, peak: maxBreach === 'above' ? max : null },
+    { breach: 'below', durationMs: durationBelowMs, peak: minBreach === 'below' ? min : null },
+  ] as const;
+
+  return sides
+    .filter(({ durationMs, peak }) => durationMs > 0 || peak !== null)
+    .map(({ breach, durationMs, peak }) => {
+      const duration = formatReportDuration(language, Math.max(durationMs, 1));
+      const sentence = t(`verdict.${metric}_${breach}`, { duration });
+      if (peak === null) return sentence;
+      const { formatValue } = METRIC_FORMATTERS[metric];
+      const value = formatValue(language, peak, summary.fractionDigits[metric]);
+      return `${sentence} ${t(`verdict.peak_${breach}`, { value })}`;
+    });
+}
+
+function describeMissingData(language: Language, summary: SensorSummary): string[] {
+  const t = getTranslator(language);
+  const { temperature, humidity, limitSpans, period } = summary;
+  const sentences: string[] = [];
+  if (temperature.durationMissingMs > 0) {
+    const duration = formatReportDuration(language, temperature.durationMissingMs);
+    const share = formatShare(language, temperature.durationMissingMs, period);
+    sentences.push(t('verdict.temperatureMissing', { duration, share }));
+  }
+  if (hasLimits(limitSpans.humidity) && humidity.durationMs < temperature.durationMs) {
+    const duration = formatReportDuration(language, humidity.durationMissingMs);
+    sentences.push(t('verdict.humidityMissing', { duration }));
+  }
+  return sentences;
+}
+
+function describeReadingRange(language: Language, summary: SensorSummary): string[] {
+  const { temperature, fractionDigits, verdict } = summary;
+  if (verdict === 'out_of_range' || temperature.count === 0) return [];
+  const min = formatTemperature(language, temperature.min, fractionDigits.temperature);
+  const max = formatTemperature(language, temperature.max, fractionDigits.temperature);
+  return [getTranslator(language)('verdict.readingRange', { min, max })];
+}
+
+function describeAlerts(context: ReportContext, sensors: SensorSummary[]): string[] {
+  const t = getTranslator(context.language);
+  if (!context.includeAlerts) return [t('verdict.alertsOmitted')];
+  const alerts = sensors.flatMap(sensor => sensor.alerts);
+  const alertCount = alerts.filter(({ severity }) => severity === 'critical').length;
+  if (alertCount === 0) return [];
+  const unnotedCount = alerts.filter(needsNote).length;
+  return [
+    t('verdict.criticalAlerts', {
+      alertCount,
+      unnotedCount,
+      notedCount: alertCount - unnotedCount,
+    }),
+  ];
+}
+
+function createVerdictBox(verdict: Verdict, title: string, sentences: string[]): Block {
+  const paragraphs = [
+    createParagraph('verdict', title),
+    ...sentences.map(sentence => createParagraph('lead', sentence)),
+  ];
+  const variants = {
+    out_of_range: 'alarmingVerdict',
+    in_range: 'passingVerdict',
+    incomplete: 'verdict',
+    no_data: 'verdict',
+  } as const;
+  return addSpaceAbove(createText(paragraphs, variants[verdict]), 10);
+}
+
+export function createSensorVerdict(context: ReportContext, summary: SensorSummary): Block {
+  const { language } = context;
+  return createVerdictBox(summary.verdict, getTranslator(language)(`verdict.${summary.verdict}`), [
+    ...getMetrics(summary).flatMap(metric => describeExcursions(language, summary, metric)),
+    ...describeReadingRange(language, summary),
+    ...describeMissingData(language, summary),
+    ...describeAlerts(context, [summary]),
+  ]);
+}
+
+function getOverallVerdict(sensors: SensorSummary[]): Verdict {
+  const verdicts = new Set(sensors.map(({ verdict }) => verdict));
+  if (verdicts.has('out_of_range')) return 'out_of_range';
+  const [verdict] = verdicts;
+  return verdict && verdicts.size === 1 ? verdict : 'incomplete';
+}
+
+export function createOverallVerdict(context: ReportContext, sensors: SensorSummary[]): Block {
+  const t = getTranslator(context.language);
+  const verdict = getOverallVerdict(sensors);
+  const sensorCount = sensors.length;
+  const outOfRangeCount = sensors.filter(sensor => sensor.verdict === 'out_of_range').length;
+  const incompleteCount = sensors.filter(
+    sensor => describeMissingData(context.language, sensor).length > 0
+  ).length;
+
+  const title =
+    verdict === 'out_of_range'
+      ? t('verdict.someOutOfRange', { affectedCount: outOfRangeCount, sensorCount })
+      : t(`verdict.${verdict}`);
+  const incompleteText = t('verdict.someIncomplete', {
+    affectedCount: incompleteCount,
+    sensorCount,
+  });
+  return createVerdictBox(verdict, title, [
+    ...(incompleteCount > 0 ? [incompleteText] : []),
+    ...describeAlerts(context, sensors),
+  ]);
+}

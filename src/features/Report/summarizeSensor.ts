@@ -1,0 +1,148 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import { groupBy } from '~/common/groupBy';
+
+import { parsePeriod, type Bucket, type Metric, type Period } from '../History/History';
+import { findLimitsAt, getBreach, getLimitSpans, type LimitSpan } from '../History/limits';
+import {
+  getInRangeDurationMs,
+  getMean,
+  getMeanKineticTemperature,
+  sumBuckets,
+  type Statistics,
+} from '../History/statistics';
+import type { SensorData } from './Report';
+
+export type Breach = ReturnType<typeof getBreach>;
+
+export type Verdict = 'out_of_range' | 'incomplete' | 'in_range' | 'no_data';
+
+/** One metric over a period. The four durations add up to the period's length. */
+export interface MetricSummary extends Statistics {
+  mean: number | null;
+  minBreach: Breach;
+  meanBreach: Breach;
+  maxBreach: Breach;
+  durationInRangeMs: number;
+  durationMissingMs: number;
+}
+
+export type LimitSpans = Record<Metric, LimitSpan[]>;
+
+export interface PeriodSummary extends Record<Metric, MetricSummary> {
+  period: Period;
+}
+
+export interface SensorSummary extends SensorData, PeriodSummary {
+  limitSpans: LimitSpans;
+  meanKineticTemperature: number | null;
+  /** Whether the sensor measured humidity or had limits for it. */
+  hasHumidity: boolean;
+  /** Enough decimals to show each reading unrounded, so that 8.04 does not pass for 8.0. */
+  fractionDigits: Record<Metric, number>;
+  /** Every local day of the period, with or without data. The first and last may be partial. */
+  days: PeriodSummary[];
+  verdict: Verdict;
+}
+
+function summarizeMetric(
+  statistics: Statistics,
+  period: Period,
+  limitSpans: LimitSpan[]
+): MetricSummary {
+  const findBreach = (value: number | null, at: string | null): Breach =>
+    value === null || at === null
+      ? null
+      : getBreach(value, findLimitsAt(limitSpans, Date.parse(at)));
+  const { min, minAt, max, maxAt } = statistics;
+  const mean = getMean(statistics);
+  const minBreach = findBreach(min, minAt);
+  const maxBreach = findBreach(max, maxAt);
+  // Rounding removes the floating-point error by which the mean of values on a limit exceeds it.
+  const roundedMean = mean === null ? null : Number(mean.toFixed(6));
+  return {
+    ...statistics,
+    mean,
+    minBreach,
+    meanBreach: (minBreach ?? maxBreach) && findBreach(roundedMean, maxBreach ? maxAt : minAt),
+    maxBreach,
+    durationInRangeMs: getInRangeDurationMs(statistics),
+    durationMissingMs: period.to - period.from - statistics.durationMs,
+  };
+}
+
+export function summarizePeriod(
+  buckets: Bucket[],
+  period: Period,
+  limitSpans: LimitSpans
+): PeriodSummary {
+  const summarize = (metric: Metric): MetricSummary =>
+    summarizeMetric(sumBuckets(buckets, metric), period, limitSpans[metric]);
+  return { period, temperature: summarize('temperature'), humidity: summarize('humidity') };
+}
+
+function summarizeDays(buckets: Bucket[], period: Period, limitSpans: LimitSpans): PeriodSummary[] {
+  const bucketsByDay = groupBy(buckets, ({ start }) => startOfDay(Date.parse(start)).getTime());
+  const days: PeriodSummary[] = [];
+  let dayStart = startOfDay(period.from).getTime();
+  // A period that ends at midnight includes a reading at that instant.
+  while (dayStart < period.to || bucketsByDay.has(dayStart)) {
+    // Where the clock skips midnight, the day starts at 01:00 and the next one does not.
+    const dayEnd = startOfDay(addDays(dayStart, 1)).getTime();
+    const day = { from: Math.max(dayStart, period.from), to: Math.min(dayEnd, period.to) };
+    days.push(summarizePeriod(bucketsByDay.get(dayStart) ?? [], day, limitSpans));
+    dayStart = dayEnd;
+  }
+  return days;
+}
+
+function getFractionDigits(buckets: Bucket[], metric: Metric, minimum: number): number {
+  const countDigits = (value?: number | null): number => String(value).split('.')[1]?.length ?? 0;
+  const digitCount = buckets.reduce(
+    (count, { [metric]: statistics }) =>
+      Math.max(count, countDigits(statistics?.min), countDigits(statistics?.max)),
+    minimum
+  );
+  return Math.min(digitCount, 2);
+}
+
+export function hasLimits(limitSpans: LimitSpan[]): boolean {
+  return limitSpans.some(({ min, max }) => min !== null || max !== null);
+}
+
+export function hasExcursion(summary: MetricSummary): boolean {
+  // A reading at the very end of the period has no duration inside it.
+  const hasBreach = summary.minBreach !== null || summary.maxBreach !== null;
+  return hasBreach || summary.durationAboveMs + summary.durationBelowMs > 0;
+}
+
+function getVerdict({ temperature, humidity }: PeriodSummary, limitSpans: LimitSpans): Verdict {
+  if (hasExcursion(temperature) || hasExcursion(humidity)) return 'out_of_range';
+  if (temperature.count === 0 && temperature.durationMs === 0) return 'no_data';
+  const isHumidityMissing = hasLimits(limitSpans.humidity) && humidity.durationMissingMs > 0;
+  return temperature.durationMissingMs > 0 || isHumidityMissing ? 'incomplete' : 'in_range';
+}
+
+export function summarizeSensor(data: SensorData): SensorSummary {
+  const { history } = data;
+  const period = parsePeriod(history);
+  const limitSpans = {
+    temperature: getLimitSpans(history, 'temperature'),
+    humidity: getLimitSpans(history, 'humidity'),
+  };
+  const total = summarizePeriod(history.items, period, limitSpans);
+  return {
+    ...data,
+    ...total,
+    limitSpans,
+    meanKineticTemperature: getMeanKineticTemperature(history.items),
+    hasHumidity: total.humidity.count > 0 || hasLimits(limitSpans.humidity),
+    fractionDigits: {
+      temperature: getFractionDigits(history.items, 'temperature', 1),
+      humidity: getFractionDigits(history.items, 'humidity', 0),
+    },
+    days: summarizeDays(history.items, period, limitSpans),
+    verdict: getVerdict(total, limitSpans),
+  };
+}
