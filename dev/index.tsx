@@ -14,6 +14,13 @@ import {
   browserLocale,
   browserNetworkStatus,
 } from './services/browserDevice';
+import {
+  browserFiles,
+  browserFontReader,
+  BrowserPdfViewer,
+  browserPrinter,
+  browserSharing,
+} from './services/browserDocuments';
 import { createBrowserPushGateway } from './services/browserPushGateway';
 import { browserStorage } from './services/browserStorage';
 
@@ -25,12 +32,17 @@ const services: Services = {
   alarmPlayer: browserAlarmPlayer,
   appLifecycle: browserAppLifecycle,
   datePicker: browserDatePicker,
+  files: browserFiles,
+  fontReader: browserFontReader,
   haptics: browserHaptics,
   httpTransport,
   keyValueStorage: browserStorage,
   locale: browserLocale,
   networkStatus: browserNetworkStatus,
+  PdfViewer: BrowserPdfViewer,
+  printer: browserPrinter,
   pushGateway: createBrowserPushGateway(httpTransport.baseUrl),
+  sharing: browserSharing,
   tokenStorage: browserStorage,
 };
 

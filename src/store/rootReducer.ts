@@ -16,6 +16,9 @@ import { historySlice } from '~/features/History/historySlice';
 import { muteFormSlice, serverMutesSlice } from '~/features/Mute/muteSlice';
 import { offlineQueueSlice } from '~/features/OfflineQueue/offlineQueueSlice';
 import { overviewSlice } from '~/features/Overview/overviewSlice';
+import { generationSlice } from '~/features/Report/generationSlice';
+import { pastReportsSlice } from '~/features/Report/pastReportsSlice';
+import { retiredSensorsSlice } from '~/features/Report/reportSensors';
 import { dashboardSlice } from '~/features/Sensor/dashboardSlice';
 import { sensorSlice } from '~/features/Sensor/sensorSlice';
 import { sparklineSlice } from '~/features/Sensor/sparklineSlice';
@@ -36,11 +39,14 @@ const combinedReducer = combineSlices(
   connectivitySlice,
   dashboardSlice,
   deviceSlice,
+  generationSlice,
   historySlice,
   muteFormSlice,
   offlineQueueSlice,
   overviewSlice,
   passwordResetSlice,
+  pastReportsSlice,
+  retiredSensorsSlice,
   sensorSlice,
   serverMutesSlice,
   settingsSlice,

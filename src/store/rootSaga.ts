@@ -12,6 +12,9 @@ import { watchHistory } from '~/features/History/historySaga';
 import { watchMutes } from '~/features/Mute/muteSaga';
 import { watchOfflineQueue } from '~/features/OfflineQueue/offlineQueueSaga';
 import { watchOverview } from '~/features/Overview/overviewSaga';
+import { watchReportGeneration } from '~/features/Report/generationSaga';
+import { watchPastReports } from '~/features/Report/pastReportsSaga';
+import { watchRetiredSensors } from '~/features/Report/reportSensors';
 import { watchDashboard } from '~/features/Sensor/dashboardSaga';
 import { watchSensors } from '~/features/Sensor/sensorSaga';
 import { watchSparklines } from '~/features/Sensor/sparklineSaga';
@@ -31,6 +34,9 @@ const USER_SAGAS: FeatureSaga[] = [
   watchDevice,
   watchMutes,
   watchOverview,
+  watchPastReports,
+  watchReportGeneration,
+  watchRetiredSensors,
   watchSubscriptions,
 ];
 

@@ -8,6 +8,8 @@ import { arMute } from './ar/mute';
 import { arNavigation } from './ar/navigation';
 import { arOfflineQueue } from './ar/offlineQueue';
 import { arOverview } from './ar/overview';
+import { arReport } from './ar/report';
+import { arReportDocument } from './ar/reportDocument';
 import { arSensor } from './ar/sensor';
 import { arSettings } from './ar/settings';
 import { arSubscription } from './ar/subscription';
@@ -21,6 +23,8 @@ import { enMute } from './en/mute';
 import { enNavigation } from './en/navigation';
 import { enOfflineQueue } from './en/offlineQueue';
 import { enOverview } from './en/overview';
+import { enReport } from './en/report';
+import { enReportDocument } from './en/reportDocument';
 import { enSensor } from './en/sensor';
 import { enSettings } from './en/settings';
 import { enSubscription } from './en/subscription';
@@ -38,6 +42,8 @@ export const resources = {
     offlineQueue: enOfflineQueue,
     overview: enOverview,
     sensor: enSensor,
+    report: enReport,
+    reportDocument: enReportDocument,
     settings: enSettings,
     subscription: enSubscription,
   },
@@ -53,6 +59,8 @@ export const resources = {
     offlineQueue: arOfflineQueue,
     overview: arOverview,
     sensor: arSensor,
+    report: arReport,
+    reportDocument: arReportDocument,
     settings: arSettings,
     subscription: arSubscription,
   },

@@ -11,6 +11,7 @@ import { MuteSettingsScreen } from '~/ui/screens/MuteSettingsScreen';
 import { OverviewCustomerScreen } from '~/ui/screens/OverviewCustomerScreen';
 import { OverviewScreen } from '~/ui/screens/OverviewScreen';
 import { OverviewSiteScreen } from '~/ui/screens/OverviewSiteScreen';
+import { ReportPreviewScreen } from '~/ui/screens/ReportPreviewScreen';
 import { SensorDetailScreen } from '~/ui/screens/SensorDetailScreen';
 import { SignInScreen } from '~/ui/screens/SignInScreen';
 import { SubscriptionDetailScreen } from '~/ui/screens/SubscriptionDetailScreen';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="MuteSettings" component={MuteSettingsScreen} />
           <Stack.Screen name="SensorDetail" component={SensorDetailScreen} />
           <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+          <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
           <Stack.Screen name="SubscriptionDetail" component={SubscriptionDetailScreen} />
           <Stack.Screen name="Overview" component={OverviewScreen} />
           <Stack.Screen name="OverviewCustomer" component={OverviewCustomerScreen} />

@@ -6,6 +6,7 @@ import { selectIsManagerOrOwner } from '~/features/Auth/authSlice';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { AlertsScreen } from '~/ui/screens/AlertsScreen';
 import { DashboardScreen } from '~/ui/screens/DashboardScreen';
+import { ReportsScreen } from '~/ui/screens/ReportsScreen';
 import { SettingsScreen } from '~/ui/screens/SettingsScreen';
 import { SubscriptionsScreen } from '~/ui/screens/SubscriptionsScreen';
 
@@ -25,6 +26,7 @@ export function TabNavigator(): ReactElement {
         component={AlertsScreen}
         options={{ tabBarBadge: openAlertCount || undefined }}
       />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
       {isManagerOrOwner && <Tab.Screen name="Subscriptions" component={SubscriptionsScreen} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
