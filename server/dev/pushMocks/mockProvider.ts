@@ -50,7 +50,7 @@ export abstract class MockProvider {
 
   async stop(): Promise<void> {
     this.destroyConnections();
-    await once(this.server.close(), 'close');
+    await new Promise(resolve => this.server.close(resolve));
   }
 
   protected async receivePush(request: ProviderRequest): Promise<ProviderReply> {

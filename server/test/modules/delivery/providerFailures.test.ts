@@ -1,0 +1,157 @@
+import { pino } from 'pino';
+import { describe, expect, it } from 'vitest';
+import type { ProviderReply } from '../../../dev/pushMocks/mockProvider.js';
+import { deleteExpiredRecords } from '../../../src/modules/delivery/deleteExpiredRecords.js';
+import { Device } from '../../../src/modules/device/device.entity.js';
+import { Room } from '../../../src/modules/organisation/room.entity.js';
+import { Site } from '../../../src/modules/organisation/site.entity.js';
+import { createAlarmScenario } from '../../support/alarmScenario.js';
+import { createDevice } from '../../support/delivery.js';
+import { useTestProviders } from '../../support/pushProviders.js';
+import { useTestServer } from '../../support/testServer.js';
+
+const server = useTestServer();
+const providers = useTestProviders();
+
+const UNREGISTERED = {
+  status: 404,
+  body: { error: { message: 'Not found', details: [{ errorCode: 'UNREGISTERED' }] } },
+};
+
+/** The real senders deliver, and FCM gives the scenario's phone `replies` in order, then 200. */
+async function createScenario(replies: ProviderReply[] = []) {
+  const errorLogLines: string[] = [];
+  const logger = pino({ level: 'error' }, { write: line => errorLogLines.push(line) });
+  const services = { pushSender: await providers.createSender(), logger };
+  const scenario = await createAlarmScenario(server, { services });
+  providers.mocks.fcm.getReply = ({ deviceToken }) =>
+    (deviceToken === scenario.device.token && replies.shift()) || { status: 200 };
+  return {
+    ...scenario,
+    errorLogLines,
+    isRegistered: () => server.manager.existsBy(Device, { token: scenario.device.token }),
+    findStatuses: async () => (await scenario.findAttempts()).map(attempt => attempt.status),
+  };
+}
+
+describe('provider failures', () => {
+  it('retries with backoff, and records each attempt', async () => {
+    const scenario = await createScenario([{ status: 503 }, { status: 500 }]);
+    const alert = await scenario.soundAlarm();
+    for (const seconds of [3, 3, 6, 6]) await scenario.advanceMinutes(seconds / 60);
+    const common = { alertId: alert.id, deviceToken: scenario.device.token };
+    expect(await scenario.findAttempts()).toMatchObject([
+      { ...common, attemptNumber: 1, status: 'temporary_error', detail: '503 Service Unavailable' },
+      {
+        ...common,
+        attemptNumber: 2,
+        status: 'temporary_error',
+        at: new Date('2027-01-10T12:00:06Z'),
+      },
+      { ...common, attemptNumber: 3, status: 'sent', at: new Date('2027-01-10T12:00:18Z') },
+    ]);
+  });
+
+  it('waits for Retry-After', async () => {
+    const scenario = await createScenario([{ status: 429, headers: { 'retry-after': '150' } }]);
+    await scenario.soundAlarm();
+    await scenario.advanceMinutes(2);
+    await scenario.advanceMinutes(1);
+    expect((await scenario.findAttempts())[1]).toMatchObject({
+      status: 'sent',
+      at: new Date('2027-01-10T12:03:00Z'),
+    });
+  });
+
+  it('drops the retries of a ring once a reminder has replaced it', async () => {
+    const scenario = await createScenario([{ status: 503 }]);
+    await scenario.soundAlarm();
+    await scenario.advanceMinutes(15);
+    expect(await scenario.findStatuses()).toEqual(['temporary_error', 'superseded']);
+  });
+
+  it("drops a dead token, and keeps the user's other one", async () => {
+    const scenario = await createScenario([UNREGISTERED]);
+    const { token } = await createDevice(server, scenario.user);
+    await scenario.soundAlarm();
+    expect(await server.manager.findBy(Device, { userId: scenario.user.id })).toMatchObject([
+      { token },
+    ]);
+  });
+
+  it('keeps a token that registered again while its refusal was on the way', async () => {
+    const scenario = await createScenario();
+    providers.mocks.fcm.getReply = async () => {
+      server.clock.advanceMinutes(0.1);
+      await server.sendAs(scenario.user, 'post', '/devices', scenario.device);
+      return UNREGISTERED;
+    };
+    await scenario.soundAlarm();
+    expect(await scenario.findStatuses()).toEqual(['invalid_token']);
+    expect(await scenario.isRegistered()).toBe(true);
+  });
+
+  it('keeps the token after a configuration error, and does not retry', async () => {
+    const scenario = await createScenario([{ status: 403 }]);
+    await scenario.soundAlarm();
+    await scenario.advanceMinutes(5);
+    expect(await scenario.findStatuses()).toEqual(['configuration_error']);
+    expect(await scenario.isRegistered()).toBe(true);
+  });
+
+  it('logs a configuration error', async () => {
+    const scenario = await createScenario([{ status: 403 }]);
+    await scenario.soundAlarm();
+    expect(scenario.errorLogLines).toEqual([expect.stringContaining('403 Forbidden')]);
+  });
+});
+
+describe('payload size', () => {
+  it.each([
+    ['4-byte characters', '🧊'],
+    ['quotes, which JSON escapes', '"'],
+    ['control characters', '\u0001'],
+  ])('stays within 4,096 B with long names of %s', async (_name, character) => {
+    const name = character.repeat(500);
+    const scenario = await createAlarmScenario(server, {
+      services: { pushSender: await providers.createSender() },
+      sensor: { name },
+      device: { locale: 'ar' },
+    });
+    await createDevice(server, scenario.user, {
+      platform: 'ios',
+      locale: 'ar',
+      allowsCriticalAlerts: true,
+    });
+    await server.manager.update(Room, scenario.organisation.room.id, { name });
+    await server.manager.update(Site, scenario.organisation.site.id, { name });
+    const alert = await scenario.soundAlarm();
+    for (const { requests } of [providers.mocks.fcm, providers.mocks.apns]) {
+      const request = requests.find(({ body }) => body.includes(alert.id));
+      expect(request && Buffer.byteLength(request.body)).toBeLessThanOrEqual(4096);
+    }
+  });
+});
+
+describe('table growth', () => {
+  it('leaves no job behind once a push is sent', async () => {
+    const scenario = await createScenario();
+    const alert = await scenario.soundAlarm();
+    const jobs = await server.manager.query(
+      `SELECT id FROM pgboss.job WHERE data ->> 'alertId' = $1`,
+      [alert.id]
+    );
+    expect(jobs).toEqual([]);
+  });
+
+  it.each([
+    [90, 1],
+    [91, 0],
+  ])('after %i days keeps %i of 1 recorded attempts', async (days, expectedCount) => {
+    const scenario = await createScenario();
+    await scenario.soundAlarm();
+    server.clock.advanceMinutes(days * 24 * 60);
+    await deleteExpiredRecords(server.context);
+    expect(await scenario.findAttempts()).toHaveLength(expectedCount);
+  });
+});
