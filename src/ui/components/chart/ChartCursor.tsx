@@ -37,14 +37,13 @@ export function ChartCursor({ layout, metric }: ChartCursorProps): ReactElement 
   const pan = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId(`${metric}-chart-cursor`)
         .runOnJS(true)
         .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
         .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
         .onBegin(event => setTouchX(event.x))
         .onUpdate(event => setTouchX(event.x))
         .onFinalize(() => setTouchX(null)),
-    [metric]
+    []
   );
 
   const { series, width, getX, getY, getTime } = layout;
