@@ -21,12 +21,15 @@ interface AlertState {
 
 const initialState: AlertState = { filter: { status: 'open' }, pageCount: 1, copiesById: {} };
 
-function storeCopies(state: AlertState, alerts: Alert[], updatedAt: number): void {
-  for (const alert of alerts) {
-    const stored = state.copiesById[alert.id];
-    if (stored && (updatedAt < stored.updatedAt || isOlderCopy(alert, stored.data))) continue;
-    state.copiesById[alert.id] = { data: alert, updatedAt };
-  }
+function storeReceivedCopy(state: AlertState, alert: Alert, updatedAt: number): void {
+  const stored = state.copiesById[alert.id];
+  if (stored && isOlderCopy(alert, stored.data)) return;
+  state.copiesById[alert.id] = { data: alert, updatedAt };
+}
+
+function storeCachedCopy(state: AlertState, alert: Alert, updatedAt: number): void {
+  const stored = state.copiesById[alert.id];
+  if (!stored || stored.updatedAt < updatedAt) storeReceivedCopy(state, alert, updatedAt);
 }
 
 export const alertSlice = createSlice({
@@ -46,16 +49,19 @@ export const alertSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    for (const pageLoaded of [alertPageSlice.restored, alertPageSlice.received]) {
-      builder.addCase(pageLoaded, (state, { payload }) =>
-        storeCopies(state, payload.data.items, payload.updatedAt)
+    builder
+      .addCase(alertPageSlice.restored, (state, { payload }) =>
+        payload.data.items.forEach(alert => storeCachedCopy(state, alert, payload.updatedAt))
+      )
+      .addCase(alertPageSlice.received, (state, { payload }) =>
+        payload.data.items.forEach(alert => storeReceivedCopy(state, alert, payload.updatedAt))
+      )
+      .addCase(alertDetailSlice.restored, (state, { payload }) =>
+        storeCachedCopy(state, payload.data, payload.updatedAt)
+      )
+      .addCase(alertDetailSlice.received, (state, { payload }) =>
+        storeReceivedCopy(state, payload.data, payload.updatedAt)
       );
-    }
-    for (const alertLoaded of [alertDetailSlice.restored, alertDetailSlice.received]) {
-      builder.addCase(alertLoaded, (state, { payload }) =>
-        storeCopies(state, [payload.data], payload.updatedAt)
-      );
-    }
   },
   selectors: {
     selectAlertFilter: state => state.filter,

@@ -9,7 +9,7 @@ import { queueChanged } from './offlineQueueSlice';
 import type { QueuedRequest } from './QueuedRequest';
 
 /** With the longest notes, the stored queue stays under Android's 2 MB for one row. */
-export const MAX_QUEUE_LENGTH = 1000;
+export const MAX_QUEUE_LENGTH = 500;
 
 const QUEUE_ENTRY: StorageEntry<QueuedRequest[]> = { key: 'offlineQueue', version: 1 };
 

@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { MockProblem } from '~dev/api/ApiMock';
+import { createAlert } from '~dev/api/fixtures/alerts';
+import { mockAlertRoutes } from '~dev/api/handlers/alert';
+import { createTestServices } from '~tests/support/createTestServices';
+import { renderApp } from '~tests/support/renderApp';
+
+const NOTE_LABEL = 'What did you do?';
+
+function renderAlert(alert = createAlert(), alertId = alert.id) {
+  const services = createTestServices();
+  mockAlertRoutes(services.apiMock, [alert]);
+  return renderApp({ services, route: { name: 'AlertDetail', params: { alertId } } });
+}
+
+function pressButton(name: string) {
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+async function typeNote(note: string) {
+  await pressButton('Add action note');
+  await act(async () => fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), note));
+}
+
+async function saveNote(note: string) {
+  await typeNote(note);
+  await pressButton('Save note');
+}
+
+describe('AlertDetailScreen', () => {
+  it('shows the value that broke the rule and its limit', async () => {
+    await renderAlert();
+    expect(screen.getByLabelText(/^Value: 8.3\s°C$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Limit: 8\s°C$/)).toBeOnTheScreen();
+  });
+
+  it('requests the chart for the hour before and after the start', async () => {
+    const { services } = await renderAlert(createAlert({ startedAt: '2025-03-01T10:00:00.000Z' }));
+    expect(services.apiMock.getRequests('get', '/sensors/{id}/history')).toMatchObject([
+      { query: { from: '2025-03-01T09:00:00.000Z', to: '2025-03-01T11:00:00.000Z' } },
+    ]);
+  });
+
+  it('shows "Not available" for an alert out of scope', async () => {
+    await renderAlert(createAlert(), 'another-alert');
+    expect(screen.getByText('Not available')).toBeOnTheScreen();
+  });
+
+  it('adds an acknowledgement to the history', async () => {
+    await renderAlert();
+    await pressButton('Acknowledge');
+    expect(screen.getByText('Acknowledged')).toBeOnTheScreen();
+  });
+
+  it('confirms an acknowledgement with haptic feedback', async () => {
+    const { services } = await renderAlert();
+    await pressButton('Acknowledge');
+    expect(services.haptics.playFeedback).toHaveBeenCalledWith('success');
+  });
+
+  it('disables Resolve and says why while the sensor is not normal', async () => {
+    await renderAlert();
+    expect(screen.getByRole('button', { name: 'Resolve' })).toBeDisabled();
+    expect(screen.getByText(/once the sensor is back to normal/)).toBeOnTheScreen();
+  });
+
+  it('resolves an alert whose sensor is normal', async () => {
+    const alert = createAlert({ sensor: { state: 'normal' } });
+    await renderAlert(alert);
+    await pressButton('Resolve');
+    expect(alert.status).toBe('resolved');
+  });
+
+  it('refuses a note of more than 500 characters', async () => {
+    await renderAlert();
+    await saveNote('a'.repeat(501));
+    expect(screen.getByRole('alert')).toHaveTextContent(/at most 500 characters/);
+  });
+
+  it('refuses a note of spaces', async () => {
+    await renderAlert();
+    await saveNote('     ');
+    expect(screen.getByRole('alert')).toHaveTextContent(/at least 3 characters/);
+  });
+
+  it('appends one-tap phrases to the note', async () => {
+    await renderAlert();
+    await pressButton('Add action note');
+    await pressButton('Closed the door');
+    await pressButton('Moved the stock');
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Closed the door. Moved the stock.');
+  });
+
+  it('keeps the typed text when the editor is closed', async () => {
+    await renderAlert();
+    await typeNote('Door was ajar');
+    await pressButton('Close');
+    await pressButton('Add action note');
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Door was ajar');
+  });
+
+  it('marks a note that was written offline as waiting to send', async () => {
+    const { services } = await renderAlert();
+    await act(async () => services.networkStatus.setValue(false));
+    await saveNote('Door was ajar');
+    expect(screen.getByText(/^You · .+ · Waiting to send$/)).toBeOnTheScreen();
+  });
+
+  it('keeps the text and shows an error when the storage is full', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { services } = await renderAlert();
+    services.keyValueStorage.capacity = 0;
+    await saveNote('Door was ajar');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Could not save on this phone/);
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Door was ajar');
+  });
+
+  it('shows the text of a note that the server refused', async () => {
+    const { services } = await renderAlert();
+    services.apiMock.fail('post', '/alerts/{id}/actions', new MockProblem(404, 'not_found'));
+    await saveNote('Door was ajar');
+    await pressButton('Review');
+    expect(screen.getByText('Your note was not saved')).toBeOnTheScreen();
+    expect(screen.getByText('Door was ajar')).toBeOnTheScreen();
+  });
+});
