@@ -1,0 +1,57 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Button } from 'react-native';
+
+import type { DatePicker } from '~/common/services/DatePicker';
+import { DateTimeField } from '~/ui/components/DateTimeField';
+import { ServicesContext } from '~/ui/hooks/useServices';
+import { createTestServices } from '~tests/support/createTestServices';
+
+const PICKED_VALUE = new Date('2027-01-03T14:30:45Z');
+const PICKED_MINUTE = new Date('2027-01-03T14:30:00Z');
+
+const INLINE_PICKER: DatePicker = {
+  presentation: 'inline',
+  Picker: ({ onChange }) => <Button title="Pick" onPress={() => onChange(PICKED_VALUE)} />,
+};
+
+function pressButton(name: string | RegExp): Promise<void> {
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+async function openField(datePicker: DatePicker): Promise<jest.Mock> {
+  const onChange = jest.fn();
+  render(
+    <ServicesContext value={{ ...createTestServices(), datePicker }}>
+      <DateTimeField label="From" value={new Date('2027-01-10T08:00:00Z')} onChange={onChange} />
+    </ServicesContext>
+  );
+  await pressButton(/^From/);
+  return onChange;
+}
+
+describe('DateTimeField', () => {
+  it("reports a dialog's result without seconds", async () => {
+    const pickDateTime = async (): Promise<Date> => PICKED_VALUE;
+    const onChange = await openField({ presentation: 'dialog', pickDateTime });
+    expect(onChange).toHaveBeenCalledWith(PICKED_MINUTE);
+  });
+
+  it('keeps the value when a dialog is dismissed', async () => {
+    const onChange = await openField({ presentation: 'dialog', pickDateTime: async () => null });
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it("reports an inline picker's value on Done", async () => {
+    const onChange = await openField(INLINE_PICKER);
+    await pressButton('Pick');
+    await pressButton('Done');
+    expect(onChange).toHaveBeenCalledWith(PICKED_MINUTE);
+  });
+
+  it("discards an inline picker's value on Close", async () => {
+    const onChange = await openField(INLINE_PICKER);
+    await pressButton('Pick');
+    await pressButton('Close');
+    expect(onChange).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '~tests/support/renderApp';
+
+const tab = { name: 'Settings' } as const;
+
+function pressLastButton(name: string): Promise<void> {
+  return act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!));
+}
+
+describe('SettingsScreen', () => {
+  it("shows the user's name, address and role", async () => {
+    await renderApp({ tab, role: 'operator' });
+    for (const text of ['Warehouse operator', 'operator@example.com', 'Operator']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('translates the screen when Arabic is chosen', async () => {
+    await renderApp({ tab });
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'العربية' })));
+    expect(screen.getByRole('heading', { name: 'الإعدادات' })).toBeOnTheScreen();
+  });
+
+  it('mirrors the root view when Arabic is chosen', async () => {
+    await renderApp({ tab });
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'العربية' })));
+    expect(screen.root).toHaveStyle({ direction: 'rtl' });
+  });
+
+  it('stays signed in when the sign-out is cancelled', async () => {
+    const { services } = await renderApp({ tab });
+    await pressLastButton('Sign out');
+    await pressLastButton('Cancel');
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    expect(services.apiMock.getRequests('post', '/auth/logout')).toEqual([]);
+  });
+
+  it('returns to Sign-in when the sign-out is confirmed', async () => {
+    await renderApp({ tab });
+    await pressLastButton('Sign out');
+    await pressLastButton('Sign out');
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('warns that alarms continue after a sign-out without a connection', async () => {
+    const { services } = await renderApp({ tab });
+    await act(async () => services.networkStatus.setValue(false));
+    await pressLastButton('Sign out');
+    await pressLastButton('Sign out');
+    expect(await screen.findByText('This phone may still get alarms')).toBeOnTheScreen();
+  });
+});
