@@ -42,7 +42,7 @@ describe('cacheStorage', () => {
 
   it("stores 5,000 sensors in rows within Android's limit", async () => {
     const sensors = Array.from({ length: 5000 }, (_, index) =>
-      createSensorStatus({ id: `sensor-${index}`, name: `حساس غرفة تبريد اللقاحات ${index}` })
+      createSensorStatus({ sensorId: `sensor-${index}`, name: `حساس غرفة تبريد اللقاحات ${index}` })
     );
     await cache.write(ENTRY, sensors);
     const rowSizes = [...storage.items.values()].map(row => Buffer.byteLength(row));

@@ -5,6 +5,7 @@ import {
   selectLanguage,
 } from '~/features/Settings/settingsSlice';
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
+import { flushPromises } from '~tests/support/flushPromises';
 import { startStore, waitForState, type TestApp } from '~tests/support/startStore';
 
 async function startWithDeviceLanguages(
@@ -31,7 +32,7 @@ describe('watchSettings', () => {
   it('prefers the chosen language to the device language after a restart', async () => {
     const { store, services } = await startWithDeviceLanguages(['en']);
     store.dispatch(languageChanged('ar'));
-    await new Promise(resolve => setImmediate(resolve));
+    await flushPromises();
     const restarted = await startWithDeviceLanguages(['en'], services);
     expect(selectLanguage(restarted.store.getState())).toBe('ar');
   });

@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Button } from 'react-native';
 
 import type { DatePicker } from '~/common/services/DatePicker';
 import { DateTimeField } from '~/ui/components/DateTimeField';
 import { ServicesContext } from '~/ui/hooks/useServices';
+import { Button } from '~/ui/presentation/Button';
 import { createTestServices } from '~tests/support/createTestServices';
 
 const PICKED_VALUE = new Date('2027-01-03T14:30:45Z');
@@ -11,7 +11,7 @@ const PICKED_MINUTE = new Date('2027-01-03T14:30:00Z');
 
 const INLINE_PICKER: DatePicker = {
   presentation: 'inline',
-  Picker: ({ onChange }) => <Button title="Pick" onPress={() => onChange(PICKED_VALUE)} />,
+  Picker: ({ onChange }) => <Button label="Pick" onPress={() => onChange(PICKED_VALUE)} />,
 };
 
 function pressButton(name: string | RegExp): Promise<void> {

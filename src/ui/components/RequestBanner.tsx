@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatError } from '~/common/format/errors';
 import { useLanguage } from '~/ui/hooks/useLanguage';
-import type { ScreenRequest } from '~/ui/hooks/useRequest';
+import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { LastUpdatedBanner } from '~/ui/presentation/LastUpdatedBanner';
 
 /** Says how old the data is once a refresh has failed. */

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { isUnavailableError } from '~/common/api/ApiError';
 import { formatError } from '~/common/format/errors';
 import { useLanguage } from '~/ui/hooks/useLanguage';
-import type { ScreenRequest } from '~/ui/hooks/useRequest';
+import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { LIST_CONTENT_STYLE } from '~/ui/layouts/ScreenLayout';
 import { ErrorState } from '~/ui/presentation/ErrorState';
 import { NotAvailableState } from '~/ui/presentation/NotAvailableState';

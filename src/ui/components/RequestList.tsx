@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
-import type { ScreenRequest } from '~/ui/hooks/useRequest';
+import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { useSearch } from '~/ui/hooks/useSearch';
 import { LIST_CONTENT_STYLE } from '~/ui/layouts/ScreenLayout';
 import { Column } from '~/ui/presentation/Column';

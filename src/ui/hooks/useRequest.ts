@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { SINGLETON_ID, type RequestSlice } from '~/common/api/createRequestSlice';
 import type { RequestState } from '~/common/api/RequestState';
@@ -9,14 +9,9 @@ import type { RootState } from '~/store/rootReducer';
 
 import { useAppDispatch } from './useAppDispatch';
 import { useAppSelector } from './useAppSelector';
+import { useManualRefresh, type ScreenRequest } from './useManualRefresh';
 
 const REFRESH_INTERVAL_MS = MINUTE_MS;
-
-export interface ScreenRequest<Data> extends RequestState<Data> {
-  /** True only during a refresh that the user asked for. */
-  isRefreshing: boolean;
-  refresh: () => void;
-}
 
 type StoreRequestSlice<Data> = Pick<RequestSlice<string, Data>, 'requested'> & {
   selectRequest(state: RootState, id: string): RequestState<Data>;
@@ -31,8 +26,6 @@ export function useRequest<Data>(
   const request = useAppSelector(state => slice.selectRequest(state, id));
   const isForeground = useAppSelector(selectIsForeground);
   const isOnline = useAppSelector(selectIsOnline);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  if (isRefreshing && !request.isLoading) setIsRefreshing(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -45,10 +38,5 @@ export function useRequest<Data>(
     }, [dispatch, slice, id, isForeground, isOnline])
   );
 
-  function refresh(): void {
-    dispatch(slice.requested({ id }));
-    setIsRefreshing(true);
-  }
-
-  return { ...request, isRefreshing, refresh };
+  return useManualRefresh(request, () => dispatch(slice.requested({ id })));
 }

@@ -5,7 +5,6 @@ import type { KeyValueStorage } from '../KeyValueStorage';
 export const keyValueStorage: KeyValueStorage = {
   getItem: key => AsyncStorage.getItem(key),
   setItems: entries => AsyncStorage.multiSet(entries),
-  // Android's multiRemove rejects an empty list.
-  removeItems: async keys => (keys.length > 0 ? AsyncStorage.multiRemove(keys) : undefined),
+  removeItems: keys => AsyncStorage.multiRemove(keys),
   getAllKeys: () => AsyncStorage.getAllKeys(),
 };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RequestContent } from '~/ui/components/RequestContent';
 import { RequestList } from '~/ui/components/RequestList';
-import type { ScreenRequest } from '~/ui/hooks/useRequest';
+import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { DetailScreenLayout } from '~/ui/layouts/DetailScreenLayout';
 import { EmptyState } from '~/ui/presentation/EmptyState';
 import { NotAvailableState } from '~/ui/presentation/NotAvailableState';

@@ -10,7 +10,7 @@ import {
 } from '~/features/Subscription/groupSubscriptionsByStatus';
 import type { Subscription } from '~/features/Subscription/subscriptionApi';
 import { RequestList } from '~/ui/components/RequestList';
-import type { ScreenRequest } from '~/ui/hooks/useRequest';
+import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { useToday } from '~/ui/hooks/useToday';
 import { ChipGroup } from '~/ui/presentation/ChipGroup';
 import { EmptyState } from '~/ui/presentation/EmptyState';
