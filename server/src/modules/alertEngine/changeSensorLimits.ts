@@ -4,11 +4,11 @@ import type { LimitColumns } from '../sensor/limitColumns.js';
 import { Sensor } from '../sensor/sensor.entity.js';
 import { SensorLimit } from '../sensor/sensorLimit.entity.js';
 import { lockAndLoadSensors } from './loadSensors.js';
-import { evaluateLimitChange } from './rules/evaluate.js';
+import { evaluateLimitChange, getLimitChangeTime } from './rules/evaluate.js';
 import { saveEvaluations } from './saveEvaluations.js';
 
 /**
- * Gives a sensor in service validated limits from `now`, and judges its newest reading by them.
+ * Gives a sensor in service new, validated limits, and judges its newest reading by them.
  * Run it in a transaction.
  */
 export async function changeSensorLimits(
@@ -23,7 +23,8 @@ export async function changeSensorLimits(
 
   const limits = { tempMin, tempMax, humMin, humMax, cautionMargin };
   await manager.update(Sensor, sensorId, limits);
-  await manager.save(SensorLimit, { ...limits, sensorId, validFrom: now });
+  const validFrom = new Date(getLimitChangeTime(stored.status, now.getTime()));
+  await manager.save(SensorLimit, { ...limits, sensorId, validFrom });
 
   const settings = { ...stored.settings, ...limits };
   const result = evaluateLimitChange({ ...stored, settings }, now.getTime());

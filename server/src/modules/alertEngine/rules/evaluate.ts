@@ -81,9 +81,15 @@ export function evaluateReadings(
   return markDueNotifications(snapshot, stored.alerts, now);
 }
 
+/** The newest reading may be up to 5 min ahead. Those before it keep the limits that judged them. */
+export function getLimitChangeTime(status: StatusValues, now: number): number {
+  return Math.max(now, status.lastReadingAt ?? now);
+}
+
 /** `stored.settings` holds the new limits. */
 export function evaluateLimitChange(stored: SensorSnapshot, now: number): SensorSnapshot {
-  return markDueNotifications(applyLimitChange(stored, now), stored.alerts, now);
+  const changedAt = getLimitChangeTime(stored.status, now);
+  return markDueNotifications(applyLimitChange(stored, changedAt), stored.alerts, now);
 }
 
 export function evaluateOfflineDeadline(

@@ -112,9 +112,7 @@ export function createLimitChangeSamples(
 ): Sample[] {
   const { lastReadingAt, temperature, humidity } = status;
   if (lastReadingAt === null || temperature === null) return [];
-  // The newest reading may be dated up to 5 min after the server's time.
-  const at = Math.max(changedAt, lastReadingAt);
   return createLimitSamples(status, { at: lastReadingAt, temperature, humidity }, settings).map(
-    sample => ({ ...sample, at, isLimitChange: true })
+    sample => ({ ...sample, at: changedAt, isLimitChange: true })
   );
 }
