@@ -2,7 +2,7 @@ import type { TestServer } from './testServer.js';
 
 /** Posts through the ingest route and expects 200. `at` defaults to the test clock's time. */
 export function postReadings(
-  server: TestServer,
+  server: Pick<TestServer, 'clock' | 'createClient'>,
   sensor: { deviceKey: string },
   readings: Record<string, unknown>[]
 ) {

@@ -7,11 +7,11 @@ import { parseTime } from '../../support/timeOfDay.js';
 export const PROPERTY_SEED = 20270110;
 export const HUMIDITY_LIMITS = { humMin: 35, humMax: 65 };
 
-export interface GeneratedReading {
+export type GeneratedReading = {
   at: Date;
   temperature: number;
   humidity: number | null;
-}
+};
 
 interface CheckedAlert {
   metric: string;

@@ -57,7 +57,9 @@ describe('a change of limits', () => {
     sensor.upload(createSeries('10:00', '10:30', 5));
     sensor.changeLimits({ humMin: null, humMax: null });
     sensor.upload(createSeries('10:35', '10:45', 5));
-    expect(sensor.getAlerts()).toMatchObject([{ endReason: 'limits_changed', resolvedAt: '10:45' }]);
+    expect(sensor.getAlerts()).toMatchObject([
+      { endReason: 'limits_changed', resolvedAt: '10:45' },
+    ]);
   });
 });
 

@@ -108,7 +108,10 @@ export class InMemorySensor {
   }
 
   private store(snapshot: SensorSnapshot) {
-    const alerts = snapshot.alerts.map(alert => ({ ...alert, id: alert.id ?? crypto.randomUUID() }));
+    const alerts = snapshot.alerts.map(alert => ({
+      ...alert,
+      id: alert.id ?? crypto.randomUUID(),
+    }));
     this.snapshot = { ...snapshot, alerts };
   }
 }

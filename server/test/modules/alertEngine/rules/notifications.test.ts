@@ -49,7 +49,10 @@ describe('the alarm delay', () => {
 
 describe('an excursion that is already over', () => {
   function createExcursion(hour: string, temperature = 9) {
-    return [createReading(`${hour}:00`, temperature), ...createSeries(`${hour}:05`, `${hour}:55`, 5)];
+    return [
+      createReading(`${hour}:00`, temperature),
+      ...createSeries(`${hour}:05`, `${hour}:55`, 5),
+    ];
   }
 
   function createSensorWithPastAlarm() {
