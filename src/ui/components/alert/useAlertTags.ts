@@ -24,10 +24,14 @@ export function useAlertTags(alert: Alert): ComponentProps<typeof Tag>[] {
     alert.actions.some(note => note.isPending);
 
   const tags: ComponentProps<typeof Tag>[] = [];
-  if (alert.endedAt) {
+  if (alert.endedAt && alert.endReason) {
     const durationMs = Date.parse(alert.endedAt) - Date.parse(alert.startedAt);
-    const duration = formatDuration(language, durationMs);
-    tags.push({ label: t('endedAfter', { duration }), icon: Timer });
+    // "Ended" would read as good news for a warning that became critical.
+    const isOver = alert.endReason === 'recovered' || alert.endReason === 'resolved_by_user';
+    const label = isOver
+      ? t('endedAfter', { duration: formatDuration(language, durationMs) })
+      : t(`endReason.${alert.endReason}`);
+    tags.push({ label, icon: Timer });
   }
   if (needsNote(alert)) {
     tags.push({ label: t('needsNote'), icon: MessageSquareWarning, color: 'caution' });
