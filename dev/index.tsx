@@ -6,6 +6,7 @@ import { createHttpTransport } from '~/common/services/native/httpTransport';
 import type { Services } from '~/common/services/Services';
 import { App } from '~/ui/App';
 
+import { PreviewRoot } from './PreviewRoot';
 import { browserAlarmPlayer } from './services/browserAlarmPlayer';
 import { browserDatePicker } from './services/browserDatePicker';
 import {
@@ -46,4 +47,8 @@ const services: Services = {
   tokenStorage: browserStorage,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <PreviewRoot>
+    <App services={services} />
+  </PreviewRoot>
+));

@@ -2,10 +2,11 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
+import { selectIsRestored } from '~/features/Auth/authSlice';
 import { AppContent } from '~/ui/containers/AppContent';
 import { AppProviders } from '~/ui/containers/AppProviders';
 import type { RootStackParamList, TabParamList } from '~/ui/containers/routes';
-import { useIsRestored } from '~/ui/hooks/useIsRestored';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
 
 import { prepareLaunch, type LaunchOptions, type TestApp } from './startStore';
 
@@ -35,7 +36,9 @@ export function renderApp({ tab, route, ...options }: RenderAppOptions = {}): Pr
 }
 
 function RestoredContent({ children }: { children: ReactElement }): ReactElement | null {
-  return useIsRestored() ? <NavigationContainer>{children}</NavigationContainer> : null;
+  return useAppSelector(selectIsRestored) ? (
+    <NavigationContainer>{children}</NavigationContainer>
+  ) : null;
 }
 
 /** Renders one component with the real store and stand-in services. */

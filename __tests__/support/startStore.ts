@@ -1,6 +1,6 @@
 import { createSessionFixture, USERS } from '~dev/api/fixtures/users';
 import type { Language } from '~/common/translations/languages';
-import { selectAuthStatus } from '~/features/Auth/authSlice';
+import { selectIsRestored } from '~/features/Auth/authSlice';
 import type { UserRole } from '~/features/Auth/Session';
 import { writeStoredSession } from '~/features/Auth/sessionStorage';
 import { createAppStore, type AppStore } from '~/store/createAppStore';
@@ -61,6 +61,6 @@ export async function startStore(
   const { store, services } = await prepareLaunch(options);
   const stopSagas = store.startSagas();
   runningSagaStoppers.push(stopSagas);
-  await waitForState(store, state => selectAuthStatus(state) !== 'restoring');
+  await waitForState(store, selectIsRestored);
   return { store, services, stopSagas };
 }

@@ -1,4 +1,4 @@
-import { fork, type SagaGenerator } from 'typed-redux-saga';
+import { call, fork, type SagaGenerator } from 'typed-redux-saga';
 
 import { runWithRestart, type FeatureSaga } from '~/common/saga/runWithRestart';
 import { watchAlarms } from '~/features/Alarm/alarmSaga';
@@ -18,7 +18,7 @@ import { watchRetiredSensors } from '~/features/Report/reportSensors';
 import { watchDashboard } from '~/features/Sensor/dashboardSaga';
 import { watchSensors } from '~/features/Sensor/sensorSaga';
 import { watchSparklines } from '~/features/Sensor/sparklineSaga';
-import { watchSettings } from '~/features/Settings/settingsSaga';
+import { restoreSettings, watchSettings } from '~/features/Settings/settingsSaga';
 import { watchSubscriptions } from '~/features/Subscription/subscriptionSaga';
 
 /** Started at sign-in and cancelled at sign-out. */
@@ -49,5 +49,7 @@ const APP_SAGAS: FeatureSaga[] = [
 ];
 
 export function* runRootSaga(): SagaGenerator<void> {
+  // The first screen and the device registration both need the language.
+  yield* call(runWithRestart, restoreSettings);
   for (const saga of APP_SAGAS) yield* fork(runWithRestart, saga);
 }

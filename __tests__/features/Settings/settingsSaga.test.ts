@@ -1,24 +1,18 @@
 import { i18n } from '~/common/translations/i18n';
-import {
-  languageChanged,
-  selectAreSettingsRestored,
-  selectLanguage,
-} from '~/features/Settings/settingsSlice';
+import { languageChanged, selectLanguage } from '~/features/Settings/settingsSlice';
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
 import { flushPromises } from '~tests/support/flushPromises';
-import { startStore, waitForState, type TestApp } from '~tests/support/startStore';
+import { startStore, type TestApp } from '~tests/support/startStore';
 
-async function startWithDeviceLanguages(
+function startWithDeviceLanguages(
   languages: string[],
   services: TestServices = createTestServices()
 ): Promise<TestApp> {
   services.locale.getDeviceLanguages.mockReturnValue(languages);
-  const app = await startStore({ role: null, services });
-  await waitForState(app.store, selectAreSettingsRestored);
-  return app;
+  return startStore({ role: null, services });
 }
 
-describe('watchSettings', () => {
+describe('language', () => {
   it('starts in the first supported device language', async () => {
     await startWithDeviceLanguages(['fr', 'ar', 'en']);
     expect(i18n.language).toBe('ar');

@@ -1,10 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import type { DatePicker } from '~/common/services/DatePicker';
 import { DateTimeField } from '~/ui/components/DateTimeField';
 import { ServicesContext } from '~/ui/hooks/useServices';
 import { Button } from '~/ui/presentation/Button';
 import { createTestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 
 const PICKED_VALUE = new Date('2027-01-03T14:30:45Z');
 const PICKED_MINUTE = new Date('2027-01-03T14:30:00Z');
@@ -14,10 +15,6 @@ const INLINE_PICKER: DatePicker = {
   Picker: ({ onChange }) => <Button label="Pick" onPress={() => onChange(PICKED_VALUE)} />,
 };
 
-function pressButton(name: string | RegExp): Promise<void> {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 async function openField(datePicker: DatePicker): Promise<jest.Mock> {
   const onChange = jest.fn();
   render(
@@ -25,7 +22,7 @@ async function openField(datePicker: DatePicker): Promise<jest.Mock> {
       <DateTimeField label="From" value={new Date('2027-01-10T08:00:00Z')} onChange={onChange} />
     </ServicesContext>
   );
-  await pressButton(/^From/);
+  await pressByRole('button', /^From/);
   return onChange;
 }
 
@@ -43,15 +40,15 @@ describe('DateTimeField', () => {
 
   it("reports an inline picker's value on Done", async () => {
     const onChange = await openField(INLINE_PICKER);
-    await pressButton('Pick');
-    await pressButton('Done');
+    await pressByRole('button', 'Pick');
+    await pressByRole('button', 'Done');
     expect(onChange).toHaveBeenCalledWith(PICKED_MINUTE);
   });
 
   it("discards an inline picker's value on Close", async () => {
     const onChange = await openField(INLINE_PICKER);
-    await pressButton('Pick');
-    await pressButton('Close');
+    await pressByRole('button', 'Pick');
+    await pressByRole('button', 'Close');
     expect(onChange).not.toHaveBeenCalled();
   });
 });

@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectDashboardFilters } from '~/features/Sensor/dashboardSlice';
 import { MockProblem } from '~dev/api/ApiMock';
 import { createTestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 
 const OWNER_OVERVIEW = { role: 'owner', route: { name: 'Overview' } } as const;
-
-async function pressCard(name: RegExp): Promise<void> {
-  const card = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(card));
-}
 
 describe('OverviewScreen', () => {
   it("states a customer's sites, sensors, danger and offline counts", async () => {
@@ -33,9 +29,9 @@ describe('OverviewScreen', () => {
 
   it('drills down to a Dashboard filtered to the room', async () => {
     const { store } = await renderApp(OWNER_OVERVIEW);
-    await pressCard(/^Delta Pharma/);
-    await pressCard(/^Central Warehouse/);
-    await pressCard(/^Plasma freezer/);
+    await pressByRole('button', /^Delta Pharma/);
+    await pressByRole('button', /^Central Warehouse/);
+    await pressByRole('button', /^Plasma freezer/);
     expect(await screen.findByRole('heading', { name: 'Dashboard' })).toBeOnTheScreen();
     expect(selectDashboardFilters(store.getState()).roomId).toBe('room-2');
   });
@@ -47,7 +43,7 @@ describe('OverviewScreen', () => {
 
   it('shows the empty state for a customer without sites', async () => {
     await renderApp(OWNER_OVERVIEW);
-    await pressCard(/^Oasis Foods/);
+    await pressByRole('button', /^Oasis Foods/);
     expect(await screen.findByRole('heading', { name: 'No sites yet' })).toBeOnTheScreen();
   });
 

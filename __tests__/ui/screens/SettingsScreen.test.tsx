@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 
 const tab = { name: 'Settings' } as const;
@@ -18,14 +19,26 @@ describe('SettingsScreen', () => {
 
   it('translates the screen when Arabic is chosen', async () => {
     await renderApp({ tab });
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'العربية' })));
+    await pressByRole('radio', 'العربية');
     expect(screen.getByRole('heading', { name: 'الإعدادات' })).toBeOnTheScreen();
   });
 
   it('mirrors the root view when Arabic is chosen', async () => {
     await renderApp({ tab });
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'العربية' })));
+    await pressByRole('radio', 'العربية');
     expect(screen.root).toHaveStyle({ direction: 'rtl' });
+  });
+
+  it('counts the unsent actions in the sign-out confirmation', async () => {
+    const { services } = await renderApp({
+      tab,
+      route: { name: 'AlertDetail', params: { alertId: 'alert-1' } },
+    });
+    await act(async () => services.networkStatus.setValue(false));
+    await pressByRole('button', 'Acknowledge');
+    await pressByRole('button', 'Back');
+    await pressByRole('button', 'Sign out');
+    expect(screen.getByText(/1 action has not been sent yet/)).toBeOnTheScreen();
   });
 
   it('stays signed in when the sign-out is cancelled', async () => {

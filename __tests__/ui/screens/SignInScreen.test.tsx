@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { MockProblem } from '~dev/api/ApiMock';
 import { DISABLED_EMAIL, MOCK_PASSWORD, USERS } from '~dev/api/fixtures/users';
@@ -82,6 +83,14 @@ describe('SignInScreen', () => {
     services.apiMock.fail('post', '/auth/login', 'pending');
     await submitCredentials(USERS.operator.email, MOCK_PASSWORD);
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy();
+  });
+
+  it('hides the heading while the keyboard is open', async () => {
+    await renderApp({ role: null });
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300 } }));
+    expect(screen.queryByRole('heading', { name: 'Frostline' })).toBeNull();
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+    expect(screen.getByRole('heading', { name: 'Frostline' })).toBeOnTheScreen();
   });
 
   it('switches to Arabic with the language pill', async () => {

@@ -1,4 +1,5 @@
-import { put, select, takeEvery, type SagaGenerator } from 'typed-redux-saga';
+import type { Task } from 'redux-saga';
+import { cancel, fork, put, select, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
 import type { ApiClient } from '../api/ApiClient';
 import { isUnavailableError, toApiError } from '../api/ApiError';
@@ -37,15 +38,14 @@ function* loadData<Name extends string, Data>(
   }
 }
 
-/** Answers `slice.requested` from the cache, then from the server, one request at a time per id. */
+/** Answers `slice.requested` from the cache, then from the server. Per id, the latest request wins. */
 export function* watchCachedRequests<Name extends string, Data>(
   options: CachedRequestOptions<Name, Data>
 ): SagaGenerator<void> {
-  const pendingIds = new Set<string>();
+  const tasksById = new Map<string, Task>();
   yield* takeEvery(options.slice.requested, function* ({ payload: { id } }) {
-    if (pendingIds.has(id)) return;
-    pendingIds.add(id);
-    yield* loadData(options, id);
-    pendingIds.delete(id);
+    const previousTask = tasksById.get(id);
+    if (previousTask) yield* cancel(previousTask);
+    tasksById.set(id, yield* fork(() => loadData(options, id)));
   });
 }

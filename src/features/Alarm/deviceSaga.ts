@@ -19,7 +19,7 @@ import { takeEveryEvent } from '~/common/saga/takeEveryEvent';
 import type { StorageEntry } from '~/common/storage/StorageEntry';
 import { i18n } from '~/common/translations/i18n';
 
-import { deviceRegistered } from '../Auth/authSlice';
+import { pushTokenObtained } from '../Auth/authSlice';
 import {
   reconnected,
   returnedToForeground,
@@ -74,7 +74,7 @@ function* attemptRegistration(): SagaGenerator<boolean> {
     yield* configureChannels();
     token = yield* getPushToken();
     // Before the request, so that signing out also unregisters a token whose reply was lost.
-    yield* put(deviceRegistered(token));
+    yield* put(pushTokenObtained(token));
     yield* callApi(registerDevice, {
       ...(yield* call(pushGateway.getDeviceInfo)),
       token,

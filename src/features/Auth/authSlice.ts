@@ -58,6 +58,7 @@ export const authSlice = createSlice({
   selectors: {
     selectAuth: state => state,
     selectAuthStatus: state => state.status,
+    selectIsRestored: state => state.status !== 'restoring',
     selectUser: state => state.user,
     selectUserRole: state => state.user?.role,
     /** Managers and owners also get Subscriptions and Overview. */
@@ -65,8 +66,8 @@ export const authSlice = createSlice({
   },
 });
 
-/** Dispatch with the push token once the server has it, so that signing out unregisters it. */
-export const deviceRegistered = createAction<string>('auth/deviceRegistered');
+/** Dispatch it before registering the token, so that signing out always unregisters it. */
+export const pushTokenObtained = createAction<string>('auth/pushTokenObtained');
 
 /** The server refused the refresh token. */
 export const sessionExpired = createAction<ApiError>('auth/sessionExpired');
@@ -82,5 +83,11 @@ export const {
   pendingSignOutSent,
 } = authSlice.actions;
 
-export const { selectAuth, selectAuthStatus, selectUser, selectUserRole, selectIsManagerOrOwner } =
-  authSlice.selectors;
+export const {
+  selectAuth,
+  selectAuthStatus,
+  selectIsRestored,
+  selectUser,
+  selectUserRole,
+  selectIsManagerOrOwner,
+} = authSlice.selectors;

@@ -18,7 +18,7 @@ import { createDurableStorage } from '~/common/storage/durableStorage';
 import type { ApiError } from '~/common/api/ApiError';
 
 import {
-  deviceRegistered,
+  pushTokenObtained,
   sessionExpired,
   signedIn,
   signOutRequested,
@@ -53,7 +53,7 @@ export function* runSession(
     yield* takeEvery(sessionActions, function* (action) {
       yield* put(action);
     });
-    yield* takeEvery(deviceRegistered, action => handle.update({ deviceToken: action.payload }));
+    yield* takeEvery(pushTokenObtained, action => handle.update({ deviceToken: action.payload }));
     for (const saga of userSagas) yield* fork(runWithRestart, saga);
   });
 

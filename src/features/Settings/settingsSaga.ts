@@ -9,7 +9,7 @@ import {
   type Language,
 } from '~/common/translations/languages';
 
-import { languageChanged, settingsRestored } from './settingsSlice';
+import { languageChanged } from './settingsSlice';
 
 // The language belongs to the device, since Sign-in needs it before there is a user.
 const LANGUAGE_KEY = 'settings:language';
@@ -39,9 +39,12 @@ function* getInitialLanguage(): SagaGenerator<Language> {
   return resolveLanguage(storedLanguage ?? deviceLanguage);
 }
 
-export function* watchSettings(): SagaGenerator<void> {
+export function* restoreSettings(): SagaGenerator<void> {
   const language = yield* getInitialLanguage();
   yield* applyLanguage(language);
-  yield* put(settingsRestored({ language }));
+  yield* put(languageChanged(language));
+}
+
+export function* watchSettings(): SagaGenerator<void> {
   yield* takeLatest(languageChanged, changeLanguage);
 }

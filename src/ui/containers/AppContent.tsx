@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 
 import { COLORS } from '~/common/constants/colors';
 import { FONT_ASSETS } from '~/common/constants/fonts';
+import { selectIsRestored } from '~/features/Auth/authSlice';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useDirection } from '~/ui/hooks/useDirection';
-import { useIsRestored } from '~/ui/hooks/useIsRestored';
 
 import { AlarmContainer } from './AlarmContainer';
 import { navigationRef } from './navigationRef';
@@ -19,7 +20,7 @@ const NAVIGATION_THEME = {
 
 export function AppContent({ initialState }: { initialState?: InitialState }): ReactElement | null {
   const direction = useDirection();
-  const isRestored = useIsRestored();
+  const isRestored = useAppSelector(selectIsRestored);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   // After a font error the system font is used.

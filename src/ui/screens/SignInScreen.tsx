@@ -9,6 +9,7 @@ import { LanguagePill } from '~/ui/components/auth/LanguagePill';
 import { SignInForm } from '~/ui/components/auth/SignInForm';
 import type { RootScreenProps } from '~/ui/containers/routes';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useIsKeyboardVisible } from '~/ui/hooks/useIsKeyboardVisible';
 import { ScreenLayout } from '~/ui/layouts/ScreenLayout';
 import { Banner } from '~/ui/presentation/Banner';
 import { Column } from '~/ui/presentation/Column';
@@ -17,6 +18,7 @@ import { Text } from '~/ui/presentation/Text';
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const { isSignOutPending } = useAppSelector(selectAuth);
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <ScreenLayout>
@@ -29,15 +31,18 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         />
       )}
       <Column gap="xl" justify="center" style={styles.content}>
-        <Column gap="sm" align="center">
-          <Image source={require('../../../assets/images/logo.png')} style={styles.logo} />
-          <Text variant="title" role="heading" align="center">
-            {t('common:appName')}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {t('tagline')}
-          </Text>
-        </Column>
+        {/* On a small phone, the form and its button fit above the keyboard only without this. */}
+        {!isKeyboardVisible && (
+          <Column gap="xs" align="center">
+            <Image source={require('../../../assets/images/logo.png')} style={styles.logo} />
+            <Text variant="value" role="heading" align="center">
+              {t('common:appName')}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {t('tagline')}
+            </Text>
+          </Column>
+        )}
         <SignInForm onForgotPassword={email => navigation.navigate('ForgotPassword', { email })} />
       </Column>
       <Column align="center">
@@ -49,5 +54,5 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  logo: { width: 88, height: 88, marginBottom: SPACING.sm },
+  logo: { width: 88, height: 88, marginBottom: SPACING.md },
 });

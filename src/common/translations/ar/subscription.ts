@@ -47,7 +47,7 @@ export const arSubscription: ArabicTranslation<typeof enSubscription> = {
   },
   sensors: {
     title: 'الحساسات المشمولة',
-    search: 'ابحث بالاسم أو المكان أو رقم IMEI',
+    search: 'ابحث بالاسم أو المكان أو رقم الجهاز',
     imei: 'رقم IMEI',
     model: 'الطراز',
     emptyTitle: 'لا توجد حساسات مشمولة',

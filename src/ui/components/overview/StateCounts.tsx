@@ -13,6 +13,14 @@ type CountsByState = Record<SensorState, number>;
 
 const BAR_STATES: SensorState[] = ['danger', 'caution', 'offline', 'normal'];
 
+// The colour of "Not reporting" is too close to that of a count of 0.
+const LABEL_COLORS = {
+  danger: 'danger',
+  caution: 'caution',
+  offline: 'text',
+  normal: 'normal',
+} as const;
+
 /** Danger and "Not reporting" are stated even at 0, since they are the two that sound an alarm. */
 export function useStateLabels(counts: CountsByState): { state: SensorState; label: string }[] {
   const { t } = useTranslation(['overview', 'common']);
@@ -42,13 +50,5 @@ export function StateCounts({ counts }: { counts: CountsByState }): ReactElement
     </>
   );
 }
-
-// The colour of "Not reporting" is too close to that of a count of 0.
-const LABEL_COLORS = {
-  danger: 'danger',
-  caution: 'caution',
-  offline: 'text',
-  normal: 'normal',
-} as const;
 
 const styles = StyleSheet.create({ tags: { columnGap: SPACING.md, rowGap: SPACING.xs } });

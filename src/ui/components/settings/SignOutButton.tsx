@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectAuthStatus, signOutRequested } from '~/features/Auth/authSlice';
+import { selectUnsentCount } from '~/features/OfflineQueue/offlineQueueSlice';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { Button } from '~/ui/presentation/Button';
@@ -12,6 +13,9 @@ export function SignOutButton(): ReactElement {
   const dispatch = useAppDispatch();
   const isSigningOut = useAppSelector(selectAuthStatus) === 'signingOut';
   const [isConfirming, setIsConfirming] = useState(false);
+  const unsentCount = useAppSelector(selectUnsentCount);
+  const unsentNotice =
+    unsentCount > 0 ? `\n\n${t('signOut.unsentActions', { count: unsentCount })}` : '';
 
   return (
     <>
@@ -24,7 +28,7 @@ export function SignOutButton(): ReactElement {
       <ConfirmDialog
         isVisible={isConfirming || isSigningOut}
         title={t('signOut.title')}
-        message={t('signOut.message')}
+        message={t('signOut.message') + unsentNotice}
         confirmLabel={t('signOut.action')}
         isDestructive
         isLoading={isSigningOut}
