@@ -20,4 +20,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 32 }, title: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  header: { minHeight: 32, alignContent: 'center' },
+  title: { flexShrink: 1 },
+});

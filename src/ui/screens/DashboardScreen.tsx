@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { dashboardVisibilityChanged, searchQueryChanged } from '~/features/Senso
 import { fleetRequested, selectFleetRequest } from '~/features/Sensor/sensorSlice';
 import { DashboardContent } from '~/ui/components/dashboard/DashboardContent';
 import { SensorSearch } from '~/ui/components/dashboard/SensorSearch';
-import type { TabScreenProps } from '~/ui/containers/routes';
+import { MuteSettingsButton } from '~/ui/components/MuteSettingsButton';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useLanguage } from '~/ui/hooks/useLanguage';
@@ -21,7 +20,7 @@ import { useServerNow } from '~/ui/hooks/useServerNow';
 import { TabScreenLayout } from '~/ui/layouts/TabScreenLayout';
 import { IconButton } from '~/ui/presentation/IconButton';
 
-export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {
+export function DashboardScreen(): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const language = useLanguage();
   const now = useServerNow();
@@ -64,12 +63,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
             label={t(isSearching ? 'closeSearch' : 'searchSensors')}
             onPress={toggleSearch}
           />
-          <IconButton
-            icon={Volume2}
-            isDirectional
-            label={t('muteSettings')}
-            onPress={() => navigation.navigate('MuteSettings')}
-          />
+          <MuteSettingsButton />
         </>
       }
       toolbar={isSearching && <SensorSearch />}

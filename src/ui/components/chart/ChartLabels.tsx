@@ -6,12 +6,18 @@ import { COLORS } from '~/common/constants/colors';
 import { SPACING } from '~/common/constants/sizes';
 import { DAY_MS } from '~/common/constants/time';
 import { formatShortDate, formatTime } from '~/common/format/dates';
+import { formatNumber } from '~/common/format/numbers';
+import { isolateLeftToRight } from '~/common/format/text';
 import { getTimeTicks } from '~/features/History/chartAxes';
+import type { Metric } from '~/features/History/History';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Text } from '~/ui/presentation/Text';
 
 import { CHART_PADDING, PLOT_BOTTOM, PLOT_HEIGHT, type ChartLayout } from './ChartLayout';
 
+const AXIS_UNITS = { temperature: '°', humidity: '%' };
+
+const VALUE_LABEL_HEIGHT = 20;
 const TIME_LABEL_WIDTH = 72;
 const MARKER_LABEL_WIDTH = 96;
 const MIN_LABELLED_GAP_WIDTH = 16;
@@ -25,21 +31,29 @@ export interface ChartMarker {
 
 interface ChartLabelsProps {
   layout: ChartLayout;
+  metric: Metric;
   endsNow: boolean;
   marker?: ChartMarker;
 }
 
-/** Words are native text over the plot, because react-native-svg does not join Arabic letters. */
-export function ChartLabels({ layout, endsNow, marker }: ChartLabelsProps): ReactElement {
+/** Labels are native text over the plot, because react-native-svg does not join Arabic letters. */
+export function ChartLabels({ layout, metric, endsNow, marker }: ChartLabelsProps): ReactElement {
   const { t } = useTranslation('sensor');
   const language = useLanguage();
-  const { series, width, getX } = layout;
+  const { series, valueAxis, width, getX, getY } = layout;
   const { from, to } = series.period;
   const formatTick = to - from > 2 * DAY_MS ? formatShortDate : formatTime;
   const ticks = getTimeTicks(series, width >= MIN_WIDTH_FOR_FIVE_TICKS ? 5 : 3);
 
   return (
     <View style={StyleSheet.absoluteFill}>
+      {valueAxis.ticks.map(({ value, isLimit }) => (
+        <View key={value} style={[styles.valueTick, { top: getY(value) - VALUE_LABEL_HEIGHT / 2 }]}>
+          <Text variant="micro" weight="regular" color={isLimit ? 'danger' : 'textSecondary'}>
+            {isolateLeftToRight(language, formatNumber(language, value) + AXIS_UNITS[metric])}
+          </Text>
+        </View>
+      ))}
       {ticks.map((time, index) => {
         const isLast = index === ticks.length - 1;
         return (
@@ -78,6 +92,15 @@ export function ChartLabels({ layout, endsNow, marker }: ChartLabelsProps): Reac
 }
 
 const styles = StyleSheet.create({
+  // It reaches into the card's padding, which leaves room for "−17.5°" at a large text size.
+  valueTick: {
+    position: 'absolute',
+    left: -SPACING.lg,
+    width: CHART_PADDING.left + SPACING.md,
+    height: VALUE_LABEL_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   tick: {
     position: 'absolute',
     top: PLOT_BOTTOM + SPACING.sm,

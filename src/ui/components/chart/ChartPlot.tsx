@@ -1,18 +1,13 @@
 import { memo, useId, type ReactElement } from 'react';
-import Svg, { G, Rect } from 'react-native-svg';
-import { VictoryAxis, VictoryLine, VictoryScatter } from 'victory-native';
+import Svg, { G, Line, Rect } from 'react-native-svg';
+import { VictoryLine, VictoryScatter } from 'victory-native';
 
 import { COLORS } from '~/common/constants/colors';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '~/common/constants/typography';
-import { formatNumber } from '~/common/format/numbers';
 import type { ChartPoint } from '~/features/History/chartSeries';
-import type { Metric } from '~/features/History/History';
 import { findLimitsAt, getBreach } from '~/features/History/limits';
 
 import { CHART_HEIGHT, CHART_PADDING, PLOT_HEIGHT, type ChartLayout } from './ChartLayout';
 import { LimitBands } from './LimitBands';
-
-const AXIS_UNITS = { temperature: '°', humidity: '%' };
 
 const LINE_STYLE = { strokeLinecap: 'round', strokeLinejoin: 'round', fill: 'none' } as const;
 
@@ -21,16 +16,15 @@ const MAX_POINT_COUNT_FOR_THICK_LINE = 150;
 
 interface ChartPlotProps {
   layout: ChartLayout;
-  metric: Metric;
 }
 
 function toDatum({ time, value }: ChartPoint): { x: number; y: number } {
   return { x: time, y: value };
 }
 
-export const ChartPlot = memo(function ChartPlot({ layout, metric }: ChartPlotProps): ReactElement {
+export const ChartPlot = memo(function ChartPlot({ layout }: ChartPlotProps): ReactElement {
   const breachClipId = useId();
-  const { series, valueAxis, width, getX } = layout;
+  const { series, valueAxis, width, getX, getY } = layout;
   const { period, segments, gaps, limitSpans } = series;
   const plotProps = {
     standalone: false,
@@ -63,26 +57,16 @@ export const ChartPlot = memo(function ChartPlot({ layout, metric }: ChartPlotPr
 
   return (
     <Svg width={width} height={CHART_HEIGHT}>
-      <VictoryAxis
-        {...plotProps}
-        dependentAxis
-        crossAxis={false}
-        tickValues={valueAxis.ticks.map(tick => tick.value)}
-        tickFormat={(value: number) => `${formatNumber('en', value)}${AXIS_UNITS[metric]}`}
-        style={{
-          axis: { stroke: 'none' },
-          ticks: { size: 0, stroke: 'none' },
-          grid: { stroke: COLORS.border, strokeDasharray: undefined },
-          tickLabels: {
-            padding: 6,
-            fontFamily: FONT_FAMILIES.latin.regular,
-            fontSize: TEXT_VARIANTS.micro.fontSize,
-            letterSpacing: 0,
-            fill: ({ index }: { index?: number | string }) =>
-              valueAxis.ticks[Number(index)]?.isLimit ? COLORS.danger : COLORS.textSecondary,
-          },
-        }}
-      />
+      {valueAxis.ticks.map(({ value }) => (
+        <Line
+          key={value}
+          x1={getX(period.from)}
+          x2={getX(period.to)}
+          y1={getY(value)}
+          y2={getY(value)}
+          stroke={COLORS.border}
+        />
+      ))}
       <LimitBands layout={layout} breachClipId={breachClipId} />
       {gaps.map(({ from, to }) => (
         <Rect

@@ -49,8 +49,8 @@ export function HistoryChart({
     >
       {layout && (
         <>
-          <ChartPlot layout={layout} metric={metric} />
-          <ChartLabels layout={layout} endsNow={endsNow} marker={marker} />
+          <ChartPlot layout={layout} />
+          <ChartLabels layout={layout} metric={metric} endsNow={endsNow} marker={marker} />
           <ChartCursor layout={layout} metric={metric} />
         </>
       )}

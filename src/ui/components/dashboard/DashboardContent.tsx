@@ -15,6 +15,7 @@ import { Skeleton } from '~/ui/presentation/Skeleton';
 
 import { AlarmProblemBanner } from '../alarm/AlarmProblemBanner';
 import { MuteBanners } from '../mute/MuteBanners';
+import { RefusedActionsBanner } from '../offlineQueue/RefusedActionsBanner';
 import { RequestBanner } from '../RequestBanner';
 import { OverviewRow } from './OverviewRow';
 import { SensorList } from './SensorList';
@@ -30,6 +31,7 @@ export function DashboardContent({ request }: { request: ScreenRequest<Fleet> })
     <>
       <AlarmProblemBanner />
       <MuteBanners />
+      <RefusedActionsBanner />
       <RequestBanner request={request} />
     </>
   );

@@ -139,6 +139,6 @@ export function SensorList({
 const styles = StyleSheet.create({
   // When both do not fit on one line, the filters go above the heading.
   filters: { flexWrap: 'wrap-reverse', columnGap: SPACING.md },
-  site: { paddingTop: SPACING.md },
+  site: { paddingTop: SPACING.sm },
   room: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

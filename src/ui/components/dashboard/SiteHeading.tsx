@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_TARGET } from '~/common/constants/sizes';
+import { MIN_TOUCH_TARGET, SPACING } from '~/common/constants/sizes';
 import { selectUserRole } from '~/features/Auth/authSlice';
 import type { Customer, Site } from '~/features/Sensor/Sensor';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
@@ -30,5 +30,10 @@ export function SiteHeading({ site, customer }: SiteHeadingProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TOUCH_TARGET },
+  heading: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: SPACING.xs,
+  },
 });

@@ -61,7 +61,8 @@ export function SummaryTiles(): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    padding: SPACING.sm,
+    paddingHorizontal: SPACING.sm + SPACING.xxs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: COLORS.border,
