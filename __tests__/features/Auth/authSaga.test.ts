@@ -57,7 +57,7 @@ function expireAccessToken({ apiMock }: TestServices): void {
   apiMock.on('post', '/auth/refresh', () => ({
     accessToken: 'rotated-access',
     refreshToken: 'rotated-refresh',
-    user: { ...USERS.manager, role: 'owner' },
+    user: { ...USERS.manager, role: 'owner' as const },
   }));
 }
 
