@@ -1,4 +1,4 @@
-import { createSearchMatcher, normalizeSearchText } from '~/common/format/text';
+import { createSearchMatcher, joinWithDots, normalizeSearchText } from '~/common/format/text';
 
 describe('createSearchMatcher', () => {
   it.each([
@@ -12,5 +12,17 @@ describe('createSearchMatcher', () => {
 
   it('rejects a text that lacks one of the words', () => {
     expect(createSearchMatcher('cold freezer')('vaccine cold room')).toBe(false);
+  });
+});
+
+describe('joinWithDots', () => {
+  it('leaves out empty parts', () => {
+    expect(joinWithDots(['Warehouse', null, '', 'Freezer'])).toBe('Warehouse · Freezer');
+  });
+
+  it('isolates each part when their scripts differ', () => {
+    expect(joinWithDots(['المستودع', '1 sensor'])).toBe(
+      '\u2068المستودع\u2069 · \u20681 sensor\u2069'
+    );
   });
 });

@@ -1,6 +1,6 @@
 import { createHistory, createReadings, FRIDGE_LIMITS } from '~dev/api/fixtures/history';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '~/common/constants/time';
-import { getValueAxis } from '~/features/History/chartAxes';
+import { getDayTicks, getValueAxis } from '~/features/History/chartAxes';
 import { buildChartSeries, findNearestPoint } from '~/features/History/chartSeries';
 
 const START = Date.parse('2027-01-01T00:00:00Z');
@@ -91,5 +91,18 @@ describe('getValueAxis', () => {
     expect(getValueAxis(buildChartSeries(history, 'humidity', COLUMN_COUNT)).domain).toEqual([
       54, 56,
     ]);
+  });
+});
+
+describe('getDayTicks', () => {
+  it('places the ticks of a week on every second local midnight', () => {
+    const week = {
+      from: new Date(2027, 0, 3, 14).getTime(),
+      to: new Date(2027, 0, 10, 14).getTime(),
+    };
+    const series = buildChartSeries(createHistory([], week), 'temperature', COLUMN_COUNT);
+    expect(getDayTicks(series, 5)).toEqual(
+      [4, 6, 8, 10].map(day => new Date(2027, 0, day).getTime())
+    );
   });
 });

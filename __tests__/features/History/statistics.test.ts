@@ -46,7 +46,12 @@ describe('getMean', () => {
 describe('getInRangePercent', () => {
   it('never rounds a short excursion up to 100', () => {
     const buckets = createBuckets([15, ...Array<number>(999).fill(5)]);
-    expect(getInRangePercent(sumBuckets(buckets, 'temperature'))).toBe(99);
+    expect(getInRangePercent(sumBuckets(buckets, 'temperature'), 0)).toBe(99);
+  });
+
+  it('does not count a gap as in range', () => {
+    const statistics = sumBuckets(createBuckets([5, 5, 5]), 'temperature');
+    expect(getInRangePercent(statistics, READING_INTERVAL_MS)).toBe(75);
   });
 });
 

@@ -1,6 +1,8 @@
+import { detectScript } from '../constants/typography';
 import { getDirection, type Language } from '../translations/languages';
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Keeps the sign, digits and unit of `text` in order inside right-to-left text. */
@@ -12,7 +14,12 @@ export function isolateLeftToRight(language: Language, text: string): string {
 
 /** Joins the non-empty parts with a middle dot: "Central Warehouse · Cold room". */
 export function joinWithDots(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.filter((part): part is string => Boolean(part));
+  // Unless each part is isolated, a number attaches itself to a neighbour in the other script.
+  const hasMixedScripts = new Set(texts.map(detectScript)).size > 1;
+  return texts
+    .map(text => (hasMixedScripts ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text))
+    .join(' · ');
 }
 
 /** Ignores case, Arabic diacritics, and the letter variants that people type interchangeably. */

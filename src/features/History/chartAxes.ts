@@ -1,3 +1,6 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+
 import type { ChartSeries } from './chartSeries';
 
 export type Interval = readonly [number, number];
@@ -53,4 +56,13 @@ export function getValueAxis({ segments, limitSpans }: ChartSeries): ValueAxis {
 export function getTimeTicks({ period }: ChartSeries, tickCount: number): number[] {
   const getTime = createScale([0, tickCount - 1], [period.from, period.to]);
   return Array.from({ length: tickCount }, (_, index) => Math.round(getTime(index)));
+}
+
+/** Returns up to `maxTickCount` local midnights inside the period, a whole number of days apart. */
+export function getDayTicks({ period }: ChartSeries, maxTickCount: number): number[] {
+  const step = Math.ceil(differenceInCalendarDays(period.to, period.from) / maxTickCount);
+  return eachDayOfInterval({ start: period.from, end: period.to })
+    .map(midnight => midnight.getTime())
+    .filter(time => time >= period.from)
+    .filter((_, index) => index % step === 0);
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '~/common/groupBy';
 
-import { mergePeriods } from './gaps';
+import { getMetricGaps } from './gaps';
 import { parsePeriod, type Bucket, type History, type Metric, type Period } from './History';
 import { getLimitSpans, type LimitSpan } from './limits';
 
@@ -32,16 +32,6 @@ function getExtremePoints(statistics: Bucket[Metric]): ChartPoint[] {
     { time: Date.parse(minAt), value: min },
     { time: Date.parse(maxAt), value: max }
   );
-}
-
-/** The history's gaps, and the buckets whose readings lack `metric`. */
-function getMetricGaps(history: History, metric: Metric): Period[] {
-  const bucketsWithoutMetric = history.items.flatMap((bucket, index) =>
-    bucket[metric]
-      ? []
-      : [{ from: bucket.start, to: history.items[index + 1]?.start ?? history.to }]
-  );
-  return mergePeriods([...history.gaps, ...bucketsWithoutMetric].map(parsePeriod));
 }
 
 function splitAtGaps(points: ChartPoint[], gaps: Period[]): ChartPoint[][] {

@@ -1,4 +1,9 @@
-import type { Bucket, Metric, Period } from './History';
+import { MINUTE_MS } from '~/common/constants/time';
+
+import { parsePeriod, type Bucket, type History, type Metric, type Period } from './History';
+
+/** The wait for the next reading is a short gap at the end of most periods. */
+const MIN_COUNTED_GAP_MS = 5 * MINUTE_MS;
 
 /**
  * Returns each part of `period` for which `buckets` hold no `metric`, its start and end included.
@@ -27,4 +32,22 @@ export function mergePeriods(periods: readonly Period[]): Period[] {
     else merged.push({ ...period });
   }
   return merged;
+}
+
+/** The history's gaps, and the buckets whose readings lack `metric`. */
+export function getMetricGaps(history: History, metric: Metric): Period[] {
+  const bucketsWithoutMetric = history.items.flatMap((bucket, index) =>
+    bucket[metric]
+      ? []
+      : [{ from: bucket.start, to: history.items[index + 1]?.start ?? history.to }]
+  );
+  return mergePeriods([...history.gaps, ...bucketsWithoutMetric].map(parsePeriod));
+}
+
+/** The time without `metric`, for the chart's summary. */
+export function getGapDurationMs(history: History, metric: Metric): number {
+  return getMetricGaps(history, metric)
+    .map(({ from, to }) => to - from)
+    .filter(durationMs => durationMs >= MIN_COUNTED_GAP_MS)
+    .reduce((sum, durationMs) => sum + durationMs, 0);
 }

@@ -47,11 +47,10 @@ export function getInRangeDurationMs(statistics: Statistics): number {
   return statistics.durationMs - statistics.durationAboveMs - statistics.durationBelowMs;
 }
 
-/** The share of the measured time, rounded down so that any excursion shows as less than 100. */
-export function getInRangePercent(statistics: Statistics): number | null {
-  return statistics.durationMs > 0
-    ? Math.floor((100 * getInRangeDurationMs(statistics)) / statistics.durationMs)
-    : null;
+/** A gap is never in range. Rounded down, so that any excursion shows as less than 100. */
+export function getInRangePercent(statistics: Statistics, gapDurationMs: number): number | null {
+  const periodMs = statistics.durationMs + gapDurationMs;
+  return periodMs > 0 ? Math.floor((100 * getInRangeDurationMs(statistics)) / periodMs) : null;
 }
 
 /** In °C, or null without data. */

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatPercent } from '~/common/format/numbers';
 import { formatMetricValue } from '~/features/History/formatMetric';
+import { getGapDurationMs } from '~/features/History/gaps';
 import type { History, Metric } from '~/features/History/History';
 import { getLimitSpans } from '~/features/History/limits';
 import { getInRangePercent, getMean, sumBuckets } from '~/features/History/statistics';
@@ -41,6 +42,7 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
   const hasLimits = getLimitSpans(history, metric).some(
     ({ min, max }) => min !== null || max !== null
   );
+  const inRangePercent = getInRangePercent(statistics, getGapDurationMs(history, metric));
   const findings = getChartFindings(language, history, metric);
   const formatValue = (value: number | null): string => formatMetricValue(language, metric, value);
 
@@ -53,7 +55,7 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
         {hasLimits && (
           <Text variant="caption" color="textSecondary">
             {t('chart.inRange', {
-              percent: formatPercent(language, getInRangePercent(statistics)),
+              percent: formatPercent(language, inRangePercent),
             })}
           </Text>
         )}

@@ -13,15 +13,12 @@ import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useServerNow } from '~/ui/hooks/useServerNow';
 import { Text } from '~/ui/presentation/Text';
 
-import { CHART_PADDING, PLOT_HEIGHT, type ChartLayout } from './ChartLayout';
+import { CHART_HEIGHT, CHART_PADDING, PLOT_HEIGHT, type ChartLayout } from './ChartLayout';
 
 const DOT_SIZE = 10;
 const SNAP_DISTANCE = 12;
 const DRAG_THRESHOLD = 6;
 const SCROLL_THRESHOLD = 12;
-
-/** A point this close to the top would be covered by the tooltip, which then moves down. */
-const TOOLTIP_CLEARANCE = 52;
 
 interface ChartCursorProps {
   layout: ChartLayout;
@@ -66,7 +63,6 @@ export function ChartCursor({ layout, metric }: ChartCursorProps): ReactElement 
               style={[
                 styles.tooltip,
                 {
-                  top: y < TOOLTIP_CLEARANCE ? y + SPACING.lg : CHART_PADDING.top,
                   transform: [
                     {
                       translateX: Math.max(Math.min(x - tooltipWidth / 2, width - tooltipWidth), 0),
@@ -104,8 +100,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: COLORS.text,
   },
+  // Above the plot, where neither the finger nor the tooltip hides the line.
   tooltip: {
     position: 'absolute',
+    bottom: CHART_HEIGHT - CHART_PADDING.top,
     left: 0,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,

@@ -8,7 +8,7 @@ import { DAY_MS } from '~/common/constants/time';
 import { formatShortDate, formatTime } from '~/common/format/dates';
 import { formatNumber } from '~/common/format/numbers';
 import { isolateLeftToRight } from '~/common/format/text';
-import { getTimeTicks } from '~/features/History/chartAxes';
+import { getDayTicks, getTimeTicks } from '~/features/History/chartAxes';
 import type { Metric } from '~/features/History/History';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Text } from '~/ui/presentation/Text';
@@ -18,7 +18,7 @@ import { CHART_PADDING, PLOT_BOTTOM, PLOT_HEIGHT, type ChartLayout } from './Cha
 const AXIS_UNITS = { temperature: '°', humidity: '%' };
 
 const VALUE_LABEL_HEIGHT = 20;
-const TIME_LABEL_WIDTH = 72;
+const TIME_LABEL_WIDTH = 64;
 const MARKER_LABEL_WIDTH = 96;
 const MIN_LABELLED_GAP_WIDTH = 16;
 const MIN_WIDTH_FOR_FIVE_TICKS = 300;
@@ -42,8 +42,14 @@ export function ChartLabels({ layout, metric, endsNow, marker }: ChartLabelsProp
   const language = useLanguage();
   const { series, valueAxis, width, getX, getY } = layout;
   const { from, to } = series.period;
-  const formatTick = to - from > 2 * DAY_MS ? formatShortDate : formatTime;
-  const ticks = getTimeTicks(series, width >= MIN_WIDTH_FOR_FIVE_TICKS ? 5 : 3);
+  const tickCount = width >= MIN_WIDTH_FOR_FIVE_TICKS ? 5 : 3;
+  const hasDayTicks = to - from > 2 * DAY_MS;
+  const formatTick = hasDayTicks ? formatShortDate : formatTime;
+  // The end of the period has its own label, which the others must stay clear of.
+  const ticks = (hasDayTicks ? getDayTicks : getTimeTicks)(series, tickCount).filter(
+    time => getX(to) - getX(time) >= TIME_LABEL_WIDTH
+  );
+  ticks.push(to);
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -103,9 +109,11 @@ const styles = StyleSheet.create({
   },
   tick: {
     position: 'absolute',
-    top: PLOT_BOTTOM + SPACING.sm,
+    top: PLOT_BOTTOM + SPACING.xs,
     width: TIME_LABEL_WIDTH,
+    height: CHART_PADDING.bottom - SPACING.xs,
     alignItems: 'center',
+    justifyContent: 'center',
   },
   lastTick: { right: 0, alignItems: 'flex-end' },
   gap: {

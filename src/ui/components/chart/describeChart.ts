@@ -1,14 +1,11 @@
-import { MINUTE_MS } from '~/common/constants/time';
 import { formatDateTime } from '~/common/format/dates';
 import { formatDuration } from '~/common/format/durations';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 import { formatMetricValue } from '~/features/History/formatMetric';
-import { parsePeriod, type History, type Metric } from '~/features/History/History';
+import { getGapDurationMs } from '~/features/History/gaps';
+import type { History, Metric } from '~/features/History/History';
 import { getMean, sumBuckets } from '~/features/History/statistics';
-
-/** The wait for the next reading is a short gap at the end of most periods, and not news. */
-const MIN_REPORTED_GAP_MS = 5 * MINUTE_MS;
 
 export interface ChartFinding {
   kind: 'aboveFor' | 'belowFor' | 'noDataFor';
@@ -22,15 +19,10 @@ export function getChartFindings(
   metric: Metric
 ): ChartFinding[] {
   const { durationAboveMs, durationBelowMs } = sumBuckets(history.items, metric);
-  const gapDurationMs = history.gaps
-    .map(parsePeriod)
-    .map(({ from, to }) => to - from)
-    .filter(durationMs => durationMs >= MIN_REPORTED_GAP_MS)
-    .reduce((sum, durationMs) => sum + durationMs, 0);
   const durations = [
     ['aboveFor', durationAboveMs],
     ['belowFor', durationBelowMs],
-    ['noDataFor', gapDurationMs],
+    ['noDataFor', getGapDurationMs(history, metric)],
   ] as const;
   return durations
     .filter(([, durationMs]) => durationMs > 0)

@@ -115,7 +115,7 @@ export function SensorList({
         <Column gap="sm">
           {banners}
           <SummaryTiles />
-          <OverviewRow />
+          {filters.query === '' && <OverviewRow />}
           <Row style={styles.filters}>
             {firstRow?.type === 'site' && (
               <SiteHeading site={firstRow.site} customer={firstRow.customer} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { COLORS, TINTS } from '~/common/constants/colors';
 import { RADIUS, SPACING } from '~/common/constants/sizes';
@@ -16,7 +16,14 @@ import { Touchable } from '~/ui/presentation/Touchable';
 
 import { STATE_ICONS } from '../sensorIcons';
 
-const TILE_STATES: SensorState[] = ['danger', 'caution', 'offline', 'normal'];
+/** The tiles wrap in pairs, so that large text gives two rows of two. */
+const TILE_PAIRS: SensorState[][] = [
+  ['danger', 'caution'],
+  ['offline', 'normal'],
+];
+
+/** In a narrower window, the four tiles fit on one row only with less spacing. */
+const MIN_REGULAR_WINDOW_WIDTH = 375;
 
 /** The count of each state. A tile also switches the filter for its state on and off. */
 export function SummaryTiles(): ReactElement {
@@ -24,43 +31,54 @@ export function SummaryTiles(): ReactElement {
   const dispatch = useAppDispatch();
   const counts = useAppSelector(selectStateCounts);
   const selectedState = useAppSelector(root => selectDashboardFilters(root).state);
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const gap = isCompact ? 'xs' : 'sm';
+
+  function renderTile(state: SensorState): ReactElement {
+    const isSelected = state === selectedState;
+    const color = counts[state] > 0 ? state : 'offline';
+    return (
+      <Touchable
+        key={state}
+        role="checkbox"
+        aria-checked={isSelected}
+        accessibilityLabel={`${t(`state.${state}`)}: ${counts[state]}`}
+        onPress={() => dispatch(stateFilterToggled(state))}
+        style={[
+          styles.tile,
+          isCompact && styles.compactTile,
+          isSelected && { borderColor: COLORS[state], backgroundColor: TINTS[state] },
+        ]}
+      >
+        <Row justify="space-between">
+          <Text variant="headline" weight="bold" color={color}>
+            {counts[state]}
+          </Text>
+          <Icon icon={STATE_ICONS[state]} size="sm" color={color} />
+        </Row>
+        <Text variant="caption" color={isSelected ? 'text' : 'textSecondary'}>
+          {t(`state.${state}`)}
+        </Text>
+      </Touchable>
+    );
+  }
 
   return (
-    <Row wrap gap="sm" align="stretch">
-      {TILE_STATES.map(state => {
-        const isSelected = state === selectedState;
-        const color = counts[state] > 0 ? state : 'offline';
-        return (
-          <Touchable
-            key={state}
-            role="checkbox"
-            aria-checked={isSelected}
-            accessibilityLabel={`${t(`state.${state}`)}: ${counts[state]}`}
-            onPress={() => dispatch(stateFilterToggled(state))}
-            style={[
-              styles.tile,
-              isSelected && { borderColor: COLORS[state], backgroundColor: TINTS[state] },
-            ]}
-          >
-            <Row justify="space-between">
-              <Text variant="headline" weight="bold" color={color}>
-                {counts[state]}
-              </Text>
-              <Icon icon={STATE_ICONS[state]} size="sm" color={color} />
-            </Row>
-            <Text variant="caption" color={isSelected ? 'text' : 'textSecondary'}>
-              {t(`state.${state}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <Row wrap gap={gap} align="stretch">
+      {TILE_PAIRS.map(states => (
+        <Row key={states.join()} gap={gap} align="stretch" style={styles.pair}>
+          {states.map(renderTile)}
+        </Row>
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  pair: { flexGrow: 1, maxWidth: '100%' },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     paddingHorizontal: SPACING.sm + SPACING.xxs,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.lg,
@@ -68,4 +86,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
+  compactTile: { paddingHorizontal: SPACING.xs + SPACING.xxs, borderRadius: RADIUS.md },
 });

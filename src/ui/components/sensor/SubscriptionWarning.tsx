@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '~/common/constants/sizes';
 import type { SubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
 import { Badge } from '~/ui/presentation/Badge';
 import { Row } from '~/ui/presentation/Row';
@@ -16,8 +18,10 @@ export function SubscriptionWarning({
   const { t } = useTranslation('sensor');
   if (status === 'active') return null;
   return (
-    <Row>
+    <Row style={styles.row}>
       <Badge label={t(`subscription.${status}`)} {...SUBSCRIPTION_STYLES[status]} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginTop: SPACING.xs } });
