@@ -41,13 +41,11 @@ function formatValue(locale: Locale, metric: AlertFacts['metric'], value: number
   return isolateText(locale, LEFT_TO_RIGHT_ISOLATE, `${digits}${unit}`);
 }
 
-/** "14:05" for a time of today, otherwise "9 Jan 14:05". */
-function formatTime({ locale, timeZone }: TextSettings, time: Date, now: Date): string {
+/** "14:05", or "9 Jan 14:05" with the date. */
+function formatTime({ locale, timeZone }: TextSettings, time: Date, includesDate: boolean): string {
   const options = { in: tz(timeZone), locale: DATE_LOCALES[locale] };
   const clockTime = isolateText(locale, LEFT_TO_RIGHT_ISOLATE, format(time, 'HH:mm', options));
-  return isSameDay(time, now, options)
-    ? clockTime
-    : `${format(time, 'd MMM', options)} ${clockTime}`;
+  return includesDate ? `${format(time, 'd MMM', options)} ${clockTime}` : clockTime;
 }
 
 function getTextKey({ severity, metric, direction }: AlertFacts): keyof typeof enDelivery.alert {
@@ -63,11 +61,13 @@ export function describeAlert(alert: AlertFacts, settings: TextSettings, now: Da
   const t = i18n.getFixedT(locale, 'delivery');
   const formatName = (name: string): string => isolateText(locale, FIRST_STRONG_ISOLATE, name);
   const key = `alert.${getTextKey(alert)}` as const;
+  const start = alert.lastReadingAt ?? alert.startedAt;
+  const includesDate = !isSameDay(start, now, { in: tz(settings.timeZone) });
   const values = {
     value: formatValue(locale, alert.metric, alert.value),
     limit: formatValue(locale, alert.metric, alert.threshold),
-    start: formatTime(settings, alert.lastReadingAt ?? alert.startedAt, now),
-    end: formatTime(settings, alert.endedAt ?? now, now),
+    start: formatTime(settings, start, includesDate),
+    end: formatTime(settings, alert.endedAt ?? now, includesDate),
   };
   // A line takes the direction of its first letter, and names can be in either script.
   const directionMark = i18n.dir(locale) === 'rtl' ? RIGHT_TO_LEFT_MARK : '';

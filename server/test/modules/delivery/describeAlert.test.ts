@@ -82,6 +82,11 @@ describe('describeAlert', () => {
     );
   });
 
+  it('dates both ends of an excursion that began on an earlier day', () => {
+    const alert = { startedAt: new Date('2027-01-09T22:00:00Z'), endedAt: TEST_START_TIME };
+    expect(getText(alert).sentence).toContain('from 9 Jan 22:00 to 10 Jan 12:00');
+  });
+
   it('isolates Western digits with their signs in Arabic', () => {
     const alert = { value: -0.4, threshold: -15, startedAt: new Date('2027-01-09T23:00:00Z') };
     expect(getText(alert, { locale: 'ar' }).sentence).toBe(
