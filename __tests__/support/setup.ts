@@ -1,3 +1,5 @@
+import { format } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
 
 jest.mock(
@@ -6,3 +8,14 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// React Navigation uses a deprecated API, and ends its transitions on timers outside `act`.
+const NAVIGATION_LOG_PATTERN =
+  /^(InteractionManager has been deprecated|An update to (StackView|BottomTabView|Animated\(View\)) inside a test)/;
+
+for (const method of ['warn', 'error'] as const) {
+  const log = console[method];
+  console[method] = (...args: unknown[]) => {
+    if (!NAVIGATION_LOG_PATTERN.test(format(...args))) log(...args);
+  };
+}

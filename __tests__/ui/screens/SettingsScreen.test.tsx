@@ -32,7 +32,7 @@ describe('SettingsScreen', () => {
   it('counts the unsent actions in the sign-out confirmation', async () => {
     const { services } = await renderApp({
       tab,
-      route: { name: 'AlertDetail', params: { alertId: 'alert-1' } },
+      route: { name: 'AlertDetail', params: { alertId: 'alert-critical' } },
     });
     await act(async () => services.networkStatus.setValue(false));
     await pressByRole('button', 'Acknowledge');
