@@ -8,15 +8,30 @@ import { findAlertsInScope } from './findAlertsInScope.js';
 type AlertQuery = z.output<typeof alertContracts.listAlerts.query>;
 type AlertFilter = Omit<AlertQuery, 'page' | 'pageSize'>;
 
+/** Null stands for every sensor, which needs no filter. */
+type SensorIds = string[] | null;
+
+/**
+ * The planner cannot estimate a scope's size from a subquery. Given the ids, it reads a small
+ * scope by sensor and a large one by time.
+ */
+async function findSensorIdsInScope(manager: EntityManager, userId: string): Promise<SensorIds> {
+  const [{ sensorIds }] = await manager.query<[{ sensorIds: SensorIds }]>(
+    `SELECT CASE WHEN count(*) < (SELECT count(*) FROM sensor) THEN coalesce(json_agg(id), '[]') END
+       AS "sensorIds"
+     FROM sensor WHERE ${buildScopeCondition('$1', 'sensor.room_id')}`,
+    [userId]
+  );
+  return sensorIds;
+}
+
 function selectAlerts(
   manager: EntityManager,
-  userId: string,
+  sensorIds: SensorIds,
   { status, severity, sensorId, from, to }: AlertFilter
 ): SelectQueryBuilder<Alert> {
-  const sensorIdsInScope = `SELECT id FROM sensor WHERE ${buildScopeCondition(':userId', 'sensor.room_id')}`;
-  const builder = manager
-    .createQueryBuilder(Alert, 'alert')
-    .where(`alert.sensor_id IN (${sensorIdsInScope})`, { userId });
+  const builder = manager.createQueryBuilder(Alert, 'alert');
+  if (sensorIds) builder.andWhere('alert.sensor_id = ANY (:sensorIds)', { sensorIds });
   if (status) builder.andWhere({ status });
   if (severity) builder.andWhere({ severity });
   if (sensorId) builder.andWhere({ sensorId });
@@ -37,15 +52,16 @@ export async function listAlerts(
   { page, pageSize, ...filter }: AlertQuery,
   now: Date
 ): Promise<z.output<typeof alertContracts.listAlerts.response>> {
+  const sensorIds = await findSensorIdsInScope(manager, userId);
   const [pageRows, totalCount, openCount] = await Promise.all([
-    selectAlerts(manager, userId, filter)
+    selectAlerts(manager, sensorIds, filter)
       .select('alert.id', 'id')
       .orderBy({ 'alert.started_at': 'DESC', 'alert.id': 'DESC' })
       .offset((page - 1) * pageSize)
       .limit(pageSize)
       .getRawMany<{ id: string }>(),
-    countAlerts(selectAlerts(manager, userId, filter)),
-    countAlerts(selectAlerts(manager, userId, { status: 'open' })),
+    countAlerts(selectAlerts(manager, sensorIds, filter)),
+    countAlerts(selectAlerts(manager, sensorIds, { status: 'open' })),
   ]);
   const alertIds = pageRows.map(({ id }) => id);
   const items = await findAlertsInScope(manager, userId, alertIds, now);

@@ -1,9 +1,16 @@
 import type { EntityManager } from 'typeorm';
+import { buildEpochExpression } from '../../database/rowFormat.js';
 
 export interface HistoryReading {
   atMs: number;
   temperature: number;
   humidity: number | null;
+}
+
+interface ReadingColumns {
+  times: number[];
+  temperatures: number[];
+  humidities: (number | null)[];
 }
 
 interface Period {
@@ -53,7 +60,7 @@ export async function findLatestIntervalMs(
 ): Promise<number | undefined> {
   const [row] = await manager.query<{ intervalMs: number }[]>(
     `SELECT "intervalMs" FROM (
-       SELECT at, round(date_part('epoch', at - lead(at) OVER (ORDER BY at DESC)) * 1000) AS "intervalMs"
+       SELECT at, ${buildEpochExpression('at - lead(at) OVER (ORDER BY at DESC)')} AS "intervalMs"
        FROM reading
        WHERE sensor_id = $1 AND at <= $2
      ) AS intervals
@@ -65,6 +72,30 @@ export async function findLatestIntervalMs(
   return row?.intervalMs;
 }
 
+/** One JSON array a column is parsed several times faster than one row a reading. */
+async function readBatch(
+  manager: EntityManager,
+  sensorId: string,
+  { from, to }: Period
+): Promise<HistoryReading[]> {
+  const [{ times, temperatures, humidities }] = await manager.query<[ReadingColumns]>(
+    `SELECT coalesce(json_agg(${buildEpochExpression('at')}::bigint), '[]') AS times,
+            json_agg(temperature) AS temperatures, json_agg(humidity) AS humidities
+     FROM (
+       SELECT at, temperature, humidity FROM reading
+       WHERE sensor_id = $1 AND at BETWEEN $2 AND $3
+       ORDER BY at
+       LIMIT ${BATCH_SIZE}
+     ) AS batch`,
+    [sensorId, from, to]
+  );
+  return times.map((atMs, index) => ({
+    atMs,
+    temperature: temperatures[index] as number,
+    humidity: humidities[index] ?? null,
+  }));
+}
+
 /** Yields the readings of the period, both ends included, oldest first. */
 export async function* readReadingBatches(
   manager: EntityManager,
@@ -73,15 +104,7 @@ export async function* readReadingBatches(
 ): AsyncGenerator<HistoryReading[]> {
   let batchStart = from;
   while (true) {
-    // A number is several times cheaper to parse than a timestamp.
-    const batch = await manager.query<HistoryReading[]>(
-      `SELECT round(date_part('epoch', at) * 1000) AS "atMs", temperature, humidity
-       FROM reading
-       WHERE sensor_id = $1 AND at BETWEEN $2 AND $3
-       ORDER BY at
-       LIMIT ${BATCH_SIZE}`,
-      [sensorId, batchStart, to]
-    );
+    const batch = await readBatch(manager, sensorId, { from: batchStart, to });
     yield batch;
     const lastOfFullBatch = batch[BATCH_SIZE - 1];
     if (!lastOfFullBatch) return;
