@@ -14,8 +14,13 @@ export function createDataSource(databaseUrl: string): DataSource {
     uuidExtension: 'pgcrypto',
     installExtensions: false,
     connectTimeoutMS: 5000,
-    // Detects a database host that disappeared without closing its connections.
-    extra: { keepAlive: true, keepAliveInitialDelayMillis: 10_000 },
+    extra: {
+      // Detects a database host that disappeared without closing its connections.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      // On large tables, compiling a query takes longer than any of these queries runs.
+      options: '-c jit=off',
+    },
   });
 }
 

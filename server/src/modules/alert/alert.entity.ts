@@ -10,6 +10,8 @@ import type { AlertEndReason, AlertMetric, AlertSeverity, AlertStatus } from './
   where: 'ended_at IS NULL',
 })
 @Index('alert_sensor_index', ['sensorId', 'startedAt'])
+// Holds each column that the alert list filters by, so that any page is read from the index alone.
+@Index('alert_list_index', ['startedAt', 'id', 'sensorId', 'status', 'severity', 'endedAt'])
 @Index('alert_unresolved_index', ['sensorId'], { where: `status <> 'resolved'` })
 export class Alert {
   @PrimaryGeneratedColumn('uuid') id!: string;
