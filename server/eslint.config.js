@@ -4,7 +4,7 @@ import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 export default defineConfig(
-  { ignores: ['dist'] },
+  { ignores: ['build', 'dist'] },
   eslint.configs.recommended,
   typescriptEslint.configs.strict,
   importPlugin.flatConfigs.typescript,

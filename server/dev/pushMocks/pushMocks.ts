@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { generate as generateCertificate } from 'selfsigned';
-import type { PushEndpoints, PushSettings } from '../../src/modules/push/createPushSender.js';
+import type { PushSettings } from '../../src/modules/push/createPushSender.js';
 import { APNS_KEY, APNS_KEY_ID, APNS_TEAM_ID, MockApnsServer } from './mockApnsServer.js';
 import { MockFcmServer } from './mockFcmServer.js';
 
@@ -22,20 +22,6 @@ export interface PushMocks {
   settings: Required<PushSettings>;
   addresses: MockAddresses;
   stop(): Promise<void>;
-}
-
-/** For `createPushSender(settings, endpoints)`: sends every request to the mocks on loopback. */
-export function createMockEndpoints(addresses: MockAddresses): PushEndpoints {
-  const { fcmPort, apnsPort, apnsSandboxPort, certificate } = addresses;
-  const ca = [Buffer.from(certificate)];
-  return {
-    fcmFetch: (url, options) =>
-      fetch(`http://127.0.0.1:${fcmPort}${new URL(String(url)).pathname}`, options),
-    apns: {
-      production: { address: `127.0.0.1:${apnsPort}`, port: apnsPort, ca },
-      development: { address: `127.0.0.1:${apnsSandboxPort}`, port: apnsSandboxPort, ca },
-    },
-  };
 }
 
 export async function startPushMocks(): Promise<PushMocks> {

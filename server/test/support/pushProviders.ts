@@ -1,9 +1,6 @@
 import { afterEach, assert, beforeEach } from 'vitest';
-import {
-  createMockEndpoints,
-  startPushMocks,
-  type PushMocks,
-} from '../../dev/pushMocks/pushMocks.js';
+import { createMockEndpoints } from '../../dev/pushMocks/createMockEndpoints.js';
+import { startPushMocks, type PushMocks } from '../../dev/pushMocks/pushMocks.js';
 import type { AlertFacts } from '../../src/modules/delivery/alertFacts.js';
 import { buildAlertPush, type PushDevice } from '../../src/modules/delivery/buildPush.js';
 import { createFirstAttempt, type PushJob } from '../../src/modules/delivery/jobs.js';

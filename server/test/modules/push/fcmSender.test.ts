@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import type { ProviderReply } from '../../../dev/pushMocks/mockProvider.js';
-import { createMockEndpoints } from '../../../dev/pushMocks/pushMocks.js';
+import { createMockEndpoints } from '../../../dev/pushMocks/createMockEndpoints.js';
 import { createFcmSender } from '../../../src/modules/push/fcmSender.js';
 import {
   ALERT_FACTS,

@@ -1,0 +1,3 @@
+import { runMockedServer } from './runMockedServer.js';
+
+await runMockedServer();
