@@ -20,6 +20,8 @@ export function createDataSource(databaseUrl: string): DataSource {
       keepAliveInitialDelayMillis: 10_000,
       // On large tables, compiling a query takes longer than any of these queries runs.
       options: '-c jit=off',
+      // Frees the locks of a frozen or disconnected server, which would block the other servers.
+      idle_in_transaction_session_timeout: 30_000,
     },
   });
 }

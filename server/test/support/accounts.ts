@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
-import { Device } from '../../src/modules/device/device.entity.js';
 import { hashPassword } from '../../src/modules/auth/password.js';
 import type { User } from '../../src/modules/user/user.entity.js';
 import { createOrganisation, createUser } from './factories.js';
@@ -22,22 +20,6 @@ export function postSignIn(server: Server, email: string, password = PASSWORD) {
 
 export function postRefresh(server: Server, refreshToken: string) {
   return supertest(server.url).post('/auth/refresh').send({ refreshToken });
-}
-
-/** Returns the token of a new device of the user. */
-export async function registerDevice(server: TestServer, user: { id: string }) {
-  const token = randomUUID();
-  await server.manager.insert(Device, {
-    token,
-    userId: user.id,
-    platform: 'ios',
-    locale: 'en',
-    timeZone: 'UTC',
-    allowsCriticalAlerts: false,
-    apnsEnvironment: 'production',
-    registeredAt: server.clock.now(),
-  });
-  return token;
 }
 
 /** Returns the path and query of the password link in the text of an e-mail. */

@@ -43,7 +43,7 @@ export const importCommand = defineCommand({
     file: z.string().describe('UTF-8, with the columns of samples/sensors.csv'),
     subscriptionId: recordIdSchema.describe('covers the new sensors, and decides the customer'),
     dryRun: z.boolean().describe('check the file and count, but store nothing').optional(),
-    ignoreColumn: z.array(z.string()).describe('further columns of the file').optional(),
+    ignoreColumn: z.array(z.string()).describe('further columns that hold numbers').optional(),
   }),
   async run(context, { file, subscriptionId, dryRun = false, ignoreColumn }) {
     const subscription = await getRecord(
@@ -52,8 +52,13 @@ export const importCommand = defineCommand({
       'subscriptionId',
       subscriptionId
     );
-    const rows = parseSensorFile(await readImportFile(file, context.environment), ignoreColumn);
+    const { rows, ignoredHeadings } = parseSensorFile(
+      await readImportFile(file, context.environment),
+      ignoreColumn
+    );
     const result = await importSensors(context, subscription, rows, dryRun);
+    for (const heading of ignoredHeadings)
+      context.notices.push(`Ignored the column ${JSON.stringify(heading)}.`);
     context.notices.push(summarizeImport(result));
     return result;
   },

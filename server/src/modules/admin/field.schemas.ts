@@ -46,7 +46,7 @@ export const dateSchema = z.iso
 export function createDecimalSchema(min: number, max: number, unit: string): z.ZodType<number> {
   return numericTextSchema
     .overwrite(text => text.replace(new RegExp(` ?${unit}$`), ''))
-    .regex(/^[+-]?(\d*[.,])?\d+$/, `Must be a number in ${unit}, such as 7.5`)
+    .regex(/^[+-]?(\d*[.,])?\d+(E[+-]?\d+)?$/i, `Must be a number in ${unit}, such as 7.5`)
     .transform(text => Number(text.replace(',', '.')))
     .pipe(
       z

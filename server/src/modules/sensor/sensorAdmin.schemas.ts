@@ -10,14 +10,14 @@ import { rejectInput } from '../admin/inputError.js';
 import type { LimitColumns } from './limitColumns.js';
 import { roundToHundredths } from './sensorState.js';
 
-/** Accepts the groups that device labels print, and a spreadsheet's marks for text: '1 and ="1". */
+/** Accepts digit groups, a zero fraction and a spreadsheet's marks for text: '1 and ="1". */
 export const imeiSchema = numericTextSchema
   .refine(text => !/^\d([.,]\d+)?E\+?\d+$/i.test(text), {
     error:
       'A spreadsheet has rounded this IMEI. Format the column as text and enter the 15 digits again',
     abort: true,
   })
-  .overwrite(text => text.replace(/^'|^="|"$|[ -]/g, ''))
+  .overwrite(text => text.replace(/^'|^="|"$|[.,]00?$|[ .,-]/g, ''))
   .regex(/^\d{15}$/, 'Must be 15 digits');
 
 /** The range of valid readings. */
@@ -57,22 +57,24 @@ export const newSensorSchema = z.object({
   alarmDelayMin: limitsSchema.shape.alarmDelayMin.default(0),
 });
 
-function checkRange(
-  minField: string,
-  min: number | null,
-  max: number | null,
-  cautionMargin: number
-): void {
-  if (min === null || max === null) return;
-  if (min >= max) rejectInput(minField, min, `Must be below the maximum ${max}`);
-  // The sensor would never be normal, so its alerts could never be resolved.
-  if (roundToHundredths(max - min) <= 2 * cautionMargin) {
-    const message = `Leaves no normal range between ${min} and ${max}. Set a smaller margin`;
-    rejectInput('cautionMargin', cautionMargin, message);
-  }
-}
+const RANGE_FIELDS = [
+  ['tempMin', 'tempMax'],
+  ['humMin', 'humMax'],
+] as const;
 
-export function checkLimits(limits: LimitColumns): void {
-  checkRange('tempMin', limits.tempMin, limits.tempMax, limits.cautionMargin);
-  checkRange('humMin', limits.humMin, limits.humMax, limits.cautionMargin);
+/** `changes` holds the limits that the administrator gave, so that the error names one of those. */
+export function checkLimits(limits: LimitColumns, changes: Partial<LimitColumns> = limits): void {
+  for (const [minField, maxField] of RANGE_FIELDS) {
+    const { [minField]: min, [maxField]: max, cautionMargin } = limits;
+    if (min === null || max === null) continue;
+    if (min >= max) {
+      if (minField in changes) rejectInput(minField, min, `Must be below the maximum ${max}`);
+      rejectInput(maxField, max, `Must be above the minimum ${min}`);
+    }
+    // The sensor would never be normal, so its alerts could never be resolved.
+    if (roundToHundredths(max - min) <= 2 * cautionMargin) {
+      const message = `Leaves no normal range between ${min} and ${max}. Set a smaller margin`;
+      rejectInput('cautionMargin', cautionMargin, message);
+    }
+  }
 }

@@ -103,7 +103,7 @@ export async function setSensorLimits(
   const { tempMin, tempMax, humMin, humMax, cautionMargin } = updatedSensor;
   const limits = { tempMin, tempMax, humMin, humMax, cautionMargin };
   checkInService(sensor);
-  checkLimits(limits);
+  checkLimits(limits, changes);
   await lockSensorStatuses(manager, [sensor.id]);
   await updateRecord(context, SENSOR, sensor, changes, 'set-limits');
   // The limit history, which reports print, gets no row for an unchanged set of limits.

@@ -11,11 +11,19 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** The header may follow a title and empty rows. */
 const HEADER_SEARCH_ROW_COUNT = 50;
 
+/** Digits with at most a short unit, such as "60 %RH". */
+const NUMERIC_CELL = /^\P{L}*\p{Nd}\P{L}*\p{L}{0,3}$/u;
+
 export interface FileRow {
   /** As the spreadsheet shows it: from 1, counting the header and empty rows. */
   rowNumber: number;
   /** The non-empty cells. */
   cells: Partial<Record<ImportField, string>>;
+}
+
+export interface SensorFile {
+  rows: FileRow[];
+  ignoredHeadings: string[];
 }
 
 /** Ignores case, separators and the expected units. "Temp min (°F)" stays unknown. */
@@ -47,13 +55,8 @@ function findHeader(text: string): { delimiter: string; headerIndex: number } {
   throw new ImportError([`The file has no header row with the columns ${columnNames}.`]);
 }
 
-/** An unknown column is an error, because a misspelt hum_max would leave humidity unmonitored. */
-function listHeaderErrors(headings: string[], ignoredColumns: string[]): string[] {
+function listHeaderErrors(headings: string[]): string[] {
   const fields = headings.map(findField);
-  const ignoredHeadings = ['', ...ignoredColumns].map(normalizeHeading);
-  const unknownHeadings = headings.filter(
-    heading => !findField(heading) && !ignoredHeadings.includes(normalizeHeading(heading))
-  );
   const missingFields = REQUIRED_IMPORT_FIELDS.filter(field => !fields.includes(field));
   const repeatedFields = IMPORT_FIELDS.filter(
     field => fields.indexOf(field) !== fields.lastIndexOf(field)
@@ -61,11 +64,32 @@ function listHeaderErrors(headings: string[], ignoredColumns: string[]): string[
   return [
     ...missingFields.map(field => `The column ${convertToSnakeCase(field)} is missing`),
     ...repeatedFields.map(field => `The column ${convertToSnakeCase(field)} occurs more than once`),
-    ...unknownHeadings.map(
-      heading =>
-        `The column ${JSON.stringify(heading)} is unknown. Correct its name, or pass it to --ignore-column`
-    ),
   ];
+}
+
+/**
+ * An unknown column of text is a remark. One of numbers may be a misspelt hum_max, and to ignore it
+ * would leave humidity unmonitored.
+ */
+function listUnknownColumnErrors(
+  headings: string[],
+  rows: string[][],
+  ignoredColumns: string[]
+): string[] {
+  const ignoredHeadings = ignoredColumns.map(normalizeHeading);
+  const hasNumber = (index: number): boolean =>
+    rows.some(row => NUMERIC_CELL.test(row[index] ?? ''));
+  return headings
+    .filter((heading, index) => isUnknownHeading(heading) && hasNumber(index))
+    .filter(heading => !ignoredHeadings.includes(normalizeHeading(heading)))
+    .map(
+      heading =>
+        `The column ${JSON.stringify(heading)} is unknown and holds numbers. Correct its name, or pass it to --ignore-column`
+    );
+}
+
+function isUnknownHeading(heading: string): boolean {
+  return !isBlank(heading) && !findField(heading);
 }
 
 function isBlank(cell = ''): boolean {
@@ -94,7 +118,7 @@ function decodeText(bytes: Buffer): string {
   return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
 }
 
-export function parseSensorFile(bytes: Buffer, ignoredColumns: string[] = []): FileRow[] {
+export function parseSensorFile(bytes: Buffer, ignoredColumns: string[] = []): SensorFile {
   const text = decodeText(bytes);
   const { delimiter, headerIndex } = findHeader(text);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });
@@ -109,9 +133,17 @@ export function parseSensorFile(bytes: Buffer, ignoredColumns: string[] = []): F
     ]);
   }
 
+  const headerErrors = [
+    ...listHeaderErrors(headings),
+    ...listUnknownColumnErrors(
+      headings,
+      rows.map(({ values }) => values),
+      ignoredColumns
+    ),
+  ];
   const causes = [
     ...errors.map(({ row = 0, message }) => `Row ${row + 1}: ${message}`),
-    ...listHeaderErrors(headings, ignoredColumns).map(cause => `Row ${headerIndex + 1}: ${cause}`),
+    ...headerErrors.map(cause => `Row ${headerIndex + 1}: ${cause}`),
     ...rows.flatMap(({ values, rowNumber }) =>
       listShapeErrors(headings, values).map(cause => `Row ${rowNumber}: ${cause}`)
     ),
@@ -120,11 +152,12 @@ export function parseSensorFile(bytes: Buffer, ignoredColumns: string[] = []): F
   if (rows.length === 0) throw new ImportError(['The file has no rows after its header.']);
 
   const fields = headings.map(findField);
-  return rows.map(({ values, rowNumber }) => {
+  const fileRows = rows.map(({ values, rowNumber }) => {
     const entries = values.map((value, index) => [fields[index], value] as const);
     return {
       rowNumber,
       cells: Object.fromEntries(entries.filter(([field, value]) => field && !isBlank(value))),
     };
   });
+  return { rows: fileRows, ignoredHeadings: headings.filter(isUnknownHeading) };
 }

@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { revokeSessions } from '../../../src/modules/auth/session.service.js';
 import { Device } from '../../../src/modules/device/device.entity.js';
 import { User } from '../../../src/modules/user/user.entity.js';
-import { createAccount, postRefresh, postSignIn, registerDevice } from '../../support/accounts.js';
+import { createAccount, postRefresh, postSignIn } from '../../support/accounts.js';
+import { createDevice } from '../../support/delivery.js';
 import { useTestServer } from '../../support/testServer.js';
 
 const server = useTestServer();
@@ -111,7 +112,7 @@ describe('POST /auth/logout', () => {
 
   it('unregisters the device', async () => {
     const { user, refreshToken } = await startSession();
-    const token = await registerDevice(server, user);
+    const { token } = await createDevice(server, user);
 
     await postSignOut(refreshToken, token);
 
@@ -120,7 +121,7 @@ describe('POST /auth/logout', () => {
 
   it('unregisters the device after the session was revoked', async () => {
     const { user, refreshToken } = await startSession();
-    const token = await registerDevice(server, user);
+    const { token } = await createDevice(server, user);
     await revokeSessions(server.manager, user.id, server.clock.now());
 
     await postSignOut(refreshToken, token);
@@ -130,7 +131,7 @@ describe('POST /auth/logout', () => {
 
   it('keeps a device that belongs to another user', async () => {
     const { refreshToken } = await startSession();
-    const token = await registerDevice(server, await createAccount(server));
+    const { token } = await createDevice(server, await createAccount(server));
 
     await postSignOut(refreshToken, token);
 
@@ -140,7 +141,7 @@ describe('POST /auth/logout', () => {
   it('keeps a device that was registered again before a repeated sign-out', async () => {
     const { user, refreshToken } = await startSession();
     await postSignOut(refreshToken);
-    const token = await registerDevice(server, user);
+    const { token } = await createDevice(server, user);
 
     await postSignOut(refreshToken, token).expect(204);
 
