@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { connectDatabase } from '../../src/database/dataSource.js';
 import { isConnectionError } from '../../src/database/isConnectionError.js';
 import { createLogger } from '../../src/logger.js';
@@ -92,7 +92,10 @@ describe('isConnectionError', () => {
   });
 
   it('is true when PostgreSQL ends the connection, as it does at shutdown', async () => {
-    const query = directServer.manager.query('SELECT pg_terminate_backend(pg_backend_pid())');
+    const dataSource = await connectDatabase(directServer.databaseUrl);
+    onTestFinished(() => dataSource.destroy());
+
+    const query = dataSource.query('SELECT pg_terminate_backend(pg_backend_pid())');
 
     await expect(query).rejects.toSatisfy(isConnectionError);
   });
