@@ -5,10 +5,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or else the first Chromium executable on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
   const executablePath =
-    CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH?.split(path.delimiter)
       .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)))
       .find(existsSync);
   if (!executablePath) {

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import type { DatePicker } from '~/common/services/DatePicker';
 import { DateTimeField } from '~/ui/components/DateTimeField';
