@@ -9,7 +9,7 @@ export interface Profile {
   /** The compressor's cycle, or the daily one of a room. */
   cycleMin: number;
   cycleAmplitude: number;
-  /** How much warmer the air is while the door is open. */
+  /** The warming after a door opening. With the cycle, it stays short of the caution margin. */
   doorOffset: number;
 }
 
@@ -23,7 +23,7 @@ export const PROFILES = {
     humidity: 55,
     cycleMin: 200,
     cycleAmplitude: 0.9,
-    doorOffset: 3,
+    doorOffset: 1.3,
   },
   freezer: {
     limits: { tempMin: -25, tempMax: -15, cautionMargin: 1, ...NO_HUMIDITY_LIMITS },
@@ -32,7 +32,7 @@ export const PROFILES = {
     humidity: 40,
     cycleMin: 190,
     cycleAmplitude: 1.4,
-    doorOffset: 6,
+    doorOffset: 2.4,
   },
   ultraLowFreezer: {
     limits: { tempMin: -86, tempMax: -65, cautionMargin: 2, ...NO_HUMIDITY_LIMITS },
@@ -41,7 +41,7 @@ export const PROFILES = {
     humidity: null,
     cycleMin: 160,
     cycleAmplitude: 2,
-    doorOffset: 14,
+    doorOffset: 8,
   },
   ambient: {
     limits: { tempMin: 15, tempMax: 25, humMin: 30, humMax: 65, cautionMargin: 1 },

@@ -6,7 +6,7 @@ import type { Fault } from '../demo/demoTypes.js';
 /** The time constant with which a probe follows the air around it. */
 const PROBE_LAG_MS = 15 * MINUTE_MS;
 
-const DOOR_OPEN_MS = 5 * MINUTE_MS;
+const DOOR_EFFECT_MS = 15 * MINUTE_MS;
 const DOOR_OPENINGS_PER_HOUR = 0.3;
 const WORKING_HOURS_UTC = { from: 6, until: 16 };
 
@@ -25,13 +25,13 @@ function getCycle({ index, room }: DemoDevice, atMs: number): number {
   return Math.sin(phase + 0.6 * Math.sin(phase / 4.3));
 }
 
-function isDoorOpen({ index }: DemoDevice, atMs: number): boolean {
+function isAffectedByDoor({ index }: DemoDevice, atMs: number): boolean {
   const hourIndex = Math.floor(atMs / HOUR_MS);
   const hourOfDay = hourIndex % 24;
   return (
     hourOfDay >= WORKING_HOURS_UTC.from &&
     hourOfDay < WORKING_HOURS_UTC.until &&
-    atMs % HOUR_MS < DOOR_OPEN_MS &&
+    (atMs + index * 7 * MINUTE_MS) % HOUR_MS < DOOR_EFFECT_MS &&
     getPseudoRandom(index, hourIndex) < DOOR_OPENINGS_PER_HOUR
   );
 }
@@ -40,7 +40,7 @@ function getAirTemperature(device: DemoDevice, atMs: number, fault?: Fault): num
   const { setpoint, cycleAmplitude, doorOffset } = device.room.profile;
   const cycle = cycleAmplitude * getCycle(device, atMs);
   if (fault?.temperature !== undefined) return fault.temperature + FAULT_CYCLE_FACTOR * cycle;
-  return setpoint + cycle + (isDoorOpen(device, atMs) ? doorOffset : 0);
+  return setpoint + cycle + (isAffectedByDoor(device, atMs) ? doorOffset : 0);
 }
 
 function getAirHumidity(device: DemoDevice, atMs: number, fault?: Fault): number | null {
