@@ -56,7 +56,12 @@ export class RowFormat<Row> {
 
   /** Returns one array a column. */
   createParameters(rows: Row[]): unknown[] {
-    return this.columns.map(({ field }) => rows.map(row => row[field]));
+    return this.columns.map(({ field, type }) =>
+      type === 'text'
+        ? rows.map(row => row[field])
+        : // Numbers and UUIDs need no escaping, which node-postgres would apply to each element.
+          `{${rows.map(row => row[field] ?? 'NULL').join()}}`
+    );
   }
 
   /** Runs a statement that reads `input`, unless `rows` is empty. */

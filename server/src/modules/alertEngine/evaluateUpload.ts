@@ -13,12 +13,13 @@ export async function evaluateUpload(
   now: Date
 ): Promise<Evaluation> {
   const readings = newReadings.toSorted((a, b) => a.at - b.at);
-  const [first] = readings;
-  const lastLate = readings.findLast(reading => isLateReading(reading, sensor.status));
-  if (!first || !lastLate) {
+  const lateTimes = readings
+    .filter(reading => isLateReading(reading, sensor.status))
+    .map(({ at }) => at);
+  if (lateTimes.length === 0) {
     return { stored: sensor, result: evaluateReadings(sensor, readings, null, now.getTime()) };
   }
-  const { history, resolvedAlerts } = await loadHistory(manager, sensor, first.at, lastLate.at);
+  const { history, resolvedAlerts } = await loadHistory(manager, sensor, lateTimes);
   const stored = { ...sensor, alerts: [...sensor.alerts, ...resolvedAlerts] };
   return { stored, result: evaluateReadings(stored, readings, history, now.getTime()) };
 }

@@ -6,13 +6,24 @@ import type { AlertValues, ReadingHistory, ReadingValues } from './rules/types.j
 /** Stored readings to load on each side of the late ones. At one a second, they span a recovery. */
 const CONTEXT_READING_COUNT = 700;
 
+/** Shared by the intervals between late readings, which may be years apart. */
+const INNER_CONTEXT_READING_COUNT = 25_000;
+
 const SENSOR_READINGS = `
   SELECT ${READING_FORMAT.buildSelectList('reading')} FROM reading WHERE sensor_id = $1`;
 
+const INTERVAL_READINGS = `${SENSOR_READINGS} AND reading.at > start_at AND reading.at < end_at`;
+
 const READINGS_QUERY = `
   (${SENSOR_READINGS} AND reading.at < $2 ORDER BY reading.at DESC LIMIT $4)
-  UNION ALL (${SENSOR_READINGS} AND reading.at BETWEEN $2 AND $3)
   UNION ALL (${SENSOR_READINGS} AND reading.at > $3 ORDER BY reading.at LIMIT $4)
+  UNION ALL SELECT context.* FROM (
+    SELECT at AS start_at, lead(at) OVER (ORDER BY at) AS end_at
+    FROM unnest($5::timestamptz[]) AS at
+  ) AS late_interval, LATERAL (
+    (${INTERVAL_READINGS} ORDER BY reading.at LIMIT $6)
+    UNION (${INTERVAL_READINGS} ORDER BY reading.at DESC LIMIT $6)
+  ) AS context
   ORDER BY at`;
 
 const LIMIT_PERIODS_QUERY = `
@@ -24,18 +35,21 @@ const RESOLVED_ALERTS_QUERY = `
   WHERE sensor_id = $1 AND severity = 'critical' AND status = 'resolved'
     AND ended_at >= $2 AND ($3::timestamptz IS NULL OR started_at <= $3)`;
 
-/** Loads what is stored next to the sensor's late readings, which span `firstAt` to `lastAt`. */
+/** Loads what is stored next to the sensor's late readings. */
 export async function loadHistory(
   manager: EntityManager,
   sensor: StoredSensor,
-  firstAt: number,
-  lastAt: number
+  lateTimes: number[]
 ): Promise<{ history: ReadingHistory; resolvedAlerts: AlertValues[] }> {
+  const firstAt = Math.min(...lateTimes);
+  const lastAt = Math.max(...lateTimes);
   const readings: ReadingValues[] = await manager.query(READINGS_QUERY, [
     sensor.id,
     new Date(firstAt),
     new Date(lastAt),
     CONTEXT_READING_COUNT,
+    lateTimes.map(at => new Date(at)),
+    Math.min(CONTEXT_READING_COUNT, Math.ceil(INNER_CONTEXT_READING_COUNT / lateTimes.length)),
   ]);
   const from = Math.min(firstAt, readings[0]?.at ?? firstAt);
   const until = Math.max(lastAt, readings.at(-1)?.at ?? lastAt);

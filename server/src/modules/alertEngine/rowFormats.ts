@@ -8,6 +8,7 @@ import type {
 } from './rules/types.js';
 
 export type WithSensorId<Values> = Values & { sensorId: string };
+export type ReadingRow = WithSensorId<ReadingValues>;
 
 const LIMIT_COLUMN_TYPES = {
   tempMin: 'float8',
@@ -35,7 +36,7 @@ export const LIMIT_PERIOD_FORMAT = new RowFormat<LimitPeriod>({
   validFrom: 'time',
 });
 
-export const READING_FORMAT = new RowFormat<WithSensorId<ReadingValues>>({
+export const READING_FORMAT = new RowFormat<ReadingRow>({
   sensorId: 'uuid',
   at: 'time',
   ...MEASUREMENT_COLUMN_TYPES,

@@ -1,19 +1,20 @@
-import type { ReadingValues } from '../alertEngine/rules/types.js';
+import type { ReadingRow } from '../alertEngine/rowFormats.js';
 import type { FieldRejectionReason, IngestResult, RejectionReason } from './ingest.schemas.js';
 import type { Upload } from './upload.js';
 
 export interface Rejection {
+  sensorId: string;
   input: unknown;
   reason: RejectionReason | FieldRejectionReason;
 }
 
 export interface ClassifiedUpload extends Omit<IngestResult, 'acceptedCount' | 'serverTime'> {
-  newReadings: ReadingValues[];
+  newReadings: ReadingRow[];
   /** What goes on record: the rejected readings, and the invalid fields of the new ones. */
   rejections: Rejection[];
 }
 
-function haveSameValues(a: ReadingValues, b: ReadingValues): boolean {
+function haveSameValues(a: ReadingRow, b: ReadingRow): boolean {
   return (
     a.temperature === b.temperature &&
     a.humidity === b.humidity &&
@@ -24,8 +25,8 @@ function haveSameValues(a: ReadingValues, b: ReadingValues): boolean {
 
 /** `knownReadings` holds the sensor's readings by `at`. The new readings are added to it. */
 export function classifyReadings(
-  upload: Upload,
-  knownReadings: Map<number, ReadingValues>
+  { sensorId, inputs, readings }: Upload,
+  knownReadings: Map<number, ReadingRow>
 ): ClassifiedUpload {
   const result: ClassifiedUpload = {
     newReadings: [],
@@ -33,26 +34,26 @@ export function classifyReadings(
     rejectedReadings: [],
     rejections: [],
   };
-  function rejectReading(index: number, input: unknown, reason: RejectionReason): void {
+  function recordRejection(index: number, reason: Rejection['reason']): void {
+    result.rejections.push({ sensorId, input: inputs[index], reason });
+  }
+  function rejectReading(index: number, reason: RejectionReason): void {
     result.rejectedReadings.push({ index, reason });
-    result.rejections.push({ input, reason });
+    recordRejection(index, reason);
   }
 
-  for (const [index, { input, parsed }] of upload.readings.entries()) {
-    if (!parsed.values) {
-      rejectReading(index, input, parsed.reason);
-      continue;
-    }
-    const known = knownReadings.get(parsed.values.at);
+  readings.forEach((reading, index) => {
+    if (typeof reading === 'string') return rejectReading(index, reading);
+    const known = knownReadings.get(reading.at);
     if (!known) {
-      knownReadings.set(parsed.values.at, parsed.values);
-      result.newReadings.push(parsed.values);
-      for (const reason of parsed.fieldReasons) result.rejections.push({ input, reason });
-    } else if (haveSameValues(known, parsed.values)) {
+      knownReadings.set(reading.at, reading);
+      result.newReadings.push(reading);
+      reading.fieldReasons?.forEach(reason => recordRejection(index, reason));
+    } else if (haveSameValues(known, reading)) {
       result.duplicateCount += 1;
     } else {
-      rejectReading(index, input, 'conflict');
+      rejectReading(index, 'conflict');
     }
-  }
+  });
   return result;
 }

@@ -49,7 +49,7 @@ export class DeviceAuthenticator {
     return device;
   }
 
-  evictDevice({ deviceKeyHash }: DeviceIdentity): void {
+  evictKey(deviceKeyHash: string): void {
     this.devicesByKeyHash.delete(deviceKeyHash);
   }
 

@@ -23,12 +23,15 @@ export function createIngestRoutes(context: ServerContext): Route[] {
       const detail = `readings has ${body.readings.length} items; the limit is ${MAX_READINGS_PER_REQUEST}.`;
       throw new ProblemError('payload_too_large', detail);
     }
-    const device = await authenticator.authenticateKey(getBearerToken(request));
+    const { sensorId, deviceKeyHash } = await authenticator.authenticateKey(
+      getBearerToken(request)
+    );
     const now = context.clock.now().getTime();
-    const readings = body.readings.map(input => ({ input, parsed: parseReading(input, now) }));
-    const result = await uploadQueue.addUpload({ ...device, readings });
+    const inputs = body.readings;
+    const readings = inputs.map(input => parseReading(input, sensorId, now));
+    const result = await uploadQueue.addUpload({ sensorId, deviceKeyHash, inputs, readings });
     if (result) return result;
-    authenticator.evictDevice(device);
+    authenticator.evictKey(deviceKeyHash);
     throw createInvalidKeyError();
   });
   return [{ ...route, admitRequest }];

@@ -1,13 +1,11 @@
 import type { EntityManager } from 'typeorm';
 import { RowFormat } from '../../database/rowFormat.js';
-import { READING_FORMAT, type WithSensorId } from '../alertEngine/rowFormats.js';
-import type { ReadingValues } from '../alertEngine/rules/types.js';
+import { READING_FORMAT, type ReadingRow, type WithSensorId } from '../alertEngine/rowFormats.js';
 import type { Rejection } from './classifyReadings.js';
 
 const MAX_PAYLOAD_LENGTH = 500;
 
-export type ReadingRow = WithSensorId<ReadingValues>;
-export type ReadingKey = Pick<ReadingRow, 'sensorId' | 'at'>;
+type ReadingKey = Pick<ReadingRow, 'sensorId' | 'at'>;
 
 const KEY_FORMAT = new RowFormat<ReadingKey>({ sensorId: 'uuid', at: 'time' });
 
@@ -50,7 +48,7 @@ export function insertReadings(manager: EntityManager, rows: ReadingRow[]): Prom
 
 export function insertRejections(
   manager: EntityManager,
-  rejections: WithSensorId<Rejection>[],
+  rejections: Rejection[],
   receivedAt: Date
 ): Promise<void> {
   const rows = rejections.map(({ sensorId, reason, input }) => ({

@@ -3,19 +3,13 @@ import type { ServerContext } from '../../context.js';
 import { groupBy } from '../../groupBy.js';
 import { evaluateUpload } from '../alertEngine/evaluateUpload.js';
 import { lockAndLoadSensors, type StoredSensor } from '../alertEngine/loadSensors.js';
-import type { WithSensorId } from '../alertEngine/rowFormats.js';
+import type { ReadingRow } from '../alertEngine/rowFormats.js';
 import { isNewerThanStatus } from '../alertEngine/rules/evaluate.js';
 import { saveEvaluations, type Evaluation } from '../alertEngine/saveEvaluations.js';
 import { classifyReadings, type Rejection } from './classifyReadings.js';
 import type { IngestResult } from './ingest.schemas.js';
-import {
-  findReadings,
-  insertReadings,
-  insertRejections,
-  type ReadingKey,
-  type ReadingRow,
-} from './readingStore.js';
-import type { Upload } from './upload.js';
+import { findReadings, insertReadings, insertRejections } from './readingStore.js';
+import type { Upload, ValidReading } from './upload.js';
 
 interface SensorUploads {
   sensor: StoredSensor;
@@ -37,14 +31,12 @@ async function lockUploadingSensors(
 }
 
 /** A reading that is newer than the status cannot be stored already. */
-function listPossibleRepeats({ sensor, uploads }: SensorUploads): ReadingKey[] {
-  return uploads
-    .flatMap(upload => upload.readings)
-    .flatMap(({ parsed: { values } }) =>
-      values && !isNewerThanStatus(values, sensor.status)
-        ? [{ sensorId: sensor.id, at: values.at }]
-        : []
-    );
+function listPossibleRepeats({ sensor, uploads }: SensorUploads): ValidReading[] {
+  return uploads.flatMap(({ readings }) =>
+    readings
+      .filter(reading => typeof reading !== 'string')
+      .filter(reading => !isNewerThanStatus(reading, sensor.status))
+  );
 }
 
 async function writeUploads(
@@ -57,24 +49,25 @@ async function writeUploads(
   const storedReadingsBySensorId = groupBy(storedReadings, reading => reading.sensorId);
 
   const results = new Map<Upload, IngestResult>();
-  const readingRows: ReadingRow[] = [];
-  const rejectionRows: WithSensorId<Rejection>[] = [];
+  const allNewReadings: ReadingRow[] = [];
+  const allRejections: Rejection[] = [];
   const evaluations: Evaluation[] = [];
   for (const { sensor, uploads } of groups) {
-    const sensorId = sensor.id;
-    const knownReadings = new Map(storedReadingsBySensorId.get(sensorId)?.map(r => [r.at, r]));
-    const sensorReadings = uploads.flatMap(upload => {
+    const repeats = storedReadingsBySensorId.get(sensor.id) ?? [];
+    const knownReadings = new Map(repeats.map(reading => [reading.at, reading]));
+    const sensorReadings: ReadingRow[] = [];
+    for (const upload of uploads) {
       const { newReadings, rejections, ...reply } = classifyReadings(upload, knownReadings);
       results.set(upload, { acceptedCount: newReadings.length, ...reply, serverTime: now });
-      for (const rejection of rejections) rejectionRows.push({ sensorId, ...rejection });
-      return newReadings;
-    });
-    for (const reading of sensorReadings) readingRows.push({ sensorId, ...reading });
+      sensorReadings.push(...newReadings);
+      allRejections.push(...rejections);
+    }
+    allNewReadings.push(...sensorReadings);
     evaluations.push(await evaluateUpload(manager, sensor, sensorReadings, now));
   }
 
-  await insertReadings(manager, readingRows);
-  await insertRejections(manager, rejectionRows, now);
+  await insertReadings(manager, allNewReadings);
+  await insertRejections(manager, allRejections, now);
   return { results, dueAlertIds: await saveEvaluations(manager, evaluations, now) };
 }
 

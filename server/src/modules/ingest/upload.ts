@@ -1,11 +1,19 @@
-import type { ParsedReading } from './parseReading.js';
+import type { ReadingRow } from '../alertEngine/rowFormats.js';
+import type { FieldRejectionReason, RejectionReason } from './ingest.schemas.js';
 
 export interface DeviceIdentity {
   sensorId: string;
   deviceKeyHash: string;
 }
 
-/** One request's readings. */
+export interface ValidReading extends ReadingRow {
+  fieldReasons?: FieldRejectionReason[];
+}
+
+/** One request. */
 export interface Upload extends DeviceIdentity {
-  readings: { input: unknown; parsed: ParsedReading }[];
+  /** The request's `readings`, as sent. */
+  inputs: unknown[];
+  /** For each input, the reading or why it is invalid. */
+  readings: (ValidReading | RejectionReason)[];
 }

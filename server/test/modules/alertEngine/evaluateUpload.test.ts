@@ -94,6 +94,13 @@ describe('late uploads', () => {
     expect(response.body.items).toMatchObject([{ events: [{ type: 'extended' }] }]);
   });
 
+  it('get an alert each when thousands of stored readings lie between two of them', async () => {
+    const sensor = await createMonitoredSensor(server);
+    await sensor.upload(createSeries('01:05', '11:00', 5, 0.25), createSeries('11:10', '12:00', 5));
+    await sensor.upload(createReading('01:00', 9), createReading('11:05', 9));
+    expect(await sensor.getAlerts()).toMatchObject([{ endedAt: '01:05' }, { endedAt: '11:10' }]);
+  });
+
   it('find the alert that they extend among thousands of later readings', async () => {
     const sensor = await createMonitoredSensor(server);
     await sensor.upload(createReading('01:00', 9), createSeries('01:05', '12:00', 5, 0.25));

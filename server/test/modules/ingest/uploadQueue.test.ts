@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { UploadQueue } from '../../../src/modules/ingest/uploadQueue.js';
 
 function addUploads(queue: UploadQueue, sensorId: string, uploadCount: number) {
-  const upload = { sensorId, deviceKeyHash: '', readings: [] };
+  const upload = { sensorId, deviceKeyHash: '', inputs: [], readings: [] };
   return Promise.allSettled(Array.from({ length: uploadCount }, () => queue.addUpload(upload)));
 }
 

@@ -56,6 +56,8 @@ function copyEnd(alert: AlertValues, excursion: AlertValues, timeline: Timeline)
     const canTrack = isOngoing(alert) && timeline.includesNewestReading;
     return canTrack ? { ...alert, recoveringSince, normalSince } : alert;
   }
+  // A change of limits can end an excursion at the very time of the alert's last breach.
+  if (endedAt <= alert.lastBreachAt) return alert;
   const isEndFixed = alert.endReason === 'resolved_by_user' || alert.endReason === 'limits_changed';
   return isEndFixed || endedAt === alert.endedAt ? alert : endAlert(alert, endedAt, endReason);
 }

@@ -30,8 +30,10 @@ export function advanceStatus(
   settings: SensorSettings
 ): StatusValues {
   const hasHumidity = reading.humidity !== null;
+  // No object spread: it made this function the largest item in the profile of ingest.
   return {
-    ...status,
+    limitsChangedAt: status.limitsChangedAt,
+    pastAlarmAt: status.pastAlarmAt,
     temperature: reading.temperature,
     humidity: reading.humidity,
     battery: reading.battery,

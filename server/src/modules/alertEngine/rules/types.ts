@@ -81,7 +81,7 @@ export interface LimitPeriod extends LimitColumns {
 
 /** The stored data next to a request's late readings. */
 export interface ReadingHistory {
-  /** Consecutive stored readings, oldest first. */
+  /** A bounded number of stored readings on each side of each late one, oldest first. */
   readings: ReadingValues[];
   includesNewestReading: boolean;
   /** Oldest first. The first period also covers earlier readings. */

@@ -84,6 +84,15 @@ describe('a reading from before a change of limits', () => {
     expect(sensor.getAlerts()).toMatchObject([{ peakValue: 10, endedAt: '10:04' }]);
   });
 
+  it('does not end the alert of a newest reading that has the time of two changes', () => {
+    const sensor = new InMemorySensor();
+    sensor.upload(createReading('10:00', 12));
+    sensor.changeLimits({ tempMax: 4 });
+    sensor.changeLimits({ tempMax: 8 });
+    sensor.upload(createReading('09:55', 6));
+    expect(sensor.getAlerts()).toMatchObject([{ endedAt: null }]);
+  });
+
   it('sounds by the current limits when it is the newest reading', () => {
     const sensor = createChangedSensor(3.5, 5);
     sensor.upload(createReading('10:02', 6));

@@ -96,13 +96,15 @@ export class InMemorySensor {
   }
 
   private getHistory(lateReadings: ReadingValues[]): ReadingHistory {
-    const lateTimes = lateReadings.map(({ at }) => at);
-    const countBefore = (time: number) => this.readings.filter(({ at }) => at < time).length;
-    const start = Math.max(0, countBefore(Math.min(...lateTimes)) - this.contextReadingCount);
-    const end = countBefore(Math.max(...lateTimes)) + this.contextReadingCount;
+    const readings = this.readings.filter((_reading, index) =>
+      lateReadings.some(late => {
+        const offset = index - this.readings.findLastIndex(({ at }) => at < late.at);
+        return offset > -this.contextReadingCount && offset <= this.contextReadingCount;
+      })
+    );
     return {
-      readings: this.readings.slice(start, end),
-      includesNewestReading: end >= this.readings.length,
+      readings,
+      includesNewestReading: readings.at(-1) === this.readings.at(-1),
       limitPeriods: this.limitPeriods,
     };
   }
