@@ -48,7 +48,7 @@ describe('the ringing view', () => {
     await renderApp({ services, route: { name: 'MuteSettings' } });
     await deliverPush(CRITICAL_PUSH);
     await deliverPush(createAlertPush('offline'));
-    await pressButton('Stop and open alerts');
+    await pressButton('Stop and open alerts (2)');
     expect(navigationRef.getCurrentRoute()?.name).toBe('Alerts');
   });
 

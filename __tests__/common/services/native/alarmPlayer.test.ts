@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import { mockResult } from '~tests/support/mockNotifications';
 import { createAlarmPlayer } from '~/common/services/native/alarmPlayer';
@@ -55,6 +55,14 @@ describe('on iOS', () => {
     await createAlarmPlayer().start('Alarm');
     expect(audioPlayer.loop).toBe(true);
     expect(audioPlayer.play).toHaveBeenCalled();
+  });
+
+  it('vibrates until it is stopped', async () => {
+    const player = createAlarmPlayer();
+    await player.start('Alarm');
+    expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
+    await player.stop();
+    expect(Vibration.cancel).toHaveBeenCalled();
   });
 
   it('plays in silent mode', async () => {

@@ -1,11 +1,12 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import type { AlarmPlayer } from '../AlarmPlayer';
 import { ALARM_CHANNEL_ID, getPermission } from './notificationChannels';
 
 const NOTIFICATION_ID = 'ringing-alarm';
+const VIBRATION_PATTERN_MS = [500, 1000];
 
 /** expo-audio follows the media volume, which is often zero; the channel follows the alarm volume. */
 async function canUseAlarmChannel(): Promise<boolean> {
@@ -16,6 +17,8 @@ export function createAlarmPlayer(): AlarmPlayer {
   let audioPlayer: AudioPlayer | null = null;
 
   async function startAudioLoop(): Promise<void> {
+    // The loop is inaudible at zero media volume; the vibration is not.
+    Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
     audioPlayer ??= createAudioPlayer(require('../../../../assets/sounds/alarm-cycle.wav'));
     audioPlayer.loop = true;
@@ -32,6 +35,7 @@ export function createAlarmPlayer(): AlarmPlayer {
       });
     },
     stop: async () => {
+      Vibration.cancel();
       audioPlayer?.pause();
       await Notifications.dismissNotificationAsync(NOTIFICATION_ID);
     },

@@ -43,6 +43,6 @@ export const enMute = {
   cancelMute: 'Cancel mute',
   cancelMuteLabel: 'Cancel mute: {{kind}}, {{period}}',
   emptyTitle: 'Nothing is muted',
-  emptyMessage: 'Use a switch above to silence your phone for a while.',
+  emptyMessage: 'Use a switch above to pause the sound.',
   change: 'Change',
 } as const;

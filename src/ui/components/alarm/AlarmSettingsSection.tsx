@@ -55,7 +55,7 @@ export function AlarmSettingsSection(): ReactElement {
   const { permission, testAlarmError } = useAppSelector(selectDevice);
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <SectionHeader title={t('settings.title')} />
       <AlarmProblemBanner />
       <Card isList>

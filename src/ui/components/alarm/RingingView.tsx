@@ -47,7 +47,11 @@ export function RingingView({ rings, onOpen }: RingingViewProps): ReactElement {
   return (
     <AlarmLayout
       icon={icon}
-      buttonLabel={t(hasOthers ? 'ringing.openAlerts' : 'ringing.openAlert')}
+      buttonLabel={
+        hasOthers
+          ? t('ringing.openAlerts', { alertCount: otherRings.length + 1 })
+          : t('ringing.openAlert')
+      }
       onPress={onOpen}
     >
       <Column gap="xs" accessible aria-live="assertive">

@@ -23,7 +23,7 @@ export function describeRing(language: Language, ring: AlertPushData): RingDescr
   const condition = getAlertCondition(ring);
   const formatTime = (time: string): string => formatRecentTime(language, time, ring.sentAt);
   // `value` is the excursion's peak, which in a reminder is not the current value.
-  const sinceKey = direction ? (`ringing.peakSince.${direction}` as const) : 'ringing.since';
+  const startKey = direction ? (`ringing.peakSince.${direction}` as const) : 'ringing.raisedAt';
 
   return {
     icon: getAlertIcon(ring),
@@ -38,6 +38,6 @@ export function describeRing(language: Language, ring: AlertPushData): RingDescr
         : t(`ringing.${direction}`, { limit: formatMetricLimit(language, metric, threshold) }),
     period: endedAt
       ? t('ringing.period', { from: formatTime(startedAt), to: formatTime(endedAt) })
-      : t(sinceKey, { time: formatTime(startedAt) }),
+      : t(startKey, { time: formatTime(startedAt) }),
   };
 }

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -85,7 +85,7 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
             key={option}
             role="radio"
             aria-checked={option === choice}
-            icon={option === choice ? CircleDot : Circle}
+            icon={option === choice ? CircleCheck : Circle}
             iconColor={option === choice ? 'accent' : 'textSecondary'}
             title={t(`durations.${option}`)}
             value={describeChoice(option)}
@@ -116,4 +116,4 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 160 } });
