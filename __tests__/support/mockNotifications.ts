@@ -1,13 +1,11 @@
 import type * as Notifications from 'expo-notifications';
 
-/** A factory for `jest.mock('expo-notifications')`: the real constants, with mocked functions. */
-export function createNotificationsMock(): Partial<typeof Notifications> {
-  const { AndroidAudioContentType, AndroidAudioUsage, AndroidImportance } =
-    jest.requireActual<typeof Notifications>('expo-notifications');
+/** A factory for `jest.mock('expo-notifications')`, which cannot load under the Android preset. */
+export function createNotificationsMock(): Partial<Record<keyof typeof Notifications, unknown>> {
   return {
-    AndroidAudioContentType,
-    AndroidAudioUsage,
-    AndroidImportance,
+    AndroidAudioContentType: { SONIFICATION: 4 },
+    AndroidAudioUsage: { ALARM: 4 },
+    AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
     addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
     clearLastNotificationResponse: jest.fn(),
