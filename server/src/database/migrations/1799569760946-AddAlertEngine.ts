@@ -16,7 +16,7 @@ export class AddAlertEngine1799569760946 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "alert"
-            ADD "last_breach_at" TIMESTAMP WITH TIME ZONE
+            ADD "last_breach_at" TIMESTAMP WITH TIME ZONE NOT NULL
         `);
     await queryRunner.query(`
             ALTER TABLE "alert"

@@ -37,7 +37,7 @@ export class Alert {
   @Column('text', { nullable: true }) endReason!: AlertEndReason | null;
 
   /** The newest reading that broke the rule. */
-  @Column('timestamptz', { nullable: true }) lastBreachAt!: Date | null;
+  @Column('timestamptz') lastBreachAt!: Date;
 
   /** The first reading of the current 10 min that would end the alert, and that would resolve it. */
   @Column('timestamptz', { nullable: true }) recoveringSince!: Date | null;
