@@ -4,16 +4,17 @@ import { existsSync } from 'node:fs';
 import concurrently from 'concurrently';
 
 process.loadEnvFile('server/dev/dev.env');
-const { PORT, METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://127.0.0.1:${PORT}`;
+const metroPort = process.env.METRO_PORT ?? '8081';
+const previewPort = process.env.PREVIEW_PORT ?? '8082';
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://127.0.0.1:${process.env.PORT}`;
 
 if (!existsSync('server/node_modules')) {
   console.error('The server\'s packages are missing. Run "npm ci --prefix server" first.');
   process.exit(1);
 }
 
-console.log(`Browser preview:    http://localhost:${PREVIEW_PORT}`);
-console.log(`Metro for a phone:  http://localhost:${METRO_PORT}`);
+console.log(`Browser preview:    http://localhost:${previewPort}`);
+console.log(`Metro for a phone:  http://localhost:${metroPort}`);
 console.log(`The app's API URL:  ${apiUrl}\n`);
 
 const env = {
@@ -27,8 +28,8 @@ const env = {
 const { result } = concurrently(
   [
     { name: 'server', command: 'npm run --silent dev', cwd: 'server' },
-    { name: 'metro', command: `expo start --dev-client --port ${METRO_PORT}`, env },
-    { name: 'preview', command: `expo start dev --web --port ${PREVIEW_PORT}`, env },
+    { name: 'metro', command: `expo start --dev-client --port ${metroPort}`, env },
+    { name: 'preview', command: `expo start dev --web --port ${previewPort}`, env },
   ],
   { prefixColors: 'auto', padPrefix: true, killOthersOn: ['failure', 'success'] }
 );

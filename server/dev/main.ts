@@ -8,7 +8,7 @@ import { dropDatabase, ensureDatabase } from './databases.js';
 import { formatDemoLogins } from './demo/formatDemoLogins.js';
 import { loadDemoData } from './demo/loadDemoData.js';
 import { loadDevConfig } from './devConfig.js';
-import { startDevServer } from './startDevServer.js';
+import { startDevServer, type DevServer } from './startDevServer.js';
 
 interface DevOptions {
   demoData: boolean;
@@ -17,15 +17,16 @@ interface DevOptions {
 }
 
 /** The listeners stay, because the terminal, npm and tsx can each deliver the same signal. */
-function waitForStopSignal(): Promise<unknown> {
-  return new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+function waitForStopSignal(): Promise<null> {
+  return new Promise(resolve => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve(null));
+  });
 }
 
-async function serveUntil(
-  stopSignal: Promise<unknown>,
+async function prepareAndStartServer(
   config: Config,
   { demoData, simulator }: DevOptions
-): Promise<void> {
+): Promise<DevServer> {
   await migrateDatabase(config.DATABASE_URL);
   if (demoData) {
     console.log('Loading the demo data…');
@@ -37,8 +38,7 @@ async function serveUntil(
   console.log(`Frostline server is ready at ${server.url}`);
   if (demoData) console.log(formatDemoLogins());
   if (hasSimulator) console.log('To raise an alarm: npm run simulate -- warm Lower rack');
-  await stopSignal;
-  await server.stop();
+  return server;
 }
 
 async function runDevServer(options: DevOptions): Promise<void> {
@@ -47,10 +47,14 @@ async function runDevServer(options: DevOptions): Promise<void> {
   if (options.temporaryDatabase) config.DATABASE_URL = createTemporaryDatabaseUrl('dev');
   await ensureDatabase(config.DATABASE_URL);
   try {
-    await serveUntil(stopSignal, config, options);
+    const server = await Promise.race([prepareAndStartServer(config, options), stopSignal]);
+    await stopSignal;
+    await server?.stop();
   } finally {
     if (options.temporaryDatabase) await dropDatabase(config.DATABASE_URL);
   }
+  // Abandons the demo data's transaction if the signal came while it was loading.
+  process.exit();
 }
 
 await program

@@ -16,6 +16,11 @@ import { createRecordedPushRouter, RecordingPushSender } from './recordingPushSe
 import { createSimulatorRouter } from './simulator/createSimulatorRouter.js';
 import { Simulator } from './simulator/simulator.js';
 
+export interface DevServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 function createDevMailer({ SMTP_URL, MAIL_FROM }: Config): Mailer {
@@ -40,7 +45,7 @@ async function createDevPushSender(config: Config, recorder: PushSender): Promis
 export async function startDevServer(
   config: Config,
   { hasSimulator }: { hasSimulator: boolean }
-): Promise<{ url: string; stop(): Promise<void> }> {
+): Promise<DevServer> {
   const recorder = new RecordingPushSender();
   const logger = createLogger('warn');
   const services = {
