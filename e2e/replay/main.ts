@@ -4,8 +4,12 @@ import { after, before, describe } from 'node:test';
 
 import { readLogs } from './readLogs';
 import { replayLog, type Replay } from './replayLog';
+import { describeReportChecks } from './reportChecks';
 import { startReplayServer, type ReplayServer } from './startReplayServer';
 import { describeStorageChecks } from './storageChecks';
+
+// A report's days are local, and the loggers summarise UTC days.
+process.env.TZ = 'UTC';
 
 const [directory] = process.argv.slice(2);
 if (!directory) throw new Error('Usage: npm run test:replay -- <directory>');
@@ -27,6 +31,7 @@ describe('replay', () => {
       });
 
       describeStorageChecks(log, () => replay);
+      describeReportChecks(log, () => replay);
     });
   }
 });

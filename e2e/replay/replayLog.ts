@@ -6,7 +6,7 @@ import type { HttpTransport } from '~/common/services/HttpTransport';
 import type { Period } from '~/features/History/History';
 
 import { Backend, PASSWORD } from '../support/Backend';
-import type { Log } from './readLogs';
+import type { LogReading } from './readLogs';
 
 /** Several uploads a log, so that excursions span requests. */
 const UPLOAD_SIZE = 1000;
@@ -19,7 +19,7 @@ export interface Replay {
   period: Period;
 }
 
-async function signIn(serverUrl: string, email: string): Promise<ApiClient> {
+export async function createSignedInClient(serverUrl: string, email: string): Promise<ApiClient> {
   const transport: HttpTransport = { baseUrl: serverUrl, adapter: 'http' };
   const { accessToken } = await createPublicApiClient(transport).post('/auth/login', {
     body: { email, password: PASSWORD },
@@ -31,7 +31,10 @@ async function signIn(serverUrl: string, email: string): Promise<ApiClient> {
 }
 
 /** Posts the log to the ingest route as a new sensor with the log's limits. */
-export async function replayLog(serverUrl: string, { readings, expected }: Log): Promise<Replay> {
+export async function replayLog(
+  serverUrl: string,
+  { readings, expected }: { readings: LogReading[]; expected: { tempMin: number; tempMax: number } }
+): Promise<Replay> {
   const backend = new Backend(await request.newContext({ baseURL: serverUrl }));
   const organisation = await backend.createOrganisation();
   const { tempMin, tempMax } = expected;
@@ -43,5 +46,5 @@ export async function replayLog(serverUrl: string, { readings, expected }: Log):
 
   const times = readings.map(({ at }) => at.getTime()).sort((first, second) => first - second);
   const period = { from: times[0] ?? 0, to: times.at(-1) ?? 0 };
-  return { api: await signIn(serverUrl, user.email), sensorId: sensor.id, period };
+  return { api: await createSignedInClient(serverUrl, user.email), sensorId: sensor.id, period };
 }

@@ -33,6 +33,7 @@ export const PRINT_TEXT_STYLES = {
   title: { fontSize: 24, lineHeight: 34, isBold: true, color: 'ink' },
   verdict: { fontSize: 19, lineHeight: 28, isBold: true, color: 'ink' },
   heading: { fontSize: 14, lineHeight: 22, isBold: true, color: 'ink' },
+  excursionHeading: { fontSize: 14, lineHeight: 22, isBold: true, color: 'danger' },
   lead: { fontSize: 12.5, lineHeight: 19, isBold: false, color: 'ink' },
   body: { fontSize: 11, lineHeight: 16, isBold: false, color: 'ink' },
   strong: { fontSize: 11, lineHeight: 16, isBold: true, color: 'ink' },

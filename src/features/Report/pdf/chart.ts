@@ -2,11 +2,11 @@ import { CONTENT_WIDTH } from '~/common/constants/print';
 import { formatNumber } from '~/common/format/numbers';
 import type { Language } from '~/common/translations/languages';
 
-import { createScale, getValueAxis, type ValueTick } from '../../History/chartAxes';
+import { createScale, getValueAxis, type Interval, type ValueTick } from '../../History/chartAxes';
 import { buildChartSeries, type ChartPoint, type ChartSeries } from '../../History/chartSeries';
-import type { Metric } from '../../History/History';
+import type { Metric, Period } from '../../History/History';
 import { findLimitsAt, getBreach, type LimitSpan } from '../../History/limits';
-import { formatMetricName, isolateText, METRIC_UNITS } from '../reportFormat';
+import { formatMetricName, getTranslator, isolateText, METRIC_UNITS } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
 import type { Block } from './blocks';
 import { getCalendarTicks } from './chartTimeTicks';
@@ -35,16 +35,18 @@ function getTextAnchor(x: number): string {
   return x > RIGHT - LABEL_MARGIN ? 'end' : 'middle';
 }
 
-function renderRectangle(className: string, x: number[], y: number[]): Html {
-  const [left = 0, right = 0] = x;
-  const [top = 0, bottom = 0] = y;
+function renderRectangle(
+  className: string,
+  [left, right]: Interval,
+  [top, bottom]: Interval
+): Html {
   const width = roundPosition(Math.max(right - left, 1));
   return createHtml`<rect class="${className}" x="${left}" y="${top}" width="${width}" height="${roundPosition(bottom - top)}"/>`;
 }
 
 function renderBand({ from, to, min, max }: LimitSpan, { getX, getY, bottom }: Plot): Html {
   if (min === null && max === null) return createHtml``;
-  const y = [max === null ? TOP : getY(max), min === null ? bottom : getY(min)];
+  const y: Interval = [max === null ? TOP : getY(max), min === null ? bottom : getY(min)];
   return renderRectangle('band', [getX(from), getX(to)], y);
 }
 
@@ -56,10 +58,18 @@ function renderLimitLines({ from, to, min, max }: LimitSpan, { getX, getY }: Plo
 
 /** The regions beyond the limits, in which the line is drawn thick and red. */
 function renderBreachRegions({ from, to, min, max }: LimitSpan, plot: Plot): Html {
-  const x = [plot.getX(from), plot.getX(to)];
+  const x: Interval = [plot.getX(from), plot.getX(to)];
   const above = max !== null && renderRectangle('', x, [0, plot.getY(max)]);
   const below = min !== null && renderRectangle('', x, [plot.getY(min), plot.bottom]);
   return createHtml`${above}${below}`;
+}
+
+function renderGap(language: Language, { from, to }: Period, { getX, bottom }: Plot): Html {
+  const [left, right] = [getX(from), getX(to)];
+  const label =
+    right - left > 2 * LABEL_MARGIN &&
+    createHtml`<text x="${(left + right) / 2}" y="${TOP + 12}" text-anchor="middle">${getTranslator(language)('statistics.noData')}</text>`;
+  return createHtml`${renderRectangle('gap', [left, right], [TOP, bottom])}${label}`;
 }
 
 function renderValueTick(label: string, { value, isLimit }: ValueTick, { getY }: Plot): Html {
@@ -106,11 +116,11 @@ function renderExtremes(
   return extremes.flatMap(({ value, at, breach, labelOffset }) => {
     if (value === null || at === null) return [];
     const point = { time: Date.parse(at), value };
-    const x = Math.max(plot.getX(point.time), LEFT + LABEL_MARGIN / 2);
+    const x = plot.getX(point.time);
     const label = formatTableValue(language, value, summary.fractionDigits[metric], breach);
     return [
       renderDot(breach ? 'breach-dot' : 'dot', point, plot),
-      createHtml`<text class="${breach ? 'limit-label' : 'value-label'}" x="${x}" y="${plot.getY(value) + labelOffset}" text-anchor="${getTextAnchor(x)}">${label}</text>`,
+      createHtml`<text class="${breach ? 'limit-label' : 'value-label'}" x="${x}" y="${plot.getY(value) + labelOffset}" text-anchor="${x < LEFT + LABEL_MARGIN ? 'start' : getTextAnchor(x)}">${label}</text>`,
     ];
   });
 }
@@ -132,7 +142,7 @@ export function createChart(language: Language, summary: SensorSummary, metric: 
 
   const layers = [
     ...limitSpans.map(span => renderBand(span, plot)),
-    ...gaps.map(({ from, to }) => renderRectangle('gap', [from, to].map(plot.getX), [TOP, bottom])),
+    ...gaps.map(gap => renderGap(language, gap, plot)),
     ...ticks.map(tick =>
       renderValueTick(`${formatNumber('en', tick.value)}${METRIC_UNITS[metric]}`, tick, plot)
     ),

@@ -30,7 +30,7 @@ export function createPageHeader(context: ReportContext, summary: SensorSummary 
   const t = getTranslator(language);
   const subject = summary
     ? joinWithDots([summary.sensor.name, summary.room.name, summary.site.name].map(isolateText))
-    : t('title');
+    : t('comparison.title');
   const runningHead = createRow(
     'runningHead',
     [{ weight: 3 }, { weight: 2, isEndAligned: true }],

@@ -20,9 +20,12 @@ const LABEL_KEYS = { mean: 'shortMean', min: 'shortMin', max: 'shortMax' } as co
 
 const CELL_PADDING = 2;
 
-export function getCellWidth(texts: string[]): number {
-  const widths = texts.map(text => estimateTextWidth(text, PRINT_TEXT_STYLES.reading.fontSize));
-  return Math.ceil(Math.max(...widths)) + CELL_PADDING;
+/** What the labels need in either language. The estimate for Arabic text is far too wide for them. */
+const LABEL_WIDTHS = { time: 30, mean: 31, min: 22, max: 22 };
+
+export function getCellWidth(label: keyof typeof LABEL_WIDTHS, values: string[]): number {
+  const widths = values.map(text => estimateTextWidth(text, PRINT_TEXT_STYLES.reading.fontSize));
+  return Math.max(LABEL_WIDTHS[label], Math.ceil(Math.max(...widths)) + CELL_PADDING);
 }
 
 /** The value columns of the readings table, each as wide as the sensor's widest value needs. */
@@ -44,7 +47,7 @@ export function getValueColumns(language: Language, summary: SensorSummary): Val
         metric,
         statistic,
         labelLines,
-        width: getCellWidth([...widestValues, ...labelLines]),
+        width: getCellWidth(statistic, widestValues),
       };
     });
   });

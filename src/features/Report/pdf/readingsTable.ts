@@ -15,10 +15,10 @@ import { getCellWidth, getValueColumns, type ValueColumn } from './readingColumn
 import { formatTableValue } from './values';
 
 const ROW_HEIGHT = PRINT_TEXT_STYLES.reading.lineHeight;
-const TABLE_GAP = 10;
+const TABLE_GAP = 18;
 
 /** Leaves room for the longest date. */
-const MIN_TABLE_WIDTH = 105;
+const MIN_TABLE_WIDTH = 100;
 
 interface TableLayout {
   language: Language;
@@ -38,14 +38,10 @@ function getTableLayout(language: Language, summary: SensorSummary): TableLayout
     .map(({ start }) => Math.floor(Date.parse(start) / MINUTE_MS));
   const needsSeconds = !isHourly(summary.period) && new Set(minutes).size < minutes.length;
   const timePattern = needsSeconds ? 'HH:mm:ss' : 'HH:mm';
-  const timeLabels = [
-    formatDatePattern(language, 0, timePattern),
-    getTranslator(language)('readings.time'),
-  ];
   return {
     language,
     timePattern,
-    timeWidth: getCellWidth(timeLabels),
+    timeWidth: getCellWidth('time', [formatDatePattern(language, 0, timePattern)]),
     valueColumns: getValueColumns(language, summary),
   };
 }

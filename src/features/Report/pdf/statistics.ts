@@ -34,15 +34,24 @@ function createValues(language: Language, summary: SensorSummary, metric: Metric
   const statistics = summary[metric];
   const { formatValue } = METRIC_FORMATTERS[metric];
 
-  const createValue = (label: string, text: string, detail: string): Paragraph[] => [
+  const createValue = (
+    label: string,
+    text: string,
+    detail: string,
+    breach: Breach = null
+  ): Paragraph[] => [
     createParagraph('caption', label),
-    createParagraph('heading', text),
+    createParagraph(breach ? 'excursionHeading' : 'heading', markBreach(language, text, breach)),
     createParagraph('caption', detail),
   ];
   const createExtreme = (key: 'min' | 'max', at: string | null, breach: Breach): Paragraph[] => {
     const text = formatValue(language, statistics[key], summary.fractionDigits[metric]);
-    const time = at ? formatDateTime(language, at) : '';
-    return createValue(t(`statistics.${key}`), markBreach(language, text, breach), time);
+    return createValue(
+      t(`statistics.${key}`),
+      text,
+      at ? formatDateTime(language, at) : '',
+      breach
+    );
   };
 
   const mkt = formatValue(language, summary.meanKineticTemperature, 1);
@@ -64,13 +73,22 @@ function createValues(language: Language, summary: SensorSummary, metric: Metric
 function createSplit(language: Language, summary: SensorSummary, metric: Metric): Block {
   const t = getTranslator(language);
   const { period, [metric]: statistics } = summary;
-  const inRangeKey = hasLimits(summary.limitSpans[metric]) ? 'inRange' : 'measured';
-  const parts = [
-    { key: inRangeKey, swatch: 'inRange', durationMs: statistics.durationInRangeMs },
-    { key: 'above', swatch: 'above', durationMs: statistics.durationAboveMs },
-    { key: 'below', swatch: 'below', durationMs: statistics.durationBelowMs },
-    { key: 'noData', swatch: 'noData', durationMs: statistics.durationMissingMs },
-  ] as const;
+  const noData = {
+    key: 'noData',
+    swatch: 'noData',
+    durationMs: statistics.durationMissingMs,
+  } as const;
+  const parts = hasLimits(summary.limitSpans[metric])
+    ? ([
+        { key: 'inRange', swatch: 'inRange', durationMs: statistics.durationInRangeMs },
+        { key: 'above', swatch: 'above', durationMs: statistics.durationAboveMs },
+        { key: 'below', swatch: 'below', durationMs: statistics.durationBelowMs },
+        noData,
+      ] as const)
+    : ([
+        { key: 'measured', swatch: 'inRange', durationMs: statistics.durationMs },
+        noData,
+      ] as const);
 
   const segments = parts
     .filter(({ durationMs }) => durationMs > 0)
@@ -101,7 +119,10 @@ export function createMetricSummary(
   const hasChart = includeChart && summary[metric].count > 0;
   return [
     createHeading(formatMetricName(language, metric)),
-    stackBlocks([createValues(language, summary, metric), createSplit(language, summary, metric)]),
-    ...(hasChart ? [createChart(language, summary, metric)] : []),
+    stackBlocks([
+      createValues(language, summary, metric),
+      createSplit(language, summary, metric),
+      ...(hasChart ? [createChart(language, summary, metric)] : []),
+    ]),
   ];
 }

@@ -79,7 +79,7 @@ ${ROW_RULES}
 .readings { display: flex; align-items: flex-start }
 .reading { table-layout: fixed; border-spacing: 0; white-space: nowrap }
 .reading th { text-align: start; font-weight: 400; color: ${COLORS.muted} }
-.reading td { text-align: end }
+.reading td { text-align: right }
 .reading thead { color: ${COLORS.muted}; vertical-align: bottom }
 .reading tbody tr:nth-child(odd) { background: ${COLORS.fill} }
 .reading .date { background: ${COLORS.rule}; color: ${COLORS.ink}; font-weight: 700; text-align: center }

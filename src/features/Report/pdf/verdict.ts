@@ -65,13 +65,11 @@ function describeAlerts(context: ReportContext, sensors: SensorSummary[]): strin
   const alertCount = alerts.filter(({ severity }) => severity === 'critical').length;
   if (alertCount === 0) return [];
   const unnotedCount = alerts.filter(needsNote).length;
-  return [
-    t('verdict.criticalAlerts', {
-      alertCount,
-      unnotedCount,
-      notedCount: alertCount - unnotedCount,
-    }),
-  ];
+  const noteStatus =
+    unnotedCount > 0
+      ? t('verdict.unnoted', { unnotedCount })
+      : t('verdict.allNoted', { count: alertCount });
+  return [`${t('verdict.criticalAlerts', { count: alertCount })} ${noteStatus}`];
 }
 
 function createVerdictBox(verdict: Verdict, title: string, sentences: string[]): Block {
@@ -88,9 +86,15 @@ function createVerdictBox(verdict: Verdict, title: string, sentences: string[]):
   return addSpaceAbove(createText(paragraphs, variants[verdict]), 10);
 }
 
+function formatVerdict({ language, isFromCache }: ReportContext, verdict: Verdict): string {
+  // Offline, the server may well have readings that this phone lacks.
+  const key = verdict === 'no_data' && isFromCache ? 'noSavedData' : verdict;
+  return getTranslator(language)(`verdict.${key}`);
+}
+
 export function createSensorVerdict(context: ReportContext, summary: SensorSummary): Block {
   const { language } = context;
-  return createVerdictBox(summary.verdict, getTranslator(language)(`verdict.${summary.verdict}`), [
+  return createVerdictBox(summary.verdict, formatVerdict(context, summary.verdict), [
     ...getMetrics(summary).flatMap(metric => describeExcursions(language, summary, metric)),
     ...describeReadingRange(language, summary),
     ...describeMissingData(language, summary),
@@ -117,7 +121,7 @@ export function createOverallVerdict(context: ReportContext, sensors: SensorSumm
   const title =
     verdict === 'out_of_range'
       ? t('verdict.someOutOfRange', { affectedCount: outOfRangeCount, sensorCount })
-      : t(`verdict.${verdict}`);
+      : formatVerdict(context, verdict);
   const incompleteText = t('verdict.someIncomplete', {
     affectedCount: incompleteCount,
     sensorCount,
