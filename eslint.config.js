@@ -37,6 +37,11 @@ module.exports = defineConfig([
         {
           paths: [
             {
+              name: 'date-fns',
+              message: 'Import date-fns/<name>: the root bundles every function.',
+              allowTypeImports: true,
+            },
+            {
               name: 'lucide-react-native',
               message: 'Import lucide-react-native/icons/<name>: the root bundles every icon.',
               allowTypeImports: true,
