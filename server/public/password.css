@@ -36,6 +36,7 @@ body {
 main {
   width: 100%;
   max-width: 400px;
+  text-wrap: balance;
   text-align: center;
 }
 
@@ -132,6 +133,8 @@ button:disabled {
 
 #password {
   padding-inline-end: 48px;
+  /* A visible Latin password keeps its order on the Arabic page. */
+  unicode-bidi: plaintext;
 }
 
 #visibility {

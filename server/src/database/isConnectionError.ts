@@ -1,4 +1,4 @@
-import { QueryRunnerAlreadyReleasedError } from 'typeorm';
+import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 
 const SOCKET_ERROR_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 
@@ -19,6 +19,7 @@ export function isConnectionError(error: unknown): boolean {
     SERVER_ERROR_CODE.test(code) ||
     DRIVER_ERROR_MESSAGE.test(error.message) ||
     // TypeORM releases the query runner of a transaction when its connection breaks.
-    error instanceof QueryRunnerAlreadyReleasedError
+    error instanceof QueryRunnerAlreadyReleasedError ||
+    error instanceof QueryRunnerProviderAlreadyReleasedError
   );
 }

@@ -91,6 +91,13 @@ describe('isConnectionError', () => {
     await expect(transaction).rejects.toSatisfy(isConnectionError);
   });
 
+  it('is true for a query runner that TypeORM has released', async () => {
+    const queryRunner = directServer.context.dataSource.createQueryRunner();
+    await queryRunner.release();
+
+    await expect(queryRunner.manager.query('SELECT 1')).rejects.toSatisfy(isConnectionError);
+  });
+
   it('is true when PostgreSQL ends the connection, as it does at shutdown', async () => {
     const dataSource = await connectDatabase(directServer.databaseUrl);
     onTestFinished(() => dataSource.destroy());

@@ -36,6 +36,6 @@ export const enPassword = {
   },
   failure: {
     title: 'Something went wrong',
-    message: 'Wait a moment, then open the link in your e-mail again.',
+    message: 'Wait a moment, then open the link again.',
   },
 } as const;
