@@ -85,7 +85,7 @@ export const FOOD_COMPANY: DemoCustomer = {
                 },
               ],
             },
-            { name: 'Van 2' },
+            { name: 'Van 2', alarmDelayMin: 20 },
           ],
         },
         {

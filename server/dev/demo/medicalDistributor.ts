@@ -91,7 +91,6 @@ export const MEDICAL_DISTRIBUTOR: DemoCustomer = {
             {
               name: 'Lower rack',
               battery: 93,
-              alarmDelayMin: 20,
               incidents: [
                 {
                   startedHoursAgo: 220,

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/clock.js';
+import { HOUR_MS, MINUTE_MS } from '../../src/clock.js';
 import type { ReadingValues } from '../../src/modules/alertEngine/rules/types.js';
 import type { DemoDevice } from '../demo/demoFleet.js';
 import type { Fault } from '../demo/demoTypes.js';
@@ -8,6 +8,8 @@ const PROBE_LAG_MS = 15 * MINUTE_MS;
 
 const DOOR_EFFECT_MS = 15 * MINUTE_MS;
 const DOOR_OPENINGS_PER_HOUR = 0.3;
+const DOOR_HUMIDITY_OFFSET = 5;
+const WEATHER_INTERVAL_MS = 7 * HOUR_MS;
 const WORKING_HOURS_UTC = { from: 6, until: 16 };
 
 /** A fault damps the cycle, so that the value stays on one side of a limit. */
@@ -46,7 +48,9 @@ function getAirTemperature(device: DemoDevice, atMs: number, fault?: Fault): num
 function getAirHumidity(device: DemoDevice, atMs: number, fault?: Fault): number | null {
   const humidity = fault?.humidity ?? device.room.profile.humidity;
   if (humidity === null) return null;
-  return humidity - 2.5 * getCycle(device, atMs) + 2 * Math.sin(atMs / DAY_MS + device.index);
+  const weather = 5 * getPseudoRandom(device.index, Math.floor(atMs / WEATHER_INTERVAL_MS)) - 2.5;
+  const doorOffset = isAffectedByDoor(device, atMs) ? DOOR_HUMIDITY_OFFSET : 0;
+  return humidity - getCycle(device, atMs) + weather + doorOffset;
 }
 
 function approachValue(

@@ -4,10 +4,11 @@ import supertest from 'supertest';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createSimulatorRouter } from '../../dev/simulator/createSimulatorRouter.js';
 import { Simulator } from '../../dev/simulator/simulator.js';
+import { createDevice, deliverDueJobs, getPushes } from '../support/delivery.js';
 import { TEST_START_TIME } from '../support/testClock.js';
 import { useDemoServer } from './useDemoServer.js';
 
-const { server, getAbnormalStates } = useDemoServer();
+const { server, findManager, getAbnormalStates } = useDemoServer();
 let simulator: Simulator;
 
 beforeAll(() => {
@@ -37,13 +38,24 @@ describe('the simulator', () => {
   });
 
   it.each([
-    { action: 'warm', name: 'Lower rack', state: 'danger' },
+    { action: 'warm', name: 'Vaccine fridge', state: 'danger' },
     { action: 'silence', name: 'Counter', state: 'offline' },
     { action: 'recover', name: 'Door side', state: undefined },
   ])('applies $action at once', async ({ action, name, state }) => {
     await sendCommand(action, name).expect(200);
 
     expect((await getAbnormalStates())[name]).toBe(state);
+  });
+
+  it('rings a phone for the command that the dev server suggests', async () => {
+    const device = await createDevice(server, await findManager());
+
+    await sendCommand('warm', 'Lower rack');
+    await deliverDueJobs(server);
+
+    expect(getPushes(server, device)).toContainEqual(
+      expect.objectContaining({ data: expect.objectContaining({ sensorName: 'Lower rack' }) })
+    );
   });
 
   it('lists the sensors when the name is unknown', async () => {
