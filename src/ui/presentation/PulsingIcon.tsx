@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '~/common/constants/colors';
 import { RADIUS } from '~/common/constants/sizes';
-import { useReducedMotion } from '~/ui/hooks/useReducedMotion';
+import { useLoopingProgress } from '~/ui/hooks/useLoopingProgress';
 
 import type { IconComponent } from './Icon';
 
@@ -17,24 +17,7 @@ interface PulsingIconProps {
 
 /** A red icon on a white disc that emits circles. */
 export function PulsingIcon({ icon: Glyph, size }: PulsingIconProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  const [progress] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    const pulse = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: PULSE_DURATION_MS,
-        easing: Easing.out(Easing.quad),
-        useNativeDriver: true,
-        isInteraction: false,
-      })
-    );
-    pulse.start();
-    return () => pulse.stop();
-  }, [isMotionReduced, progress]);
-
+  const progress = useLoopingProgress(PULSE_DURATION_MS);
   const opacity = progress.interpolate({ inputRange: [0, 1], outputRange: [0.5, 0] });
   const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.7, 1.25] });
 
