@@ -1,10 +1,29 @@
+import type { Locator } from '@playwright/test';
+
 import { HOUR_MS, MINUTE_MS } from '~/common/constants/time';
 
-import { signIn } from './support/actions';
+import { openTab, signIn } from './support/actions';
 import { expect, test } from './support/test';
 
 const YELLOW = 'rgb(255, 201, 64)';
 const GREY = 'rgb(163, 174, 200)';
+
+/** The signs, digits and units of a text element, from left to right on the screen. */
+function getVisualOrder(text: Locator): Promise<string> {
+  return text.evaluate(({ firstChild }) => {
+    if (!firstChild?.textContent) throw new Error('The element has no text node');
+    const range = document.createRange();
+    return [...firstChild.textContent.matchAll(/[−\d.°C]/g)]
+      .map(({ 0: character, index }) => {
+        range.setStart(firstChild, index);
+        range.setEnd(firstChild, index + 1);
+        return { character, x: range.getBoundingClientRect().x };
+      })
+      .sort((a, b) => a.x - b.x)
+      .map(({ character }) => character)
+      .join('');
+  });
+}
 
 test('Acceptance check 2: an operator scoped to Room A sees only its sensors, and the summary counts match the cards', async ({
   page,
@@ -88,4 +107,22 @@ test('a chart shows the reading under a dragged finger', async ({ page, backend 
   await expect(chart).toContainText(/3\.4\s°C · /);
   await chart.hover({ position: { x: 280, y: 80 } });
   await expect(chart).toContainText(/6\.1\s°C · /);
+});
+
+test('in Arabic, each minus sign is left of its digits, and the lower limit comes first', async ({
+  page,
+  backend,
+}) => {
+  const organisation = await backend.createOrganisation();
+  const sensor = await backend.createSensor(organisation, { tempMin: -25, tempMax: -15 });
+  await backend.postReadings(sensor, [{ temperature: -0.4 }]);
+  await signIn(page, await backend.createUser(organisation));
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await page.getByRole('tab').first().click();
+  await page.getByTestId('sensor-card').click();
+
+  const limits = page.getByLabel(/^الحدود:/).getByText('إلى');
+  expect(await getVisualOrder(limits)).toBe('−15°C−25');
+  expect(await getVisualOrder(page.getByRole('listitem').getByText('0.4'))).toBe('−0.4°C');
 });

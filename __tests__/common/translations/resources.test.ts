@@ -66,8 +66,8 @@ describe('translations', () => {
     expect(i18n.t('sensorCount', { lng: 'ar', count })).toBe(expected);
   });
 
-  it('selects Arabic plural forms on an engine without Intl.PluralRules, like Hermes', () => {
-    Reflect.deleteProperty(Intl, 'PluralRules');
+  it('selects Arabic plural forms on an engine with as little of Intl as Hermes', () => {
+    for (const name of ['PluralRules', 'Locale', 'ListFormat']) Reflect.deleteProperty(Intl, name);
     jest.isolateModules(() => {
       const { i18n: reloaded } = jest.requireActual<{ i18n: typeof i18n }>(
         '~/common/translations/i18n'

@@ -57,6 +57,12 @@ describe('SensorDetailScreen', () => {
     expect(screen.getByText('An alarm would reach nobody')).toBeOnTheScreen();
   });
 
+  it('opens Reports with the sensor chosen', async () => {
+    await renderSensor({}, 'sensor-2');
+    await pressByRole('button', 'Create report');
+    expect(await screen.findByRole('button', { name: 'Sensors: Back shelf' })).toBeOnTheScreen();
+  });
+
   it('shows "Not available" for a sensor outside the scope', async () => {
     await renderSensor({}, 'sensor-of-another-customer');
     expect(screen.getByRole('heading', { name: 'Not available' })).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COLORS, TINTS, type Tone } from '~/common/constants/colors';
@@ -16,7 +16,12 @@ interface BadgeProps {
   isFilled?: boolean;
 }
 
-export function Badge({ label, tone, icon, isFilled = false }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone,
+  icon,
+  isFilled = false,
+}: BadgeProps): ReactElement {
   const color = isFilled ? 'text' : tone;
   return (
     <Row
@@ -29,7 +34,7 @@ export function Badge({ label, tone, icon, isFilled = false }: BadgeProps): Reac
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

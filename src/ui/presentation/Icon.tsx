@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, type ColorName } from '~/common/constants/colors';
@@ -17,7 +17,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or the adjacent text carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 'md',
   color = 'textSecondary',
@@ -29,6 +29,6 @@ export function Icon({
       <Glyph size={ICON_SIZE[size]} color={COLORS[color]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '~/common/constants/colors';
@@ -14,7 +14,11 @@ interface TagProps {
 }
 
 /** A quiet icon and caption, with no fill. */
-export function Tag({ label, icon, color = 'textSecondary' }: TagProps): ReactElement {
+export const Tag = memo(function Tag({
+  label,
+  icon,
+  color = 'textSecondary',
+}: TagProps): ReactElement {
   return (
     <Row gap="xs" style={styles.shrink}>
       <Icon icon={icon} size="xs" color={color} />
@@ -23,6 +27,6 @@ export function Tag({ label, icon, color = 'textSecondary' }: TagProps): ReactEl
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

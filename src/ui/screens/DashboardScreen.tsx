@@ -58,11 +58,13 @@ export function DashboardScreen(): ReactElement {
       subtitle={subtitle ?? undefined}
       actions={
         <>
-          <IconButton
-            icon={isSearching ? X : Search}
-            label={t(isSearching ? 'closeSearch' : 'searchSensors')}
-            onPress={toggleSearch}
-          />
+          {request.data && (
+            <IconButton
+              icon={isSearching ? X : Search}
+              label={t(isSearching ? 'closeSearch' : 'searchSensors')}
+              onPress={toggleSearch}
+            />
+          )}
           <MuteSettingsButton />
         </>
       }

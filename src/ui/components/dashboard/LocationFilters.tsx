@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -50,7 +50,11 @@ function PickerChip({ selected, ...sheetProps }: PickerChipProps): ReactElement 
   );
 }
 
-export function LocationFilters({ fleet }: { fleet: Fleet }): ReactElement {
+export const LocationFilters = memo(function LocationFilters({
+  fleet,
+}: {
+  fleet: Fleet;
+}): ReactElement {
   const { t } = useTranslation('dashboard');
   const dispatch = useAppDispatch();
   const isOwner = useAppSelector(selectUserRole) === 'owner';
@@ -98,6 +102,6 @@ export function LocationFilters({ fleet }: { fleet: Fleet }): ReactElement {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ chips: { maxWidth: '100%', columnGap: SPACING.sm } });

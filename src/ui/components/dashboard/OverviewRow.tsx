@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectIsManagerOrOwner } from '~/features/Auth/authSlice';
@@ -9,7 +9,7 @@ import { Card } from '~/ui/presentation/Card';
 import { ListRow } from '~/ui/presentation/ListRow';
 
 /** Renders nothing for an operator. */
-export function OverviewRow(): ReactElement | null {
+export const OverviewRow = memo(function OverviewRow(): ReactElement | null {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   if (!useAppSelector(selectIsManagerOrOwner)) return null;
@@ -24,4 +24,4 @@ export function OverviewRow(): ReactElement | null {
       />
     </Card>
   );
-}
+});

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
+import { MINUTE_MS } from '~/common/constants/time';
+import { formatAge } from '~/common/format/durations';
 import { formatPercent, formatTemperature } from '~/common/format/numbers';
 import type { SensorState, SensorStatus } from '~/features/Sensor/Sensor';
 import type { SubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
@@ -25,8 +27,8 @@ import { Sparkline } from './Sparkline';
 interface SensorCardProps {
   sensor: SensorStatus;
   state: SensorState;
-  /** Formatted, so that the card renders only when the text changes. */
-  age: string;
+  /** Whole minutes, so that the clock renders the card once a minute. Null without a reading. */
+  ageMin: number | null;
   subscriptionStatus: SubscriptionStatus;
   onPress: (sensorId: string) => void;
 }
@@ -34,7 +36,7 @@ interface SensorCardProps {
 export const SensorCard = memo(function SensorCard({
   sensor,
   state,
-  age,
+  ageMin,
   subscriptionStatus,
   onPress,
 }: SensorCardProps): ReactElement {
@@ -42,6 +44,8 @@ export const SensorCard = memo(function SensorCard({
   const language = useLanguage();
   const { temperature, humidity, battery } = sensor;
   const signalLevel = state === 'offline' ? 0 : (sensor.signal ?? 0);
+  const age =
+    ageMin === null ? t('sensor:status.neverReported') : formatAge(language, ageMin * MINUTE_MS);
   const batteryColor = getBatteryColor(sensor);
 
   const sentence = [
@@ -66,7 +70,7 @@ export const SensorCard = memo(function SensorCard({
       onPress={() => onPress(sensor.sensorId)}
       style={styles.card}
     >
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <Text variant="label" numberOfLines={2} style={styles.name}>
           {sensor.name}
         </Text>
@@ -107,5 +111,6 @@ export const SensorCard = memo(function SensorCard({
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.sm, paddingVertical: SPACING.md },
-  name: { flex: 1 },
+  // A large badge wraps below the name instead of squeezing it.
+  name: { flexGrow: 1, flexBasis: 120 },
 });

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
-import { formatAge } from '~/common/format/durations';
+import { MINUTE_MS } from '~/common/constants/time';
 import type { DashboardRow } from '~/features/Sensor/dashboardRows';
 import { selectDashboardRows } from '~/features/Sensor/dashboardSelectors';
 import { filtersCleared, selectDashboardFilters } from '~/features/Sensor/dashboardSlice';
@@ -14,7 +14,6 @@ import type { Fleet } from '~/features/Sensor/Sensor';
 import { getSubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
-import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useServerNow } from '~/ui/hooks/useServerNow';
 import { useToday } from '~/ui/hooks/useToday';
 import { LIST_CONTENT_STYLE } from '~/ui/layouts/ScreenLayout';
@@ -45,8 +44,7 @@ export function SensorList({
   isRefreshing,
   onRefresh,
 }: SensorListProps): ReactElement {
-  const { t } = useTranslation(['dashboard', 'sensor']);
-  const language = useLanguage();
+  const { t } = useTranslation('dashboard');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const now = useServerNow();
@@ -87,11 +85,7 @@ export function SensorList({
       <SensorCard
         sensor={row.sensor}
         state={row.state}
-        age={
-          lastReadingAt
-            ? formatAge(language, now - Date.parse(lastReadingAt))
-            : t('sensor:status.neverReported')
-        }
+        ageMin={lastReadingAt ? Math.floor((now - Date.parse(lastReadingAt)) / MINUTE_MS) : null}
         subscriptionStatus={getSubscriptionStatus(subscriptionEndDate, today)}
         onPress={openSensor}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET, SPACING } from '~/common/constants/sizes';
@@ -13,7 +13,10 @@ interface SiteHeadingProps {
   customer: Customer;
 }
 
-export function SiteHeading({ site, customer }: SiteHeadingProps): ReactElement {
+export const SiteHeading = memo(function SiteHeading({
+  site,
+  customer,
+}: SiteHeadingProps): ReactElement {
   const isOwner = useAppSelector(selectUserRole) === 'owner';
   return (
     <Column justify="center" style={styles.heading}>
@@ -27,7 +30,7 @@ export function SiteHeading({ site, customer }: SiteHeadingProps): ReactElement 
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -26,7 +26,7 @@ const TILE_PAIRS: SensorState[][] = [
 const MIN_REGULAR_WINDOW_WIDTH = 375;
 
 /** The count of each state. A tile also switches the filter for its state on and off. */
-export function SummaryTiles(): ReactElement {
+export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const counts = useAppSelector(selectStateCounts);
@@ -72,7 +72,7 @@ export function SummaryTiles(): ReactElement {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pair: { flexGrow: 1, maxWidth: '100%' },

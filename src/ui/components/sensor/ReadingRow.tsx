@@ -16,6 +16,8 @@ import { Icon } from '~/ui/presentation/Icon';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
 
+import { useReadingColumns } from './useReadingColumns';
+
 const BREACH_ICONS = { above: ArrowUp, below: ArrowDown };
 
 const METRIC_COLORS = { temperature: 'text', humidity: 'textSecondary' } as const;
@@ -28,6 +30,7 @@ interface ReadingRowProps {
 export function ReadingRow({ reading, limitSpans }: ReadingRowProps): ReactElement {
   const { t } = useTranslation(['common', 'sensor']);
   const language = useLanguage();
+  const columns = useReadingColumns();
   const cells = (['temperature', 'humidity'] as const).map(metric => {
     const value = reading[metric];
     const limits = findLimitsAt(limitSpans[metric], Date.parse(reading.at));
@@ -45,10 +48,17 @@ export function ReadingRow({ reading, limitSpans }: ReadingRowProps): ReactEleme
   ].join(t('format.listSeparator'));
 
   return (
-    <Row accessible role="listitem" accessibilityLabel={sentence} style={readingStyles.row}>
-      <Text style={readingStyles.time}>{formatTime(language, reading.at)}</Text>
+    <Row
+      accessible
+      role="listitem"
+      accessibilityLabel={sentence}
+      wrap
+      justify="space-between"
+      style={readingStyles.row}
+    >
+      <Text style={columns.time}>{formatTime(language, reading.at)}</Text>
       {cells.map(({ metric, text, breach }) => (
-        <Row key={metric} gap="xxs" justify="flex-end" style={readingStyles[metric]}>
+        <Row key={metric} gap="xxs" justify="flex-end" style={columns[metric]}>
           {breach && <Icon icon={BREACH_ICONS[breach]} size="xs" color="danger" />}
           <Text
             variant={metric === 'temperature' ? 'body' : 'caption'}
@@ -60,7 +70,7 @@ export function ReadingRow({ reading, limitSpans }: ReadingRowProps): ReactEleme
           </Text>
         </Row>
       ))}
-      <Text variant="caption" color="textSecondary" align="end" style={readingStyles.battery}>
+      <Text variant="caption" color="textSecondary" align="end" style={columns.battery}>
         {battery}
       </Text>
     </Row>
@@ -69,9 +79,5 @@ export function ReadingRow({ reading, limitSpans }: ReadingRowProps): ReactEleme
 
 export const readingStyles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  time: { flex: 4 },
-  temperature: { flex: 6 },
-  humidity: { flex: 5 },
-  battery: { flex: 5 },
   value: { flexShrink: 1 },
 });

@@ -20,6 +20,7 @@ import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
 
 import { ReadingRow, readingStyles } from './ReadingRow';
+import { useReadingColumns } from './useReadingColumns';
 
 interface ReadingsTableProps {
   readings: ReadingsPage;
@@ -38,6 +39,7 @@ export const ReadingsTable = memo(function ReadingsTable({
   const { t } = useTranslation(['sensor', 'common']);
   const language = useLanguage();
   const today = useToday();
+  const columns = useReadingColumns();
   const limitSpans = {
     temperature: history ? getLimitSpans(history, 'temperature') : [],
     humidity: history ? getLimitSpans(history, 'humidity') : [],
@@ -54,8 +56,13 @@ export const ReadingsTable = memo(function ReadingsTable({
     <Card isList>
       {[...readingsByDay].map(([day, dayReadings], dayIndex) => (
         <Fragment key={day}>
-          <Row style={readingStyles.row}>
-            <Text variant="caption" weight="bold" color="textSecondary" style={readingStyles.time}>
+          <Row wrap justify="space-between" style={readingStyles.row}>
+            <Text
+              variant="caption"
+              weight="bold"
+              color="textSecondary"
+              style={dayIndex === 0 && columns.time}
+            >
               {day}
             </Text>
             {dayIndex === 0 &&
@@ -66,7 +73,7 @@ export const ReadingsTable = memo(function ReadingsTable({
                   color="textSecondary"
                   align="end"
                   numberOfLines={1}
-                  style={readingStyles[column]}
+                  style={columns[column]}
                 >
                   {title}
                 </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
 import { COLORS } from '~/common/constants/colors';
@@ -9,7 +9,7 @@ const BAR_PITCH = 4.5;
 const HEIGHT = 12;
 
 /** `level` is 0 to 4. */
-export function SignalBars({ level }: { level: number }): ReactElement {
+export const SignalBars = memo(function SignalBars({ level }: { level: number }): ReactElement {
   return (
     <Svg width={BAR_PITCH * BAR_HEIGHTS.length} height={HEIGHT}>
       {BAR_HEIGHTS.map((height, index) => (
@@ -25,4 +25,4 @@ export function SignalBars({ level }: { level: number }): ReactElement {
       ))}
     </Svg>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '~/common/constants/colors';
@@ -15,7 +15,11 @@ interface TemperatureValueProps {
 }
 
 /** A large number with a small raised unit. It reads left to right in both languages. */
-export function TemperatureValue({ celsius, variant, color }: TemperatureValueProps): ReactElement {
+export const TemperatureValue = memo(function TemperatureValue({
+  celsius,
+  variant,
+  color,
+}: TemperatureValueProps): ReactElement {
   const language = useLanguage();
   const isHero = variant === 'hero';
   return (
@@ -35,7 +39,7 @@ export function TemperatureValue({ celsius, variant, color }: TemperatureValuePr
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   number: { letterSpacing: -1 },
