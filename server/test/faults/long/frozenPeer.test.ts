@@ -1,0 +1,42 @@
+import { describe, it } from 'vitest';
+import { assertInvariants } from '../support/assertInvariants.js';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
+import { startLoad } from '../support/load.js';
+import { createScenario } from '../support/scenario.js';
+import { NORMAL_TEMPERATURE, WARM_TEMPERATURE } from '../support/testSensor.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const WAITING_BACKENDS_QUERY = `
+  SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+describe('a peer that stops without closing its connections', () => {
+  it("lets a server carry on when the other freezes with a sensor's lock", async () => {
+    const scenario = await createScenario();
+    const [frozen, survivor] = await Promise.all([scenario.startServer(), scenario.startServer()]);
+    const sensors = await scenario.createSensors(1);
+    await scenario.uploadReadings(survivor, sensors, NORMAL_TEMPERATURE, scenario.getTime(-1));
+
+    // The insert waits for this lock, so that the signal arrives inside the transaction.
+    const releaseLocks = await scenario.holdLocks('LOCK TABLE reading IN SHARE MODE');
+    const reading = { at: scenario.getTime(), temperature: WARM_TEMPERATURE };
+    for (const sensor of sensors) void sensor.upload(frozen, [reading]);
+    await waitUntil(async () => (await scenario.dataSource.query(WAITING_BACKENDS_QUERY)).length > 0);
+    frozen.child.kill('SIGSTOP');
+    await releaseLocks();
+
+    await scenario.uploadReadings(survivor, sensors, reading.temperature, reading.at);
+    await assertInvariants(scenario);
+  });
+
+  it('replaces database connections that no longer answer', async () => {
+    const scenario = await createScenario();
+    const proxy = await startDatabaseProxy(scenario.databaseUrl);
+    await scenario.startServer(proxy.databaseUrl);
+    const load = await startLoad(scenario);
+    await load.waitForCycle();
+    proxy.blackholeConnections();
+    await load.waitForCycle();
+    await load.stop();
+    await assertInvariants(scenario);
+  });
+});

@@ -1,0 +1,1 @@
+export { buildMockedServer as default } from '../../../dev/mockedServer/serverProcess.js';
