@@ -18,6 +18,13 @@ export interface ServerServices {
 export interface ServerContext extends ServerServices {
   config: Config;
   dataSource: DataSource;
+  /** A second pool, so that slow requests of phones cannot delay a reading or its alarm. */
+  alarmDataSource: DataSource;
   deliveryQueue: DeliveryQueue;
   backgroundTasks: BackgroundTasks;
+}
+
+/** The context for ingest, the offline check and delivery: its `dataSource` is their own pool. */
+export function createAlarmContext(context: ServerContext): ServerContext {
+  return { ...context, dataSource: context.alarmDataSource };
 }

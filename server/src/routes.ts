@@ -1,4 +1,4 @@
-import type { ServerContext } from './context.js';
+import { createAlarmContext, type ServerContext } from './context.js';
 import type { Route } from './http/route.js';
 import { createAlertRoutes } from './modules/alert/alert.routes.js';
 import { createAlertResponseRoutes } from './modules/alertResponse/alertResponse.routes.js';
@@ -15,14 +15,15 @@ import { createSubscriptionRoutes } from './modules/subscription/subscription.ro
 
 /** The first match wins, so /sensors/sparklines (history) precedes /sensors/{id}. */
 export function createRoutes(context: ServerContext): Route[] {
+  const alarmContext = createAlarmContext(context);
   return [
     // First, because it gets the most requests.
-    ...createIngestRoutes(context),
+    ...createIngestRoutes(alarmContext),
     ...createAlertRoutes(context),
     ...createAlertResponseRoutes(context),
     ...createAuthRoutes(context),
     ...createDeviceRoutes(context),
-    ...createHealthRoutes(context),
+    ...createHealthRoutes(alarmContext),
     ...createHistoryRoutes(context),
     ...createMuteRoutes(context),
     ...createOverviewRoutes(context),

@@ -3,8 +3,9 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import { BackgroundTasks } from './backgroundTasks.js';
 import type { Config } from './config.js';
-import type { ServerContext, ServerServices } from './context.js';
-import { connectMigratedDatabase } from './database/dataSource.js';
+import { createAlarmContext, type ServerContext, type ServerServices } from './context.js';
+import { connectDatabase, connectMigratedDatabase } from './database/dataSource.js';
+import { SERVER_POOL_OPTIONS } from './database/serverPoolOptions.js';
 import { startHttpServer, stopHttpServer } from './http/httpServer.js';
 import { DeliveryQueue } from './modules/delivery/deliveryQueue.js';
 import { startDelivery } from './modules/delivery/startDelivery.js';
@@ -23,19 +24,22 @@ export async function startServer(
   services: ServerServices,
   createListener: (context: ServerContext) => RequestListener = createApp
 ): Promise<RunningServer> {
-  const dataSource = await connectMigratedDatabase(config.DATABASE_URL);
+  const dataSource = await connectMigratedDatabase(config.DATABASE_URL, SERVER_POOL_OPTIONS);
+  const alarmDataSource = await connectDatabase(config.DATABASE_URL, SERVER_POOL_OPTIONS);
   const deliveryQueue = new DeliveryQueue(config.DATABASE_URL, services.clock);
   const backgroundTasks = new BackgroundTasks(services.logger);
   const context: ServerContext = {
     ...services,
     config,
     dataSource,
+    alarmDataSource,
     deliveryQueue,
     backgroundTasks,
   };
   const httpServer = await startHttpServer(createListener(context), config.HOST, config.PORT);
   await deliveryQueue.start(services.logger);
-  const backgroundLoops = [startOfflineCheck(context), ...startDelivery(context)];
+  const alarmContext = createAlarmContext(context);
+  const backgroundLoops = [startOfflineCheck(alarmContext), ...startDelivery(alarmContext)];
 
   async function stopBackgroundLoops(): Promise<void> {
     await Promise.all(backgroundLoops.map(loop => loop.stop()));
@@ -51,7 +55,7 @@ export async function startServer(
       await backgroundTasks.waitUntilIdle();
       await stopBackgroundLoops();
       await services.pushSender.close?.();
-      await dataSource.destroy();
+      await Promise.all([dataSource.destroy(), alarmDataSource.destroy()]);
     },
   };
 }

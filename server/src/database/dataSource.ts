@@ -1,9 +1,10 @@
+import type { PoolConfig } from 'pg';
 import { DataSource } from 'typeorm';
 import { entities } from './entities.js';
 import { migrations } from './migrations.js';
 import { SnakeCaseNamingStrategy } from './snakeCaseNamingStrategy.js';
 
-export function createDataSource(databaseUrl: string): DataSource {
+export function createDataSource(databaseUrl: string, poolOptions?: PoolConfig): DataSource {
   return new DataSource({
     type: 'postgres',
     url: databaseUrl,
@@ -22,13 +23,17 @@ export function createDataSource(databaseUrl: string): DataSource {
       options: '-c jit=off',
       // Frees the locks of a frozen or disconnected server, which would block the other servers.
       idle_in_transaction_session_timeout: 30_000,
+      ...poolOptions,
     },
   });
 }
 
-export async function connectDatabase(databaseUrl: string): Promise<DataSource> {
+export async function connectDatabase(
+  databaseUrl: string,
+  poolOptions?: PoolConfig
+): Promise<DataSource> {
   try {
-    return await createDataSource(databaseUrl).initialize();
+    return await createDataSource(databaseUrl, poolOptions).initialize();
   } catch (error) {
     const { host, pathname } = new URL(databaseUrl);
     // Node gives an empty message when every address of a host name has failed.
@@ -41,8 +46,11 @@ export async function connectDatabase(databaseUrl: string): Promise<DataSource> 
   }
 }
 
-export async function connectMigratedDatabase(databaseUrl: string): Promise<DataSource> {
-  const dataSource = await connectDatabase(databaseUrl);
+export async function connectMigratedDatabase(
+  databaseUrl: string,
+  poolOptions?: PoolConfig
+): Promise<DataSource> {
+  const dataSource = await connectDatabase(databaseUrl, poolOptions);
   const hasPendingMigrations = await dataSource.showMigrations();
   if (!hasPendingMigrations) return dataSource;
   await dataSource.destroy();

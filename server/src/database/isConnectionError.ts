@@ -2,8 +2,8 @@ import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedErro
 
 const SOCKET_ERROR_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 
-/** SQLSTATE: connection exception, too many connections, and shutdown, crash or start-up. */
-const SERVER_ERROR_CODE = /^(0800[0-7]|53300|57P0[123])$/;
+/** SQLSTATE: connection exception, idle transaction, too many connections, shutdown and start-up. */
+const SERVER_ERROR_CODE = /^(0800[0-7]|25P03|53300|57P0[123])$/;
 
 /** node-postgres gives these errors no code. */
 const DRIVER_ERROR_MESSAGE =

@@ -4,6 +4,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
 import { SECOND_MS, type Clock } from '../../clock.js';
+import { SERVER_POOL_OPTIONS } from '../../database/serverPoolOptions.js';
 import type { AlertSeverity } from '../alert/alert.schemas.js';
 import type { DevicePlatform } from '../device/device.schemas.js';
 import {
@@ -60,6 +61,7 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
   ) {
     super();
     this.boss = new PgBoss({
+      ...SERVER_POOL_OPTIONS,
       connectionString: databaseUrl,
       // Only pg-boss's maintenance uses its own connection.
       max: 1,

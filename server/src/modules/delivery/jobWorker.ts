@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import type PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
 import type { ServerContext } from '../../context.js';
+import { isConnectionError } from '../../database/isConnectionError.js';
 import type { PushResult } from '../push/pushSender.js';
 import { DeliveryAttempt, type AttemptStatus } from './deliveryAttempt.entity.js';
 import type { DeliveryJob, QueuedJob, QueueName } from './jobs.js';
@@ -87,7 +88,17 @@ export class JobWorker<Job extends DeliveryJob> extends EventEmitter<{ stepDue: 
   private async recordFinishedAttempts(): Promise<void> {
     const attempts = this.finishedAttempts.splice(0);
     if (attempts.length === 0) return;
+    try {
+      await this.recordAttempts(attempts);
+    } catch (error) {
+      // Kept for the next step, so that a short database outage sends nothing twice.
+      if (isConnectionError(error)) this.finishedAttempts.push(...attempts);
+      throw error;
+    }
     this.logFailures(attempts);
+  }
+
+  private async recordAttempts(attempts: Attempt<Job>[]): Promise<void> {
     const { dataSource, deliveryQueue } = this.context;
     const { queueName } = this.handler;
     const jobIds = attempts.map(attempt => attempt.jobId);

@@ -20,7 +20,12 @@ const RECIPIENTS_QUERY = `
   SELECT job.position::integer - 1 AS "jobIndex", device.token, device.platform, device.locale,
     device.time_zone AS "timeZone", device.allows_critical_alerts AS "allowsCriticalAlerts",
     device.apns_environment AS "apnsEnvironment", opened_alarm.opened_at AS "openedAt",
-    ${buildMuteCondition('app_user.id', 'alert.severity', '$4::timestamptz')} AS "isMuted"
+    ${buildMuteCondition('app_user.id', 'alert.severity', '$4::timestamptz')} AS "isMuted",
+    EXISTS (
+      SELECT FROM delivery_attempt AS attempt
+      WHERE attempt.alert_id = alert.id AND attempt.device_token = device.token
+        AND attempt.status = 'sent'
+    ) AS "hasBeenSent"
   FROM unnest($1::text[], $2::uuid[], $3::uuid[])
     WITH ORDINALITY AS job (device_token, user_id, alert_id, position)
   JOIN device ON device.token = job.device_token AND device.user_id = job.user_id

@@ -11,17 +11,21 @@ export interface RecipientState {
   isMuted: boolean;
   /** When the alert was last opened on this device. */
   openedAt: Date | null;
+  /** Whether a provider has accepted a push of the alert for this device. */
+  hasBeenSent: boolean;
 }
 
 /** Returns why a due push of an alert is not sent, or undefined to send it. */
 export function getSkipReason(
   job: PushJob,
   alert: AlertFacts,
-  { isMuted, openedAt }: RecipientState
+  { isMuted, openedAt, hasBeenSent }: RecipientState
 ): SkipReason | undefined {
   const ringStartedAt = new Date(job.createdAt);
   if (isMuted) return 'muted';
-  if (alert.lastReminderAt && alert.lastReminderAt > ringStartedAt) return 'superseded';
+  const hasNewerRing = alert.lastReminderAt !== null && alert.lastReminderAt > ringStartedAt;
+  // A reminder is dropped when its alert ends, so it replaces the first push only once it is sent.
+  if (hasNewerRing && (job.reason === 'reminder' || hasBeenSent)) return 'superseded';
   if (job.repeatIndex > 0) {
     if (openedAt && openedAt >= ringStartedAt) return 'opened';
     if (alert.status === 'acknowledged') return 'acknowledged';

@@ -27,8 +27,8 @@ export class BatchQueue<Item, Result> {
 
   constructor(private readonly options: BatchQueueOptions<Item, Result>) {}
 
-  assertCapacity(): void {
-    if (this.pendingCost < this.options.maxPendingCost) return;
+  assertCapacity(maxPendingCost = this.options.maxPendingCost): void {
+    if (this.pendingCost < maxPendingCost) return;
     throw new ProblemError('service_unavailable', 'The ingest queue is full.', {
       retryAfterSeconds: RETRY_AFTER_SECONDS,
     });

@@ -9,13 +9,20 @@ import { parseReading } from './parseReading.js';
 import { storeUploads } from './storeUploads.js';
 import { UploadQueue } from './uploadQueue.js';
 
+/** The most that a reading with all its fields takes, so that the estimate is a lower bound. */
+const MAX_READING_BYTES = 200;
+
+function estimateReadingCount(request: Request): number {
+  return Number(request.headers['content-length'] ?? 0) / MAX_READING_BYTES;
+}
+
 export function createIngestRoutes(context: ServerContext): Route[] {
   const authenticator = new DeviceAuthenticator(context);
   const uploadQueue = new UploadQueue(uploads => storeUploads(context, uploads));
 
   async function admitRequest(request: Request): Promise<void> {
     const { sensorId } = await authenticator.authenticateKey(getBearerToken(request));
-    uploadQueue.assertCapacity(sensorId);
+    uploadQueue.assertCapacity(sensorId, estimateReadingCount(request));
   }
 
   const route = implementRoute(ingestContracts.ingestReadings, async ({ body, request }) => {

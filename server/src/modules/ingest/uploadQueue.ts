@@ -7,7 +7,11 @@ import type { Upload } from './upload.js';
 const REQUEST_COST = 20;
 const MAX_BATCH_COST = 5000;
 const MAX_PENDING_COST_PER_SENSOR = 20_000;
-const MAX_PENDING_COST_PER_WRITER = 100_000;
+const MAX_PENDING_COST_PER_WRITER = 150_000;
+
+/** Large uploads get only this part of a writer's queue, so that backlogs block no live reading. */
+const MAX_PENDING_COST_FOR_LARGE_UPLOADS = 100_000;
+const MAX_SMALL_UPLOAD_READING_COUNT = 100;
 
 type Writer = BatchQueue<Upload, IngestResult>;
 
@@ -30,19 +34,22 @@ export class UploadQueue {
   }
 
   /** Throws 429 when the sensor has used its share of the queue, and 503 when the queue is full. */
-  assertCapacity(sensorId: string): void {
+  assertCapacity(sensorId: string, readingCount: number): void {
     if ((this.pendingCostBySensorId.get(sensorId) ?? 0) >= MAX_PENDING_COST_PER_SENSOR) {
       throw new ProblemError('rate_limited', 'The sensor has too many uploads in progress.', {
         retryAfterSeconds: RETRY_AFTER_SECONDS,
       });
     }
-    this.getWriter(sensorId).assertCapacity();
+    const isLarge = readingCount > MAX_SMALL_UPLOAD_READING_COUNT;
+    this.getWriter(sensorId).assertCapacity(
+      isLarge ? MAX_PENDING_COST_FOR_LARGE_UPLOADS : MAX_PENDING_COST_PER_WRITER
+    );
   }
 
   async addUpload(upload: Upload): Promise<IngestResult | undefined> {
     const { sensorId, readings } = upload;
     const cost = REQUEST_COST + readings.length;
-    this.assertCapacity(sensorId);
+    this.assertCapacity(sensorId, readings.length);
     this.changePendingCost(sensorId, cost);
     try {
       return await this.getWriter(sensorId).addItem(upload, cost);

@@ -46,7 +46,8 @@ function classifyFailure({ status, response, error }: apn.ResponseFailure): Push
   if (status === 410 || response.reason === 'BadDeviceToken') {
     return { status: 'invalid_token', detail };
   }
-  const isTemporary = status === 429 || Number(status) >= 500 || response.reason === 'IdleTimeout';
+  const isTemporary =
+    status === 408 || status === 429 || Number(status) >= 500 || response.reason === 'IdleTimeout';
   return { status: isTemporary ? 'temporary_error' : 'configuration_error', detail };
 }
 

@@ -59,6 +59,11 @@ function isTokenError({ message, details }: FcmError): boolean {
   );
 }
 
+/** THIRD_PARTY_AUTH_ERROR, the other 401, is about the project's APNs or web push credentials. */
+function isAccessTokenError(status: number, error?: FcmError): boolean {
+  return status === 401 && !error?.details.some(d => d.errorCode === 'THIRD_PARTY_AUTH_ERROR');
+}
+
 function classifyStatus(status: number): PushResult['status'] {
   return status === 408 || status === 429 || status >= 500
     ? 'temporary_error'
@@ -76,11 +81,11 @@ async function classifyResponse(response: Response): Promise<PushResult> {
   const body = await response.json().catch(() => undefined);
   if (response.ok) return { status: 'sent' };
   const error = errorBodySchema.safeParse(body).data?.error;
-  return {
-    status: error && isTokenError(error) ? 'invalid_token' : classifyStatus(response.status),
-    detail: `${response.status} ${error?.message ?? response.statusText}`,
-    retryAfterSeconds: getRetryAfterSeconds(response),
-  };
+  const detail = `${response.status} ${error?.message ?? response.statusText}`;
+  if (error && isTokenError(error)) return { status: 'invalid_token', detail };
+  if (isAccessTokenError(response.status, error)) return { status: 'temporary_error', detail };
+  const retryAfterSeconds = getRetryAfterSeconds(response);
+  return { status: classifyStatus(response.status), detail, retryAfterSeconds };
 }
 
 function classifyRequestError(error: unknown): PushResult {
@@ -94,27 +99,35 @@ export function createFcmSender(
   fetchImplementation: typeof fetch = fetch
 ): PushSender {
   const url = `https://fcm.googleapis.com/v1/projects/${account.project_id}/messages:send`;
-  // An explicit key, because default credentials would probe a cloud metadata address.
-  const authClient = new JWT({
-    email: account.client_email,
-    key: account.private_key,
-    scopes: FCM_SCOPE,
-    // The queue retries. Retries here as well would outlast the job's expiry.
-    transporterOptions: {
-      fetchImplementation,
-      timeout: PUSH_TIMEOUT_MS,
-      retryConfig: { retry: 0 },
-    },
-  });
+
+  function createAuthClient(): JWT {
+    // An explicit key, because default credentials would probe a cloud metadata address.
+    return new JWT({
+      email: account.client_email,
+      key: account.private_key,
+      scopes: FCM_SCOPE,
+      // The queue retries. Retries here as well would outlast the job's expiry.
+      transporterOptions: {
+        fetchImplementation,
+        timeout: PUSH_TIMEOUT_MS,
+        retryConfig: { retry: 0 },
+      },
+    });
+  }
+
+  let authClient = createAuthClient();
 
   async function postMessage(push: Push): Promise<Response> {
     const { token } = await authClient.getAccessToken();
-    return fetchImplementation(url, {
+    const response = await fetchImplementation(url, {
       method: 'POST',
       headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
       body: JSON.stringify({ message: buildMessage(push) }),
       signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
     });
+    // The client would keep a refused access token for the rest of its hour.
+    if (response.status === 401) authClient = createAuthClient();
+    return response;
   }
 
   return { send: push => postMessage(push).then(classifyResponse, classifyRequestError) };

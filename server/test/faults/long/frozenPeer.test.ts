@@ -20,7 +20,9 @@ describe('a peer that stops without closing its connections', () => {
     const releaseLocks = await scenario.holdLocks('LOCK TABLE reading IN SHARE MODE');
     const reading = { at: scenario.getTime(), temperature: WARM_TEMPERATURE };
     for (const sensor of sensors) void sensor.upload(frozen, [reading]);
-    await waitUntil(async () => (await scenario.dataSource.query(WAITING_BACKENDS_QUERY)).length > 0);
+    await waitUntil(
+      async () => (await scenario.dataSource.query(WAITING_BACKENDS_QUERY)).length > 0
+    );
     frozen.child.kill('SIGSTOP');
     await releaseLocks();
 

@@ -30,7 +30,9 @@ async function assertOneAlertPerExcursion(scenario: Scenario, sensor: TestSensor
     .filter(alert => alert.sensorId === sensor.id)
     .map(alert => alert.startedAt)
     .sort((a, b) => Number(a) - Number(b));
-  expect(alertStarts, 'critical alerts').toEqual(listExcursionStarts(sensor.listConfirmedReadings()));
+  expect(alertStarts, 'critical alerts').toEqual(
+    listExcursionStarts(sensor.listConfirmedReadings())
+  );
 }
 
 async function assertDuePushesSent(scenario: Scenario) {

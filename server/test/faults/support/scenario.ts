@@ -2,7 +2,10 @@ import type { DataSource } from 'typeorm';
 import { expect, inject, onTestFailed, onTestFinished } from 'vitest';
 import { createTemporaryDatabaseUrl } from '../../../dev/createTemporaryDatabaseUrl.js';
 import { dropDatabase, ensureDatabase } from '../../../dev/databases.js';
-import { MOCKED_SERVER_JWT_SECRET, ServerProcess } from '../../../dev/mockedServer/serverProcess.js';
+import {
+  MOCKED_SERVER_JWT_SECRET,
+  ServerProcess,
+} from '../../../dev/mockedServer/serverProcess.js';
 import { MINUTE_MS } from '../../../src/clock.js';
 import { connectDatabase } from '../../../src/database/dataSource.js';
 import { Alert } from '../../../src/modules/alert/alert.entity.js';
@@ -49,7 +52,7 @@ export async function createScenario(migratedDatabaseUrl?: string) {
   const sensors: TestSensor[] = [];
   let clockOffsetMs = 0;
 
-  onTestFailed(() => servers.forEach(server => console.error(server.output)));
+  onTestFailed(() => servers.forEach(server => console.error(server.output.slice(-10_000))));
   onTestFinished(async () => {
     await Promise.all(servers.map(server => server.kill()));
     await Promise.all([providers.stop(), dataSource.destroy()]);

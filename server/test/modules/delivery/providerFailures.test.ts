@@ -1,7 +1,9 @@
 import { pino } from 'pino';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import type { ProviderReply } from '../../../dev/pushMocks/mockProvider.js';
 import { deleteExpiredRecords } from '../../../src/modules/delivery/deleteExpiredRecords.js';
+import { JobWorker } from '../../../src/modules/delivery/jobWorker.js';
+import { createPushJobHandler } from '../../../src/modules/delivery/pushJobHandler.js';
 import { Device } from '../../../src/modules/device/device.entity.js';
 import { Room } from '../../../src/modules/organisation/room.entity.js';
 import { Site } from '../../../src/modules/organisation/site.entity.js';
@@ -63,11 +65,35 @@ describe('provider failures', () => {
     });
   });
 
-  it('drops the retries of a ring once a reminder has replaced it', async () => {
-    const scenario = await createScenario([{ status: 503 }]);
+  it('drops the retries of the first push once a reminder has been sent', async () => {
+    const scenario = await createScenario([{ status: 503, headers: { 'retry-after': '900' } }]);
     await scenario.soundAlarm();
     await scenario.advanceMinutes(15);
+    await scenario.advanceMinutes(1);
     expect(await scenario.findStatuses()).toEqual(['temporary_error', 'superseded']);
+  });
+
+  it('sends the first push of an alert that was reminded and ended during an outage', async () => {
+    const scenario = await createScenario();
+    providers.mocks.fcm.getReply = () => ({ status: 503 });
+    await scenario.soundAlarm();
+    for (const temperature of [9, 5, 5]) await scenario.postReadingAfter(15, temperature);
+    providers.mocks.fcm.getReply = () => ({ status: 200 });
+    await scenario.advanceMinutes(3);
+    expect((await scenario.findStatuses()).at(-1)).toBe('sent');
+  });
+
+  it('records an attempt once the database is back, and does not send it again', async () => {
+    const scenario = await createAlarmScenario(server);
+    await scenario.raiseAlert();
+    const worker = new JobWorker(server.context, createPushJobHandler(server.context, 'android'));
+    vi.spyOn(worker.handler, 'applyAttempts').mockRejectedValueOnce(
+      new Error('Connection terminated unexpectedly')
+    );
+    await expect(worker.runStep().then(() => worker.drain())).rejects.toThrow('terminated');
+    await worker.runStep();
+    expect(await scenario.findAttempts()).toMatchObject([{ status: 'sent' }]);
+    expect(scenario.getPushes()).toHaveLength(1);
   });
 
   it("drops a dead token, and keeps the user's other one", async () => {

@@ -87,7 +87,12 @@ describe('FCM errors', () => {
       'configuration_error',
       createErrorReply(400, 'INVALID_ARGUMENT', 'Message is too big', 'message'),
     ],
-    ['401', 'configuration_error', createErrorReply(401, 'THIRD_PARTY_AUTH_ERROR')],
+    ['401 about the access token', 'temporary_error', { status: 401 }],
+    [
+      '401 about other credentials',
+      'configuration_error',
+      createErrorReply(401, 'THIRD_PARTY_AUTH_ERROR'),
+    ],
     ['403', 'configuration_error', createErrorReply(403, 'SENDER_ID_MISMATCH')],
     [
       '404 of an unknown project',
@@ -103,6 +108,14 @@ describe('FCM errors', () => {
       status,
       detail: expect.stringMatching(`^${reply.status} `),
     });
+  });
+
+  it('requests a new access token after FCM has refused one', async () => {
+    const { fcm } = providers.mocks;
+    const sender = await providers.createSender();
+    fcm.getReply = () => ({ status: fcm.tokenRequestCount === 1 ? 401 : 200 });
+    await sender.send(createPush());
+    expect(await sender.send(createPush())).toEqual({ status: 'sent' });
   });
 
   it('passes on Retry-After', async () => {
