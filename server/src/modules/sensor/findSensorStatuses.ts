@@ -4,7 +4,7 @@ import { groupBy } from '../../groupBy.js';
 import type { Alert } from '../alert/alert.entity.js';
 import { buildScopeCondition } from '../user/scope.js';
 import type { sensorStatusSchema } from './sensor.schemas.js';
-import { buildStateExpression, getStateCause } from './sensorState.js';
+import { buildStateExpression, getStateCause, SEVERITY_BY_STATE } from './sensorState.js';
 
 export type SensorStatusItem = z.output<typeof sensorStatusSchema>;
 
@@ -12,8 +12,6 @@ type StatusRow = Omit<SensorStatusItem, 'stateCause'>;
 type OngoingAlert = Pick<Alert, 'sensorId' | 'metric' | 'severity' | 'startedAt'>;
 
 export type SensorFilter = { isRetired: boolean } | { sensorId: string };
-
-const SEVERITY_BY_STATE = { caution: 'warning', danger: 'critical' } as const;
 
 const STATUSES_SQL = `
   SELECT sensor.id AS "sensorId", sensor.room_id AS "roomId", sensor.name, sensor.imei, sensor.model,

@@ -5,6 +5,8 @@ import type { Direction, ReadingState, SensorState } from './sensor.schemas.js';
 export const LIMIT_METRICS = ['temperature', 'humidity'] as const;
 export type LimitMetric = (typeof LIMIT_METRICS)[number];
 
+export const SEVERITY_BY_STATE = { caution: 'warning', danger: 'critical' } as const;
+
 type MetricValues = Record<LimitMetric, number | null>;
 
 /** The limit that a value is beyond (danger) or within cautionMargin of (caution). */

@@ -4,6 +4,7 @@ import {
   exceedsOfflineInterval,
   getMetricCause,
   getReadingState,
+  SEVERITY_BY_STATE,
   type LimitMetric,
 } from '../../sensor/sensorState.js';
 import type { ReadingValues, Sample, SensorSettings, StatusValues } from './types.js';
@@ -20,8 +21,6 @@ export const EMPTY_STATUS: StatusValues = {
   limitsChangedAt: null,
   pastAlarmAt: null,
 };
-
-const SEVERITY_BY_STATE = { caution: 'warning', danger: 'critical' } as const;
 
 /** Returns the status after `reading`, which must be newer than `status.lastReadingAt`. */
 export function advanceStatus(
