@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '~/common/constants/colors';
 import { RADIUS, SPACING } from '~/common/constants/sizes';
-import { useReducedMotion } from '~/ui/hooks/useReducedMotion';
+import { useLoopingProgress } from '~/ui/hooks/useLoopingProgress';
 
 const PULSE_DURATION_MS = 1400;
 
@@ -18,23 +18,7 @@ interface SkeletonProps {
 
 export function Skeleton({ heights }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
-  const [progress] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    const pulse = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: PULSE_DURATION_MS,
-        useNativeDriver: true,
-        isInteraction: false,
-      })
-    );
-    pulse.start();
-    return () => pulse.stop();
-  }, [isMotionReduced, progress]);
-
+  const progress = useLoopingProgress(PULSE_DURATION_MS);
   const opacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.5, 1] });
 
   return (
