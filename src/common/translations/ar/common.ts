@@ -14,7 +14,6 @@ export const arCommon: ArabicTranslation<typeof enCommon> = {
     goBack: 'العودة',
     hidePassword: 'إخفاء كلمة المرور',
     retry: 'إعادة المحاولة',
-    save: 'حفظ',
     search: 'بحث',
     selectAll: 'تحديد الكل',
     showPassword: 'إظهار كلمة المرور',

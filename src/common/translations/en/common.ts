@@ -11,7 +11,6 @@ export const enCommon = {
     goBack: 'Go back',
     hidePassword: 'Hide password',
     retry: 'Try again',
-    save: 'Save',
     search: 'Search',
     selectAll: 'Select all',
     showPassword: 'Show password',
