@@ -6,6 +6,7 @@ export function createNotificationsMock(): Partial<Record<keyof typeof Notificat
     AndroidAudioContentType: { SONIFICATION: 4 },
     AndroidAudioUsage: { ALARM: 4 },
     AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
+    addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
     addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
     clearLastNotificationResponse: jest.fn(),

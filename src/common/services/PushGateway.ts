@@ -4,7 +4,7 @@ import type { Unsubscribe } from './Unsubscribe';
 export type PushData = ApiSchema<'PushData'>;
 export type AlertPushData = ApiSchema<'AlertPushData'>;
 
-/** `normal`: banner and sound. `silent`: only listed among the notifications. `hidden`: dropped. */
+/** `normal`: banner and sound. `silent`: only in iOS's notification list. `hidden`: dropped. */
 export type PushPresentation = 'normal' | 'silent' | 'hidden';
 
 /** A push that arrives while the app is open. */

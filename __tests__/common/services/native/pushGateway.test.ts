@@ -82,7 +82,12 @@ describe('registration', () => {
   );
 });
 
-describe('a notification in the foreground', () => {
+describe('a push in the foreground on iOS', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    gateway = createPushGateway();
+  });
+
   it('is passed to the listener', async () => {
     const listener = jest.fn(({ present }) => present('normal'));
     gateway.onMessage(listener);
@@ -104,9 +109,58 @@ describe('a notification in the foreground', () => {
     expect(await receiveNotification(PUSH)).toMatchObject({ shouldPlaySound: true });
   });
 
-  it("sounds when it has no push data, as the alarm player's notification", async () => {
+  it('sounds when its kind is unknown', async () => {
     gateway.onMessage(({ present }) => present('hidden'));
     expect(await receiveNotification({})).toMatchObject({ shouldPlaySound: true });
+  });
+});
+
+describe('a push in the foreground on Android', () => {
+  const CONTENT = { title: 'Too warm', body: 'Above 8 °C', data: PUSH };
+  const FCM_TRIGGER = { type: 'push', remoteMessage: { data: { channelId: 'alarms-v1' } } };
+
+  /** The library emits this event for a data-only message, and does not call the handler. */
+  async function emitReceivedEvent(trigger: object): Promise<void> {
+    const listener = jest.mocked(Notifications.addNotificationReceivedListener).mock.lastCall?.[0];
+    const request = { identifier: PUSH.alertId, content: CONTENT, trigger };
+    await listener?.({ request } as unknown as Notifications.Notification);
+  }
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    gateway = createPushGateway();
+  });
+
+  it('is passed to the listener', async () => {
+    const listener = jest.fn(({ present }) => present('silent'));
+    gateway.onMessage(listener);
+    await emitReceivedEvent(FCM_TRIGGER);
+    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ data: PUSH }));
+  });
+
+  it("is posted on the server's channel when there is no listener", async () => {
+    await emitReceivedEvent(FCM_TRIGGER);
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: PUSH.alertId,
+      content: CONTENT,
+      trigger: { channelId: 'alarms-v1' },
+    });
+  });
+
+  it.each(['silent', 'hidden'] as const)('is not posted when it is %s', async presentation => {
+    gateway.onMessage(({ present }) => present(presentation));
+    await emitReceivedEvent(FCM_TRIGGER);
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  it('is not posted again when its local copy arrives', async () => {
+    await emitReceivedEvent({ channelId: 'alarms-v1' });
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  it('sounds as a local copy without a second call to the listener', async () => {
+    gateway.onMessage(({ present }) => present('hidden'));
+    expect(await receiveNotification(PUSH)).toMatchObject({ shouldPlaySound: true });
   });
 });
 

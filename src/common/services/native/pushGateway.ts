@@ -2,29 +2,15 @@ import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application'
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type {
-  PushData,
-  PushDeviceInfo,
-  PushGateway,
-  PushMessage,
-  PushPresentation,
-} from '../PushGateway';
+import type { PushData, PushDeviceInfo, PushGateway, PushMessage } from '../PushGateway';
 import type { Unsubscribe } from '../Unsubscribe';
+import { handleForegroundPushes } from './foregroundPushes';
 import { configureChannels, getPermission } from './notificationChannels';
 
 /** Returns null for the alarm player's local notification, and for a kind that this app lacks. */
 function getPushData({ request }: Notifications.Notification): PushData | null {
   const { data } = request.content;
   return data?.kind === 'alert' || data?.kind === 'test' ? (data as PushData) : null;
-}
-
-function getBehavior(presentation: PushPresentation): Notifications.NotificationBehavior {
-  return {
-    shouldShowBanner: presentation === 'normal',
-    shouldShowList: presentation !== 'hidden',
-    shouldPlaySound: presentation === 'normal',
-    shouldSetBadge: false,
-  };
 }
 
 async function getDeviceInfo(): Promise<PushDeviceInfo> {
@@ -64,15 +50,15 @@ async function dismissAlerts(alertIds: string[]): Promise<void> {
 export function createPushGateway(): PushGateway {
   let messageListener: ((message: PushMessage) => void) | null = null;
 
-  // Without a handler the open app drops every push, also on Sign-in after a session has expired.
-  Notifications.setNotificationHandler({
-    handleNotification: notification =>
-      new Promise<PushPresentation>(present => {
+  // Pushes also arrive without a listener: on Sign-in, after a session has expired.
+  handleForegroundPushes(
+    notification =>
+      new Promise(present => {
         const data = getPushData(notification);
         if (data && messageListener) messageListener({ data, present });
         else present('normal');
-      }).then(getBehavior),
-  });
+      })
+  );
 
   return {
     configureChannels,

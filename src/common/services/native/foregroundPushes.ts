@@ -1,0 +1,51 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { PushPresentation } from '../PushGateway';
+
+type PresentationResolver = (notification: Notifications.Notification) => Promise<PushPresentation>;
+
+function getBehavior(presentation: PushPresentation): Notifications.NotificationBehavior {
+  return {
+    shouldShowBanner: presentation === 'normal',
+    shouldShowList: presentation !== 'hidden',
+    shouldPlaySound: presentation === 'normal',
+    shouldSetBadge: false,
+  };
+}
+
+/** Returns undefined for a local notification. */
+function getFcmChannelId({ trigger }: Notifications.NotificationRequest): string | undefined {
+  return trigger && 'remoteMessage' in trigger ? trigger.remoteMessage?.data.channelId : undefined;
+}
+
+/**
+ * In the foreground, expo-notifications neither presents a data-only FCM message nor passes it to
+ * the handler (NotificationsHandler.kt). It only emits an event, so the app posts a local copy.
+ */
+function handleAndroidPushes(resolvePresentation: PresentationResolver): void {
+  Notifications.setNotificationHandler({ handleNotification: async () => getBehavior('normal') });
+  Notifications.addNotificationReceivedListener(async notification => {
+    const { identifier, content } = notification.request;
+    const channelId = getFcmChannelId(notification.request);
+    // Silent copies of a burst could fill Android's quota before the alarm player's notification.
+    if (!channelId || (await resolvePresentation(notification)) !== 'normal') return;
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title: content.title, body: content.body, data: content.data },
+      trigger: { channelId },
+    });
+  });
+}
+
+function handleIosPushes(resolvePresentation: PresentationResolver): void {
+  Notifications.setNotificationHandler({
+    handleNotification: notification => resolvePresentation(notification).then(getBehavior),
+  });
+}
+
+/** Without this call, the open app drops every notification. */
+export function handleForegroundPushes(resolvePresentation: PresentationResolver): void {
+  if (Platform.OS === 'android') handleAndroidPushes(resolvePresentation);
+  else handleIosPushes(resolvePresentation);
+}
