@@ -6,17 +6,28 @@ import { PROBLEM_STATUSES, ProblemError, type Problem } from './problem.js';
 
 const DATABASE_RETRY_AFTER_SECONDS = 5;
 
+interface ClientError extends Error {
+  status: number;
+  /** In bytes, when the body is too large. */
+  limit?: number;
+}
+
 /** Express and its body parser mark an error in the request with a 4xx `status`. */
-function isClientError(error: unknown): error is Error & { status: number } {
+function isClientError(error: unknown): error is ClientError {
   return error instanceof Error && 'status' in error && Number(error.status) < 500;
+}
+
+/** The router throws a URIError for a path that it cannot decode. All the others are about the body. */
+function convertClientError(error: ClientError): ProblemError {
+  const code = error.status === 413 ? 'payload_too_large' : 'invalid_request';
+  const field = error instanceof URIError ? 'path' : 'body';
+  const message = error.limit ? `Must have at most ${error.limit} bytes` : error.message;
+  return new ProblemError(code, `${field}: ${message}`, { errors: [{ field, message }] });
 }
 
 function convertToProblemError(error: unknown, request: Request, logger: Logger): ProblemError {
   if (error instanceof ProblemError) return error;
-  if (isClientError(error)) {
-    const code = error.status === 413 ? 'payload_too_large' : 'invalid_request';
-    return new ProblemError(code, error.message);
-  }
+  if (isClientError(error)) return convertClientError(error);
   // Not logged: the background loops log an outage, and a line a request would flood the log.
   if (isConnectionError(error)) {
     return new ProblemError('service_unavailable', 'The database is unreachable.', {

@@ -24,7 +24,9 @@ export function encodeValue(location: Field['location'], value: unknown): string
 }
 
 function encodeFields(location: Field['location'], entries: Iterable<[string, unknown]>) {
-  return Object.fromEntries([...entries].map(([name, value]) => [name, encodeValue(location, value)]));
+  return Object.fromEntries(
+    [...entries].map(([name, value]) => [name, encodeValue(location, value)])
+  );
 }
 
 export function formatJsonObject(fields: Record<string, string>): string {
@@ -70,7 +72,7 @@ export function useApiFixture(server: TestServer) {
     /** The fields of a request that succeeds. */
     async createValidFields({ operationId }: Operation): Promise<RequestFields> {
       // A 429 would keep the request from its service.
-      await server.manager.clear(RateLimit);
+      await server.manager.deleteAll(RateLimit);
       const { id, query, body = {} } = await createInput(operationId);
       return {
         path: id ? { id } : {},

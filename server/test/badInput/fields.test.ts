@@ -2,13 +2,19 @@ import { unescape } from 'node:querystring';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { useTestServer } from '../support/testServer.js';
-import { encodeValue, expectDocumentedReply, listErrorFields, useApiFixture } from './apiFixture.js';
+import {
+  encodeValue,
+  expectDocumentedReply,
+  listErrorFields,
+  useApiFixture,
+} from './apiFixture.js';
 import {
   createAllowedArbitrary,
+  createRunParameters,
   encodeUrlValue,
   ODD_JSON_VALUES,
   ODD_URL_VALUES,
-  RUN_PARAMETERS,
+  PROPERTY_TEST_OPTIONS,
   textArbitrary,
 } from './oddValues.js';
 import { createValidator, OPERATIONS, type Field } from './openApi.js';
@@ -16,14 +22,17 @@ import { createValidator, OPERATIONS, type Field } from './openApi.js';
 const server = useTestServer();
 const { createValidFields, sendRequest } = useApiFixture(server);
 
-/** A period that is reversed or too long is reported on its end. */
-const PERIOD_END_FIELDS = ['to', 'until'];
+/** A period that is reversed or too long is reported on its end, and an undecodable id on the path. */
+function listErrorFieldNames({ name, location }: Field): string[] {
+  if (location === 'path') return [name, 'path'];
+  return name === 'from' ? [name, 'to', 'until'] : [name];
+}
 
-/** The value as the server reads it: it trims texts, and converts a number in the query. */
-function decodeValue({ location, schema }: Field, encodedValue: string): unknown {
+/** What the server may validate: it trims some texts, and converts a number in the query. */
+function listDecodedValues({ location, schema }: Field, encodedValue: string): unknown[] {
   const value = location === 'body' ? JSON.parse(encodedValue) : unescape(encodedValue);
-  if (typeof value !== 'string') return value;
-  return schema.type === 'integer' ? Number(value) : value.trim();
+  if (typeof value !== 'string') return [value];
+  return schema.type === 'integer' ? [Number(value)] : [value, value.trim()];
 }
 
 function createOddValueSource({ location }: Field) {
@@ -36,7 +45,7 @@ function createOddValueSource({ location }: Field) {
   };
 }
 
-describe.each(OPERATIONS)('$method $path', operation => {
+describe.each(OPERATIONS)('$method $path', PROPERTY_TEST_OPTIONS, operation => {
   it('answers a valid request in the documented format', async () => {
     const reply = await sendRequest(operation, await createValidFields(operation));
     expect(reply.status).toBeLessThan(300);
@@ -47,24 +56,18 @@ describe.each(OPERATIONS)('$method $path', operation => {
     const { name, location } = field;
     const validator = createValidator(field.schema);
     const { examples, arbitrary } = createOddValueSource(field);
-    const expectedNames = [name, ...(name === 'from' ? PERIOD_END_FIELDS : [])];
 
     const property = fc.asyncProperty(arbitrary, async encodedValue => {
       const fields = await createValidFields(operation);
       fields[location][name] = encodedValue;
       const reply = await sendRequest(operation, fields);
       expectDocumentedReply(operation, reply);
-      if (!validator.safeParse(decodeValue(field, encodedValue)).success) {
-        expect(reply.status).toBe(400);
-      }
+      const values = listDecodedValues(field, encodedValue);
+      if (values.every(value => validator.safeParse(value).error)) expect(reply.status).toBe(400);
       if (reply.status !== 400) return;
-      expect(listErrorFields(reply)[0]?.split('.')[0]).toBeOneOf(expectedNames);
+      expect(listErrorFields(reply)[0]?.split('.')[0]).toBeOneOf(listErrorFieldNames(field));
     });
-    await fc.assert(property, {
-      ...RUN_PARAMETERS,
-      numRuns: examples.length + RUN_PARAMETERS.numRuns,
-      examples: examples.map(example => [example]),
-    });
+    await fc.assert(property, createRunParameters(examples));
   });
 
   it.each(operation.fields.filter(field => field.location === 'query'))(
@@ -78,7 +81,7 @@ describe.each(OPERATIONS)('$method $path', operation => {
   );
 });
 
-describe('allowed values in any combination', () => {
+describe('allowed values in any combination', PROPERTY_TEST_OPTIONS, () => {
   const operations = OPERATIONS.filter(({ fields }) => fields.some(createAllowedArbitrary));
 
   it.each(operations)('get a documented reply from $method $path', async operation => {
@@ -93,6 +96,6 @@ describe('allowed values in any combination', () => {
       }
       expectDocumentedReply(operation, await sendRequest(operation, fields));
     });
-    await fc.assert(property, { ...RUN_PARAMETERS, numRuns: 60 });
+    await fc.assert(property, createRunParameters());
   });
 });

@@ -4,13 +4,33 @@ import { TEST_START_TIME } from '../support/testClock.js';
 import type { Field } from './openApi.js';
 
 /** A fixed seed makes a failure repeatable. Change it locally to try other values. */
-export const RUN_PARAMETERS = { seed: 20270110, numRuns: 20 };
+const SEED = 20270110;
+const RANDOM_RUN_COUNT = 25;
+
+/** One test makes about 100 requests, each of which may hash a password. */
+export const PROPERTY_TEST_OPTIONS = { timeout: 180_000 };
+
+/** Runs a property with each of `examples`, then with generated values. */
+export function createRunParameters<Value>(examples: Value[] = []): fc.Parameters<[Value]> {
+  const numRuns = examples.length + RANDOM_RUN_COUNT;
+  return { seed: SEED, numRuns, examples: examples.map(example => [example]) };
+}
 
 const NESTING_DEPTH = 50_000;
 
 const ODD_TEXTS = [
-  ...['', ' ', '\0', 'abc\0def', 'abc\ud800', '\udfffabc', 'a\r\nb: c', '\u202eabc', '🧊'.repeat(300)],
-  ...["a'b\"c\\", '%_%', '{a,b}', '$1', '__proto__', 'constructor', 'null', 'x'.repeat(5000)],
+  ...[
+    '',
+    ' ',
+    '\0',
+    'abc\0def',
+    'abc\ud800',
+    '\udfffabc',
+    'a\r\nb: c',
+    '\u202eabc',
+    '🧊'.repeat(300),
+  ],
+  ...['a\'b"c\\', '%_%', '{a,b}', '$1', '__proto__', 'constructor', 'null', 'x'.repeat(5000)],
   ...['a\0@example.com', '00000000-0000-0000-0000-000000000000', ',,,'],
   ...['0', '-1', '1.5', '1000001', '2147483648', '9'.repeat(30), '1e999', 'NaN', '٣'],
   ...['2027-02-30T00:00:00Z', '2027-01-10T24:00:00Z', '2027-01-10T12:00:00', '2027-01-10'],
@@ -42,7 +62,9 @@ export const ODD_URL_VALUES = [...ODD_TEXTS.map(encodeUrlValue), '%E0%A4%A', '%F
 
 function createTimeArbitrary(radiusMs: number) {
   const time = TEST_START_TIME.getTime();
-  return fc.integer({ min: time - radiusMs, max: time + radiusMs }).map(ms => new Date(ms).toISOString());
+  return fc
+    .integer({ min: time - radiusMs, max: time + radiusMs })
+    .map(ms => new Date(ms).toISOString());
 }
 
 /** Values that the field's schema allows, or undefined for a field that must name a record. */

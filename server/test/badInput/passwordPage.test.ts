@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { RateLimit } from '../../src/modules/auth/rateLimit.entity.js';
 import { createAccount, getLinkPath } from '../support/accounts.js';
 import { useTestServer } from '../support/testServer.js';
-import { encodeUrlValue, ODD_URL_VALUES, RUN_PARAMETERS, textArbitrary } from './oddValues.js';
+import {
+  encodeUrlValue,
+  ODD_URL_VALUES,
+  PROPERTY_TEST_OPTIONS,
+  createRunParameters,
+  textArbitrary,
+} from './oddValues.js';
 
 const server = useTestServer();
 
@@ -14,7 +21,7 @@ async function createLinkToken() {
   await server.context.backgroundTasks.waitUntilIdle();
   const linkPath = getLinkPath(server.sentMails.at(-1)?.text);
   // The requests of all tests come from one address.
-  await server.manager.query('DELETE FROM rate_limit');
+  await server.manager.deleteAll(RateLimit);
   return new URL(linkPath, server.url).searchParams.get('token');
 }
 
@@ -33,15 +40,11 @@ async function expectPage(response: Response, statuses: number[]) {
 }
 
 async function checkOddValues(name: string, check: (encodedValue: string) => Promise<void>) {
-  const examples = [...ODD_URL_VALUES, `a&${name}=b`];
-  await fc.assert(fc.asyncProperty(textArbitrary.map(encodeUrlValue), check), {
-    ...RUN_PARAMETERS,
-    numRuns: examples.length + RUN_PARAMETERS.numRuns,
-    examples: examples.map(example => [example]),
-  });
+  const property = fc.asyncProperty(textArbitrary.map(encodeUrlValue), check);
+  await fc.assert(property, createRunParameters([...ODD_URL_VALUES, `a&${name}=b`]));
 }
 
-describe('the password page', () => {
+describe('the password page', PROPERTY_TEST_OPTIONS, () => {
   it('says that a link with an odd token no longer works', () =>
     checkOddValues('token', async token => {
       await expectPage(await getPage(`token=${token}`), [410]);

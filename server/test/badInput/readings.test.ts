@@ -4,7 +4,7 @@ import { uploadedReadingSchema } from '../../src/modules/ingest/ingest.schemas.j
 import { createOrganisation, createSensor } from '../support/factories.js';
 import { useTestServer } from '../support/testServer.js';
 import { formatJsonObject } from './apiFixture.js';
-import { ODD_JSON_VALUES, RUN_PARAMETERS } from './oddValues.js';
+import { createRunParameters, ODD_JSON_VALUES, PROPERTY_TEST_OPTIONS } from './oddValues.js';
 
 const server = useTestServer();
 
@@ -27,17 +27,14 @@ async function assertValidReadingStored(createOddReading: (json: string) => stri
     expect(body.acceptedCount + body.rejectedReadings.length).toBe(2);
     expect(body.rejectedReadings).not.toContainEqual(expect.objectContaining({ index: 1 }));
   });
-  await fc.assert(property, {
-    ...RUN_PARAMETERS,
-    numRuns: ODD_JSON_VALUES.length + RUN_PARAMETERS.numRuns,
-    examples: ODD_JSON_VALUES.map(json => [json]),
-  });
+  await fc.assert(property, createRunParameters(ODD_JSON_VALUES));
 }
 
-describe('POST /ingest/readings', () => {
+describe('POST /ingest/readings', PROPERTY_TEST_OPTIONS, () => {
   it.each(Object.keys(uploadedReadingSchema.shape))(
     'stores the other reading whatever the %s of one is',
-    name => assertValidReadingStored(json => formatJsonObject({ ...createReadingFields(), [name]: json }))
+    name =>
+      assertValidReadingStored(json => formatJsonObject({ ...createReadingFields(), [name]: json }))
   );
 
   it('stores the other reading whatever JSON value one is', () =>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { useTestServer } from '../support/testServer.js';
 import { expectDocumentedReply, listErrorFields, useApiFixture } from './apiFixture.js';
-import { DEEPLY_NESTED_JSON, RUN_PARAMETERS } from './oddValues.js';
+import { createRunParameters, DEEPLY_NESTED_JSON } from './oddValues.js';
 import { OPERATIONS } from './openApi.js';
 
 const server = useTestServer();
@@ -59,7 +59,7 @@ describe('the Authorization header', () => {
         const headers = { authorization: `Bearer ${token}` };
         expect((await sendRequest(operation, fields, { headers })).status).toBe(401);
       });
-      await fc.assert(property, RUN_PARAMETERS);
+      await fc.assert(property, createRunParameters());
     }
   );
 });

@@ -4,17 +4,17 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 /** Forwards loopback connections to PostgreSQL, so that a test can interrupt its own connections. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
-  const clientSockets = new Set<Socket>();
+  const databaseSocketsByClient = new Map<Socket, Socket>();
   let isAvailable = true;
 
   const server = createServer(client => {
     if (!isAvailable) return void client.resetAndDestroy();
     const database = connect(Number(target.port || 5432), target.hostname);
-    clientSockets.add(client);
+    databaseSocketsByClient.set(client, database);
     for (const socket of [client, database]) {
       socket.on('error', () => socket.destroy());
       socket.on('close', () => {
-        clientSockets.delete(client);
+        if (!databaseSocketsByClient.delete(client)) return;
         client.destroy();
         database.destroy();
       });
@@ -29,7 +29,15 @@ export async function startDatabaseProxy(databaseUrl: string) {
     url: url.href,
     interrupt() {
       isAvailable = false;
-      for (const socket of clientSockets) socket.destroy();
+      for (const socket of databaseSocketsByClient.keys()) socket.destroy();
+    },
+    /** As in a failover: the open connections never answer or close, and new ones work. */
+    blackholeConnections() {
+      for (const [client, database] of databaseSocketsByClient) {
+        client.unpipe(database).resume();
+        database.unpipe(client).destroy();
+      }
+      databaseSocketsByClient.clear();
     },
     resume: () => void (isAvailable = true),
     stop: () => void server.close(),

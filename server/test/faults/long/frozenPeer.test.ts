@@ -1,6 +1,6 @@
-import { describe, it } from 'vitest';
+import { describe, it, onTestFinished } from 'vitest';
+import { startDatabaseProxy } from '../../support/databaseProxy.js';
 import { assertInvariants } from '../support/assertInvariants.js';
-import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { startLoad } from '../support/load.js';
 import { createScenario } from '../support/scenario.js';
 import { NORMAL_TEMPERATURE, WARM_TEMPERATURE } from '../support/testSensor.js';
@@ -33,7 +33,8 @@ describe('a peer that stops without closing its connections', () => {
   it('replaces database connections that no longer answer', async () => {
     const scenario = await createScenario();
     const proxy = await startDatabaseProxy(scenario.databaseUrl);
-    await scenario.startServer(proxy.databaseUrl);
+    onTestFinished(proxy.stop);
+    await scenario.startServer(proxy.url);
     const load = await startLoad(scenario);
     await load.waitForCycle();
     proxy.blackholeConnections();

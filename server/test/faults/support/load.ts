@@ -7,6 +7,7 @@ import { waitUntil } from './waitUntil.js';
 
 const SENSOR_COUNT = 8;
 const UPLOAD_INTERVAL_MS = 100;
+const REPLY_TIMEOUT_MS = 1000;
 const READING_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** The readings start this far back, so that none is in the future after a test's 10 min. */
@@ -34,7 +35,7 @@ export async function startLoad(scenario: Scenario) {
         temperature: CYCLE[(index + cycleOffset) % CYCLE.length],
       };
       const uploads = scenario.listServers().map(server => sensor.upload(server, [reading]));
-      await Promise.race([...uploads, setTimeout(5000)]);
+      await Promise.race([...uploads, setTimeout(REPLY_TIMEOUT_MS)]);
       await setTimeout(UPLOAD_INTERVAL_MS);
       // An unconfirmed reading may be stored, so the sensor stops only after a confirmed one.
       if (state === 'stopping' && sensor.confirmedReadings.size > index) return;

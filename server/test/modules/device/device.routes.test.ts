@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { Device } from '../../../src/modules/device/device.entity.js';
+import { MAX_DEVICES_PER_USER } from '../../../src/modules/device/device.service.js';
 import { createAlarmScenario, type AlarmScenario } from '../../support/alarmScenario.js';
 import { createOrganisation, createUser } from '../../support/factories.js';
 import { TEST_START_TIME } from '../../support/testClock.js';
@@ -20,6 +21,17 @@ function requestTestAlarm({ user, device }: Pick<AlarmScenario, 'user' | 'device
 }
 
 describe('POST /devices', () => {
+  it("deletes the user's oldest registration beyond the limit", async () => {
+    const user = await createUser(server, await createOrganisation(server));
+    const tokens = Array.from({ length: MAX_DEVICES_PER_USER + 1 }, () => randomUUID());
+    for (const token of tokens) {
+      server.clock.advanceMinutes(1);
+      await server.sendAs(user, 'post', '/devices', { token, platform: 'ios', locale: 'en' });
+    }
+    const devices = await server.manager.findBy(Device, { userId: user.id });
+    expect(devices.map(device => device.token).sort()).toEqual(tokens.slice(1).sort());
+  });
+
   it("stores the token with the phone's settings", async () => {
     const values = {
       token: randomUUID(),
