@@ -11,12 +11,16 @@ export type DevicePlatform = z.output<typeof platformSchema>;
 const apnsEnvironmentSchema = z.enum(['production', 'development']);
 export type ApnsEnvironment = z.output<typeof apnsEnvironmentSchema>;
 
-export const deviceRegistrationSchema = z
+const deviceRegistrationSchema = z
   .object({
     token: deviceTokenSchema,
     platform: platformSchema,
-    locale: localeSchema,
-    // An unknown zone must not leave a phone without alarms.
+    // An unknown locale or time zone must not leave a phone without alarms.
+    locale: z
+      .string()
+      .max(64)
+      .describe('A language tag, such as ar-EG. A language other than Arabic gives English')
+      .transform(tag => localeSchema.catch('en').parse(tag.toLowerCase().split(/[-_]/)[0])),
     timeZone: z
       .string()
       .max(64)

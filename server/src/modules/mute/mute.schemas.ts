@@ -13,19 +13,26 @@ const MAX_MUTE_DAYS = 90;
 const muteKindSchema = z.enum(['notifications', 'alarms']).meta({ id: 'MuteKind' });
 export type MuteKind = z.output<typeof muteKindSchema>;
 
-export const muteSchema = z
+const muteSchema = z
   .object({ id: idSchema, kind: muteKindSchema, from: timeSchema, until: timeSchema })
   .meta({ id: 'Mute' });
 
 export type MuteRule = z.output<typeof muteSchema>;
 
-export const newMuteSchema = z
-  .object({ id: idSchema, kind: muteKindSchema, from: timeInputSchema, until: timeInputSchema })
+const newMuteSchema = z
+  .object({
+    id: idSchema.optional().describe('With an id, a repeated request stores nothing'),
+    kind: muteKindSchema,
+    from: timeInputSchema,
+    until: timeInputSchema,
+  })
   .refine(({ from, until }) => until > from, { path: ['until'], error: 'Must be after from' })
   .refine(({ from, until }) => Number(until) - Number(from) <= MAX_MUTE_DAYS * DAY_MS, {
     path: ['until'],
     error: `Must be at most ${MAX_MUTE_DAYS} days after from`,
   });
+
+export type NewMute = z.output<typeof newMuteSchema>;
 
 export const muteContracts = {
   listMutes: defineContract({

@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { MoreThanOrEqual } from 'typeorm';
 import type { ServerContext } from '../../context.js';
 import { insertOnce } from '../../database/insertOnce.js';
 import { ProblemError } from '../../http/problem.js';
 import { Mute } from './mute.entity.js';
-import type { MuteRule } from './mute.schemas.js';
+import type { MuteRule, NewMute } from './mute.schemas.js';
 
-function toMuteRule({ id, kind, startsAt, endsAt }: Mute): MuteRule {
+function convertToMuteRule({ id, kind, startsAt, endsAt }: Mute): MuteRule {
   return { id, kind, from: startsAt, until: endsAt };
 }
 
@@ -17,17 +18,17 @@ export async function listMutes(
     where: { userId, endsAt: MoreThanOrEqual(clock.now()) },
     order: { startsAt: 'ASC', id: 'ASC' },
   });
-  return mutes.map(toMuteRule);
+  return mutes.map(convertToMuteRule);
 }
 
 export async function createMute(
   { dataSource }: ServerContext,
   userId: string,
-  { id, kind, from, until }: MuteRule
+  { id = randomUUID(), kind, from, until }: NewMute
 ): Promise<MuteRule> {
   const mute = { id, userId, kind, startsAt: from, endsAt: until };
   await insertOnce(dataSource.manager, Mute, mute);
-  return toMuteRule(mute);
+  return convertToMuteRule(mute);
 }
 
 export async function cancelMute(

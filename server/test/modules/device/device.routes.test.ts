@@ -51,6 +51,17 @@ describe('POST /devices', () => {
     expect(devices).toMatchObject([{ userId: user.id, locale: 'ar' }]);
   });
 
+  it.each([
+    ['ar-EG', 'ar'],
+    ['AR_sa', 'ar'],
+    ['en-US', 'en'],
+    ['fr', 'en'],
+  ])('registers a phone whose locale is %s in the language %s', async (locale, language) => {
+    const { devices } = await registerForNewUser({ token: randomUUID(), locale });
+
+    expect(devices).toMatchObject([{ locale: language }]);
+  });
+
   it('registers a phone whose time zone is unknown, in UTC', async () => {
     const { devices } = await registerForNewUser({ token: randomUUID(), timeZone: 'GMT+03:00' });
     expect(devices).toMatchObject([{ timeZone: 'UTC' }]);

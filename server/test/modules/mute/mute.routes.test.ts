@@ -36,6 +36,15 @@ describe('GET /mutes', () => {
 });
 
 describe('POST /mutes', () => {
+  it('generates an id when the request has none', async () => {
+    const { user } = await createAlarmScenario(server);
+    const mute = { kind: 'alarms', from: '2027-01-10T12:00:00.000Z', until: MIDNIGHT };
+
+    await server.sendAs(user, 'post', '/mutes', mute);
+
+    expect(await listMutes(user)).toEqual([{ ...mute, id: expect.any(String) }]);
+  });
+
   it('answers 409 to a repeated id, and changes nothing', async () => {
     const { user, mute } = await createMutedScenario();
     const response = await server.sendAs(user, 'post', '/mutes', {
