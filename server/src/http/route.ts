@@ -55,7 +55,8 @@ function createRequestHandler(context: ServerContext, route: Route): RequestHand
       user,
       request,
     });
-    response.status(contract.status);
+    // A cached reply could show a stale state, and would outlast a sign-out on the phone's disk.
+    response.status(contract.status).setHeader('Cache-Control', 'no-store');
     if (contract.response) response.json(result);
     else response.end();
   };

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createOrganisation, createUser } from '../support/factories.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -15,5 +16,15 @@ describe('HTTP errors', () => {
     const response = await server.createClient().post('/auth/login').type('json').send('{"email"');
 
     expect(response.body).toMatchObject({ status: 400, code: 'invalid_request' });
+  });
+});
+
+describe('a successful reply', () => {
+  it('forbids caching', async () => {
+    const user = await createUser(server, await createOrganisation(server));
+
+    const { headers } = await server.sendAs(user, 'get', '/sensors/status');
+
+    expect(headers['cache-control']).toBe('no-store');
   });
 });
