@@ -26,7 +26,7 @@ async function replayAdministration(
     if (device.limitChange) {
       const changedAt = subDays(now, device.limitChange.daysAgo);
       await backfillSensor(manager, sensor.id, device, changedAt, now);
-      const { limits } = device.room.profile;
+      const limits = { ...sensor, ...device.room.profile.limits };
       await changeSensorLimits(manager, deliveryQueue, sensor.id, limits, changedAt);
     }
     if (device.retiredDaysAgo) {

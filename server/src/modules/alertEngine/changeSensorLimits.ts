@@ -1,8 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import type { DeliveryQueue } from '../delivery/deliveryQueue.js';
-import type { LimitColumns } from '../sensor/limitColumns.js';
 import { Sensor } from '../sensor/sensor.entity.js';
-import { SensorLimit } from '../sensor/sensorLimit.entity.js';
+import { pickLimits, SensorLimit, type Limits } from '../sensor/sensorLimit.entity.js';
 import { lockAndLoadSensors } from './loadSensors.js';
 import { evaluateLimitChange, getLimitChangeTime } from './rules/evaluate.js';
 import { saveEvaluations } from './saveEvaluations.js';
@@ -15,13 +14,13 @@ export async function changeSensorLimits(
   manager: EntityManager,
   deliveryQueue: DeliveryQueue,
   sensorId: string,
-  { tempMin, tempMax, humMin, humMax, cautionMargin }: LimitColumns,
+  newLimits: Limits,
   now: Date
 ): Promise<void> {
   const [stored] = await lockAndLoadSensors(manager, [sensorId]);
   if (!stored) throw new Error(`Sensor ${sensorId} is not in service.`);
 
-  const limits = { tempMin, tempMax, humMin, humMax, cautionMargin };
+  const limits = pickLimits(newLimits);
   await manager.update(Sensor, sensorId, limits);
   const validFrom = new Date(getLimitChangeTime(stored.status, now.getTime()));
   await manager.save(SensorLimit, { ...limits, sensorId, validFrom });

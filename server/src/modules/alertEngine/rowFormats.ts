@@ -16,6 +16,7 @@ const LIMIT_COLUMN_TYPES = {
   humMin: 'float8',
   humMax: 'float8',
   cautionMargin: 'float8',
+  offlineAfterMin: 'integer',
 } as const;
 
 const MEASUREMENT_COLUMN_TYPES = {
@@ -27,7 +28,6 @@ const MEASUREMENT_COLUMN_TYPES = {
 
 export const SETTINGS_FORMAT = new RowFormat<SensorSettings>({
   ...LIMIT_COLUMN_TYPES,
-  offlineAfterMin: 'integer',
   alarmDelayMin: 'integer',
 });
 

@@ -32,33 +32,43 @@ async function checkReadingCount(
 }
 
 /**
- * Visits each reading that bears on the period, with the time that it stands for: until the next
- * reading or, before a gap and for the last reading, as long as the reading before it.
+ * Adds each reading that affects the period, with its duration: until the next reading or, before
+ * a gap and for the last reading, that of the reading before it.
  */
-async function forEachReading(
+async function addReadings(
   manager: EntityManager,
-  sensor: Sensor,
+  sensorId: string,
   query: HistoryQuery,
-  visit: (reading: HistoryReading, durationMs: number) => void
+  limitHistory: SensorLimit[],
+  accumulator: HistoryAccumulator
 ): Promise<void> {
-  const maxIntervalMs = sensor.offlineAfterMin * MINUTE_MS;
-  const period = await extendPeriod(manager, sensor.id, query);
+  const period = await extendPeriod(manager, sensorId, query);
+  const maxIntervalMs =
+    getLimitsAt(limitHistory, period.from.getTime()).offlineAfterMin * MINUTE_MS;
   let durationMs =
-    (await findLatestIntervalMs(manager, sensor.id, period.from, maxIntervalMs)) ??
+    (await findLatestIntervalMs(manager, sensorId, period.from, maxIntervalMs)) ??
     DEFAULT_DURATION_MS;
 
+  function addReading(reading: HistoryReading, nextAtMs: number): void {
+    const limits = getLimitsAt(limitHistory, reading.atMs);
+    const nextLimits = getLimitsAt(limitHistory, nextAtMs);
+    // Where offlineAfterMin changed between two readings, the lower value decides.
+    const offlineAfterMin = Math.min(limits.offlineAfterMin, nextLimits.offlineAfterMin);
+    const intervalMs = nextAtMs - reading.atMs;
+    durationMs = exceedsOfflineInterval(intervalMs, offlineAfterMin)
+      ? Math.min(durationMs, offlineAfterMin * MINUTE_MS)
+      : intervalMs;
+    accumulator.addReading(reading, durationMs, limits);
+  }
+
   let reading: HistoryReading | undefined;
-  for await (const batch of readReadingBatches(manager, sensor.id, period)) {
+  for await (const batch of readReadingBatches(manager, sensorId, period)) {
     for (const nextReading of batch) {
-      if (reading) {
-        const intervalMs = nextReading.atMs - reading.atMs;
-        if (!exceedsOfflineInterval(intervalMs, sensor.offlineAfterMin)) durationMs = intervalMs;
-        visit(reading, durationMs);
-      }
+      if (reading) addReading(reading, nextReading.atMs);
       reading = nextReading;
     }
   }
-  if (reading) visit(reading, durationMs);
+  if (reading) addReading(reading, reading.atMs + durationMs);
 }
 
 export async function getHistory(
@@ -74,9 +84,7 @@ export async function getHistory(
   });
 
   const accumulator = new HistoryAccumulator(query, now.getTime());
-  await forEachReading(manager, sensor, query, (reading, durationMs) =>
-    accumulator.addReading(reading, durationMs, getLimitsAt(limitHistory, reading.atMs))
-  );
+  await addReadings(manager, sensor.id, query, limitHistory, accumulator);
 
   const { from, to } = query;
   return { from, to, ...accumulator.finish(), limits: listLimitPeriods(limitHistory, from, to) };

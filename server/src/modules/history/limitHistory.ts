@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { LimitColumns } from '../sensor/limitColumns.js';
 import type { SensorLimit } from '../sensor/sensorLimit.entity.js';
 import type { History } from './history.schemas.js';
 
@@ -9,7 +11,7 @@ export function getLimitsAt(limitHistory: SensorLimit[], timeMs: number): Sensor
   return limits;
 }
 
-/** Returns the limits in force at `from`, then each change until `to`. */
+/** Returns the temperature and humidity limits in force at `from`, then each change until `to`. */
 export function listLimitPeriods(
   limitHistory: SensorLimit[],
   from: Date,
@@ -19,5 +21,12 @@ export function listLimitPeriods(
   const changes = limitHistory
     .slice(1)
     .filter(({ validFrom }) => validFrom > from && validFrom <= to);
-  return [initialLimits, ...changes].map(({ sensorId, ...limitPeriod }) => limitPeriod);
+
+  const periods: History['limits'] = [];
+  let previousLimits: LimitColumns | undefined;
+  for (const { sensorId, offlineAfterMin, validFrom, ...limits } of [initialLimits, ...changes]) {
+    if (!isDeepStrictEqual(limits, previousLimits)) periods.push({ validFrom, ...limits });
+    previousLimits = limits;
+  }
+  return periods;
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { IsNull, type EntityManager } from 'typeorm';
 import type { z } from 'zod';
 import { generateSecretToken, hashSecretToken } from '../../secretToken.js';
@@ -13,6 +14,7 @@ import { insertSensors, type InsertedSensor, type NewSensor } from './insertSens
 import { lockSensorStatuses } from './lockSensorStatuses.js';
 import { Sensor } from './sensor.entity.js';
 import { checkLimits, type limitsSchema, type newSensorSchema } from './sensorAdmin.schemas.js';
+import { pickLimits } from './sensorLimit.entity.js';
 
 export const SENSOR: RecordType<Sensor> = {
   name: 'sensor',
@@ -100,14 +102,13 @@ export async function setSensorLimits(
 ): Promise<Sensor> {
   const { manager, now } = context;
   const updatedSensor = { ...sensor, ...changes };
-  const { tempMin, tempMax, humMin, humMax, cautionMargin } = updatedSensor;
-  const limits = { tempMin, tempMax, humMin, humMax, cautionMargin };
+  const limits = pickLimits(updatedSensor);
   checkInService(sensor);
   checkLimits(limits, changes);
   await lockSensorStatuses(manager, [sensor.id]);
   await updateRecord(context, SENSOR, sensor, changes, 'set-limits');
   // The limit history, which reports print, gets no row for an unchanged set of limits.
-  if (Object.entries(limits).some(([field, value]) => sensor[field as keyof Sensor] !== value)) {
+  if (!isDeepStrictEqual(limits, pickLimits(sensor))) {
     await changeSensorLimits(manager, deliveryQueue, sensor.id, limits, now);
   }
   return updatedSensor;

@@ -1,4 +1,4 @@
-import { Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 import { LimitColumns } from './limitColumns.js';
 import { Sensor } from './sensor.entity.js';
 
@@ -10,4 +10,13 @@ export class SensorLimit extends LimitColumns {
   sensorId!: string;
 
   @PrimaryColumn('timestamptz') validFrom!: Date;
+  @Column('integer') offlineAfterMin!: number;
+}
+
+/** The settings of a sensor that have a history. */
+export type Limits = Omit<SensorLimit, 'sensorId' | 'validFrom'>;
+
+export function pickLimits(source: Limits): Limits {
+  const { tempMin, tempMax, humMin, humMax, cautionMargin, offlineAfterMin } = source;
+  return { tempMin, tempMax, humMin, humMax, cautionMargin, offlineAfterMin };
 }

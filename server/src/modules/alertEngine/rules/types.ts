@@ -1,10 +1,9 @@
 // The rules' view of the entities. Every time is in milliseconds since the epoch.
 import type { AlertEndReason, AlertMetric, AlertSeverity } from '../../alert/alert.schemas.js';
-import type { LimitColumns } from '../../sensor/limitColumns.js';
+import type { Limits } from '../../sensor/sensorLimit.entity.js';
 import type { Direction, ReadingState } from '../../sensor/sensor.schemas.js';
 
-export interface SensorSettings extends LimitColumns {
-  offlineAfterMin: number;
+export interface SensorSettings extends Limits {
   alarmDelayMin: number;
 }
 
@@ -75,7 +74,7 @@ export interface Sample {
   isLimitChange: boolean;
 }
 
-export interface LimitPeriod extends LimitColumns {
+export interface LimitPeriod extends Limits {
   validFrom: number;
 }
 
