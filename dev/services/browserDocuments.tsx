@@ -2,6 +2,7 @@
 import { Asset } from 'expo-asset';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { COLORS } from '~/common/constants/colors';
 import { FONT_ASSETS } from '~/common/constants/fonts';
 import { PAGE_SIZE } from '~/common/constants/print';
 import type { Files } from '~/common/services/Files';
@@ -66,7 +67,7 @@ export function BrowserPdfViewer({ uri, onError }: PdfViewerProps): ReactElement
       .then(setHtml, onError);
   }, [uri, onError]);
   const zoom = Math.min(1, window.innerWidth / PAGE_SIZE.width);
-  const previewStyle = `<style>body{zoom:${zoom}}.page{margin:0 auto 16px}</style>`;
+  const previewStyle = `<style>body{zoom:${zoom};background:${COLORS.surfaceSunken}}.page{margin:0 auto 16px}</style>`;
   return (
     <iframe title="PDF" sandbox="" srcDoc={html + previewStyle} style={{ flex: 1, border: 0 }} />
   );

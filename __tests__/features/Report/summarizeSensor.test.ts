@@ -1,3 +1,4 @@
+import { createAlert } from '~dev/api/fixtures/alerts';
 import { createHistory, createReadings, FRIDGE_LIMITS } from '~dev/api/fixtures/history';
 import { createPeriod, createSensorSummary } from '~dev/api/fixtures/reports';
 import { createSensorDetail, createSensorStatus } from '~dev/api/fixtures/sensors';
@@ -62,6 +63,17 @@ describe('the verdict', () => {
     const readings = [...createReadings(period), { time: period.to, temperature: 9 }];
 
     expect(createSensorSummary(period, { readings }).verdict).toBe('out_of_range');
+  });
+
+  it('is out_of_range when a critical alert lies outside the cached readings', () => {
+    const loadedPeriod = { from: period.to - HOUR_MS, to: period.to };
+    const readings = createReadings(loadedPeriod);
+    const startedAt = new Date(period.from + HOUR_MS).toISOString();
+    const alerts = [createAlert({ startedAt, endedAt: startedAt })];
+
+    const summary = createSensorSummary(period, { readings, alerts, loadedPeriod });
+
+    expect(summary.verdict).toBe('out_of_range');
   });
 
   it('is out_of_range when only the humidity was', () => {

@@ -179,7 +179,7 @@ describe('past reports', () => {
   it('opens a report after a restart', async () => {
     await renderWithPastReport();
 
-    await pressButton(/1 sensor · \d+ KB$/);
+    await pressButton(/1 sensor · \d+\sKB$/);
 
     expect(await sharePdf()).toContain('Temperature and humidity report');
   });

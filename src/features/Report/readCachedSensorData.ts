@@ -25,7 +25,7 @@ function overlapsPeriod({ startedAt, endedAt }: Alert, { from, to }: Period): bo
 /** What this phone knows about a sensor, including the responses that it has not sent yet. */
 export function* readCachedSensorData(
   sensorId: string,
-  { period, includeAlerts }: ReportOptions
+  { period }: ReportOptions
 ): SagaGenerator<SensorData> {
   const sensors = yield* select(selectReportSensors);
   const reportSensor = sensors.find(({ sensor }) => sensor.sensorId === sensorId);
@@ -33,8 +33,9 @@ export function* readCachedSensorData(
 
   const cached = (yield* readCache(getHistoryCacheEntry(sensorId)))?.data;
   const currentLimits = { ...reportSensor.sensor, validFrom: new Date(period.from).toISOString() };
+  // Also without includeAlerts: a cached alert can be the only evidence of an excursion.
   const alerts = [...(yield* select(selectAlertsById)).values()]
-    .filter(alert => includeAlerts && alert.sensorId === sensorId && overlapsPeriod(alert, period))
+    .filter(alert => alert.sensorId === sensorId && overlapsPeriod(alert, period))
     .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
 
   return {

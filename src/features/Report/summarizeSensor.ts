@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { groupBy } from '~/common/groupBy';
 
+import type { Alert } from '../Alert/Alert';
 import { parsePeriod, type Bucket, type Metric, type Period } from '../History/History';
 import { findLimitsAt, getBreach, getLimitSpans, type LimitSpan } from '../History/limits';
 import {
@@ -43,6 +44,10 @@ export interface SensorSummary extends SensorData, PeriodSummary {
   fractionDigits: Record<Metric, number>;
   /** Every local day of the period, with or without data. The first and last may be partial. */
   days: PeriodSummary[];
+  /** Whether any reading lies in the period or stands for a part of it. */
+  hasData: boolean;
+  /** Whether a critical alert proves an excursion for which the cache has no readings. */
+  hasUncachedExcursion: boolean;
   verdict: Verdict;
 }
 
@@ -117,22 +122,32 @@ export function hasExcursion(summary: MetricSummary): boolean {
   return hasBreach || summary.durationAboveMs + summary.durationBelowMs > 0;
 }
 
-function getVerdict({ temperature, humidity }: PeriodSummary, limitSpans: LimitSpans): Verdict {
-  if (hasExcursion(temperature) || hasExcursion(humidity)) return 'out_of_range';
-  if (temperature.count === 0 && temperature.durationMs === 0) return 'no_data';
+function isUncachedExcursion(alert: Alert, period: Period, loadedPeriod: Period | null): boolean {
+  const from = Math.max(Date.parse(alert.startedAt), period.from);
+  const to = Math.min(alert.endedAt ? Date.parse(alert.endedAt) : Infinity, period.to);
+  const isLoaded = loadedPeriod !== null && loadedPeriod.from <= from && to <= loadedPeriod.to;
+  return alert.severity === 'critical' && from <= to && !isLoaded;
+}
+
+function getVerdict(summary: Omit<SensorSummary, 'verdict'>): Verdict {
+  const { temperature, humidity, limitSpans, hasData, hasUncachedExcursion } = summary;
+  if (hasExcursion(temperature) || hasExcursion(humidity) || hasUncachedExcursion) {
+    return 'out_of_range';
+  }
+  if (!hasData) return 'no_data';
   const isHumidityMissing = hasLimits(limitSpans.humidity) && humidity.durationMissingMs > 0;
   return temperature.durationMissingMs > 0 || isHumidityMissing ? 'incomplete' : 'in_range';
 }
 
 export function summarizeSensor(data: SensorData): SensorSummary {
-  const { history } = data;
+  const { history, alerts, loadedPeriod } = data;
   const period = parsePeriod(history);
   const limitSpans = {
     temperature: getLimitSpans(history, 'temperature'),
     humidity: getLimitSpans(history, 'humidity'),
   };
   const total = summarizePeriod(history.items, period, limitSpans);
-  return {
+  const summary = {
     ...data,
     ...total,
     limitSpans,
@@ -143,6 +158,8 @@ export function summarizeSensor(data: SensorData): SensorSummary {
       humidity: getFractionDigits(history.items, 'humidity', 0),
     },
     days: summarizeDays(history.items, period, limitSpans),
-    verdict: getVerdict(total, limitSpans),
+    hasData: total.temperature.count > 0 || total.temperature.durationMs > 0,
+    hasUncachedExcursion: alerts.some(alert => isUncachedExcursion(alert, period, loadedPeriod)),
   };
+  return { ...summary, verdict: getVerdict(summary) };
 }

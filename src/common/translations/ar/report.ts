@@ -12,6 +12,7 @@ export const arReport: ArabicTranslation<typeof enReport> = {
     includeChart: 'تضمين الرسم البياني',
     includeAlerts: 'تضمين التنبيهات',
     generate: 'إنشاء التقرير',
+    blocked: 'راجع الحساسات والفترة أعلاه.',
     hourlyHint: 'إذا زادت الفترة على 7 أيام، عرض الجدول متوسط كل ساعة وأدنى قراءة فيها وأعلاها.',
     offlineTitle: 'لا يوجد اتصال',
     offlineMessage: 'سيقتصر التقرير على القراءات المحفوظة على هذا الهاتف: 24 ساعة لكل حساس عرضته.',
@@ -49,8 +50,8 @@ export const arReport: ArabicTranslation<typeof enReport> = {
     emptyMessage: 'تبقى التقارير التي تنشئها على هذا الهاتف إلى أن تحذفها.',
     unreadable: 'تعذّرت قراءة تقاريرك السابقة.',
     madeOffline: 'أُنشئ دون اتصال',
-    kilobytes: '{{size}} كيلوبايت',
-    megabytes: '{{size}} ميغابايت',
+    kilobytes: '{{size}}\u00A0كيلوبايت',
+    megabytes: '{{size}}\u00A0ميغابايت',
     delete: 'حذف التقرير: {{title}}',
     deleteTitle: 'هل تريد حذف هذا التقرير؟',
     deleteMessage:

@@ -84,6 +84,7 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     allNoted_many: 'الإجراء المتخذ موثّق لكل منها.',
     allNoted_other: 'الإجراء المتخذ موثّق لكل منها.',
     unnoted: 'ما زال بلا ملاحظة عن الإجراء المتخذ: {{unnotedCount}}.',
+    uncachedExcursion: 'يدل تنبيه حرج على تجاوز لم تُحفظ جميع قراءاته على هذا الهاتف.',
     noSavedData: 'لا توجد قراءات محفوظة لهذه الفترة',
     alertsOmitted: 'استبعد منشئ التقرير سجل التنبيهات منه.',
   },
@@ -96,7 +97,8 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
   },
   comparison: {
     title: 'مقارنة الحساسات',
-    caption: 'درجات الحرارة بالدرجة المئوية، وتشمل النتيجة الرطوبة أيضًا.',
+    caption: 'الأرقام لدرجة الحرارة، بالدرجة المئوية.',
+    humidityOutOfRange: 'الرطوبة خارج النطاق',
     page: 'صفحة',
   },
   actions: {

@@ -9,6 +9,7 @@ export const enReport = {
     includeChart: 'Include chart',
     includeAlerts: 'Include alerts',
     generate: 'Generate',
+    blocked: 'Check the sensors and the period above.',
     hourlyHint: 'Over 7 days, the table shows each hour’s mean, minimum and maximum.',
     offlineTitle: 'You are offline',
     offlineMessage:
@@ -47,8 +48,8 @@ export const enReport = {
     emptyMessage: 'Reports that you generate stay on this phone until you delete them.',
     unreadable: 'Your past reports could not be read.',
     madeOffline: 'Made offline',
-    kilobytes: '{{size}} KB',
-    megabytes: '{{size}} MB',
+    kilobytes: '{{size}}\u00A0KB',
+    megabytes: '{{size}}\u00A0MB',
     delete: 'Delete report: {{title}}',
     deleteTitle: 'Delete this report?',
     deleteMessage:

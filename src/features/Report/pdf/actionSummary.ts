@@ -35,7 +35,7 @@ export function createActionSummary(context: ReportContext, sensors: SensorSumma
   const criticalAlerts = sensors
     .flatMap(({ alerts }) => alerts)
     .filter(({ severity }) => severity === 'critical');
-  if (criticalAlerts.length === 0) return [];
+  if (!context.includeAlerts || criticalAlerts.length === 0) return [];
 
   const shownAlerts = [...criticalAlerts]
     .sort((a, b) => getAlertDurationMs(b, generatedAt) - getAlertDurationMs(a, generatedAt))

@@ -2,14 +2,14 @@ import { joinWithDots } from '~/common/format/text';
 import type { Language } from '~/common/translations/languages';
 
 import { formatLimits, formatShare, getTranslator, isolateText } from '../reportFormat';
-import type { SensorSummary } from '../summarizeSensor';
+import { hasExcursion, type SensorSummary } from '../summarizeSensor';
 import { createHeading, createParagraph, generateTable, type Block, type Cell } from './blocks';
 import { createDurationCell, createValueCell } from './values';
 
 const COLUMNS = [
-  { weight: 150 },
+  { weight: 128 },
   { weight: 82 },
-  ...[58, 46, 58, 46, 58, 62, 62, 58, 40].map(weight => ({ weight, isEndAligned: true })),
+  ...[62, 46, 62, 46, 54, 74, 74, 52, 40].map(weight => ({ weight, isEndAligned: true })),
 ];
 
 function createCells(language: Language, summary: SensorSummary, pageNumber: number): Cell[] {
@@ -27,6 +27,9 @@ function createCells(language: Language, summary: SensorSummary, pageNumber: num
         getTranslator(language)(`result.${verdict}`)
       ),
       createParagraph('caption', formatLimits(language, 'temperature', limits)),
+      ...(hasExcursion(summary.humidity)
+        ? [createParagraph('caption', getTranslator(language)('comparison.humidityOutOfRange'))]
+        : []),
     ],
     createValueCell(language, temperature.min, digits, temperature.minBreach),
     createValueCell(language, temperature.mean, 1, null),

@@ -63,12 +63,12 @@ export function* generateSensorSection(
   yield createSensorVerdict(context, summary);
   yield* createActionSummary(context, [summary]);
 
-  if (summary.verdict !== 'no_data') {
+  if (summary.hasData) {
     for (const metric of getMetrics(summary)) yield* createMetricSummary(context, summary, metric);
     yield createText(createParagraph('caption', t('statistics.method')), 'heading');
   }
   yield* createLimitChanges(language, summary);
-  if (summary.verdict !== 'no_data') {
+  if (summary.hasData) {
     yield* generateGapTable(language, summary);
     yield* generateDailyTable(language, summary);
   }

@@ -90,7 +90,7 @@ export async function createStylesheet(fontReader: FontReader): Promise<Html> {
   const fontRules = await Promise.all(
     FONT_FACES.map(async ({ name, family, weight }) => {
       const base64 = await fontReader.readBase64(name);
-      return createHtml`@font-face { font-family: ${family}; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}) }`;
+      return createHtml`@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}) }`;
     })
   );
   return createHtml`<style>${fontRules}${RULES}</style>`;

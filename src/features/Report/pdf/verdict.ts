@@ -96,6 +96,7 @@ export function createSensorVerdict(context: ReportContext, summary: SensorSumma
   const { language } = context;
   return createVerdictBox(summary.verdict, formatVerdict(context, summary.verdict), [
     ...getMetrics(summary).flatMap(metric => describeExcursions(language, summary, metric)),
+    ...(summary.hasUncachedExcursion ? [getTranslator(language)('verdict.uncachedExcursion')] : []),
     ...describeReadingRange(language, summary),
     ...describeMissingData(language, summary),
     ...describeAlerts(context, [summary]),

@@ -11,6 +11,7 @@ import { Banner } from '~/ui/presentation/Banner';
 import { Card } from '~/ui/presentation/Card';
 import { Column } from '~/ui/presentation/Column';
 import { Divider } from '~/ui/presentation/Divider';
+import { InlineError } from '~/ui/presentation/InlineError';
 import { SwitchRow } from '~/ui/presentation/SwitchRow';
 
 import { GenerationControls } from './GenerationControls';
@@ -28,7 +29,10 @@ interface ReportFormProps {
 export function ReportForm({ sensors, prefilledSensorId }: ReportFormProps): ReactElement {
   const { t } = useTranslation('report');
   const isOnline = useAppSelector(selectIsOnline);
-  const { values, errors, now, changeValues, submit } = useReportForm(sensors, prefilledSensorId);
+  const { values, errors, isBlocked, now, changeValues, submit } = useReportForm(
+    sensors,
+    prefilledSensorId
+  );
 
   return (
     <Column gap="md">
@@ -66,6 +70,8 @@ export function ReportForm({ sensors, prefilledSensorId }: ReportFormProps): Rea
           onValueChange={includeAlerts => changeValues({ includeAlerts })}
         />
       </Card>
+      {/* On a small phone the field with the error is out of view. */}
+      {isBlocked && <InlineError message={t('form.blocked')} />}
       <GenerationControls onGenerate={submit} />
     </Column>
   );

@@ -21,6 +21,8 @@ import { useServices } from '~/ui/hooks/useServices';
 interface ReportFormState {
   values: ReportFormValues;
   errors: ReportFormErrors;
+  /** Whether Generate was pressed and an error still blocks it. */
+  isBlocked: boolean;
   now: number;
   changeValues: (changes: Partial<ReportFormValues>) => void;
   submit: () => void;
@@ -80,6 +82,7 @@ export function useReportForm(
   return {
     values,
     errors: isUntouched ? { customPeriod: errors.customPeriod } : errors,
+    isBlocked: form.submitCount > 0 && Object.keys(errors).length > 0,
     now,
     changeValues: changes => void form.setValues(previous => ({ ...previous, ...changes })),
     submit: form.submitForm,
