@@ -51,30 +51,32 @@ export interface SensorSummary extends SensorData, PeriodSummary {
   verdict: Verdict;
 }
 
+function findBreach(value: number | null, at: string | null, limitSpans: LimitSpan[]): Breach {
+  if (value === null || at === null) return null;
+  return getBreach(value, findLimitsAt(limitSpans, Date.parse(at)));
+}
+
 function summarizeMetric(
-  statistics: Statistics,
+  buckets: Bucket[],
+  metric: Metric,
   period: Period,
   limitSpans: LimitSpan[]
 ): MetricSummary {
-  const findBreach = (value: number | null, at: string | null): Breach =>
-    value === null || at === null
-      ? null
-      : getBreach(value, findLimitsAt(limitSpans, Date.parse(at)));
+  const statistics = sumBuckets(buckets, metric);
   const { min, minAt, max, maxAt } = statistics;
   const mean = getMean(statistics);
-  const minBreach = findBreach(min, minAt);
-  const maxBreach = findBreach(max, maxAt);
-  // Rounding removes the floating-point error by which the mean of values on a limit exceeds it.
-  const roundedMean = mean === null ? null : Number(mean.toFixed(6));
-  return {
-    ...statistics,
+  const minBreach = findBreach(min, minAt, limitSpans);
+  const maxBreach = findBreach(max, maxAt, limitSpans);
+  // This runs for each table row, and a spread took a quarter of a report's time.
+  return Object.assign(statistics, {
     mean,
     minBreach,
-    meanBreach: (minBreach ?? maxBreach) && findBreach(roundedMean, maxBreach ? maxAt : minAt),
+    // Tested only after an extreme, because a rounding error can put a mean beyond a limit.
+    meanBreach: (minBreach ?? maxBreach) && findBreach(mean, maxBreach ? maxAt : minAt, limitSpans),
     maxBreach,
     durationInRangeMs: getInRangeDurationMs(statistics),
     durationMissingMs: period.to - period.from - statistics.durationMs,
-  };
+  });
 }
 
 export function summarizePeriod(
@@ -82,9 +84,11 @@ export function summarizePeriod(
   period: Period,
   limitSpans: LimitSpans
 ): PeriodSummary {
-  const summarize = (metric: Metric): MetricSummary =>
-    summarizeMetric(sumBuckets(buckets, metric), period, limitSpans[metric]);
-  return { period, temperature: summarize('temperature'), humidity: summarize('humidity') };
+  return {
+    period,
+    temperature: summarizeMetric(buckets, 'temperature', period, limitSpans.temperature),
+    humidity: summarizeMetric(buckets, 'humidity', period, limitSpans.humidity),
+  };
 }
 
 function summarizeDays(buckets: Bucket[], period: Period, limitSpans: LimitSpans): PeriodSummary[] {

@@ -68,7 +68,7 @@ function renderGap(language: Language, { from, to }: Period, { getX, bottom }: P
   const [left, right] = [getX(from), getX(to)];
   const label =
     right - left > 2 * LABEL_MARGIN &&
-    createHtml`<text x="${(left + right) / 2}" y="${TOP + 12}" text-anchor="middle">${getTranslator(language)('statistics.noData')}</text>`;
+    createHtml`<text x="${(left + right) / 2}" y="${(TOP + bottom) / 2 - 6}" text-anchor="middle">${getTranslator(language)('statistics.noData')}</text>`;
   return createHtml`${renderRectangle('gap', [left, right], [TOP, bottom])}${label}`;
 }
 

@@ -15,7 +15,7 @@ import { createDurationCell, createValueCell } from './values';
 const createValueColumns = (weights: number[]): Column[] =>
   weights.map(weight => ({ weight, isEndAligned: true }));
 
-const TEMPERATURE_COLUMNS = [{ weight: 128 }, ...createValueColumns([58, 58, 58, 96, 96, 96])];
+const TEMPERATURE_COLUMNS = [{ weight: 150 }, ...createValueColumns([62, 62, 62, 88, 88, 88])];
 const HUMIDITY_COLUMNS = createValueColumns([62, 62]);
 
 function formatDayLabel(language: Language, time: number): string {
