@@ -61,7 +61,7 @@ export const arDelivery: ArabicTranslation<typeof enDelivery> = {
     offline: {
       title: 'غير متصل',
       endedTitle: 'كان غير متصل',
-      sentence: 'لم تصل أي قراءة منذ {{start}}. تحقق من طاقة الحساس واتصاله.',
+      sentence: 'لم تصل أي قراءة منذ {{start}}. تحقق من مصدر طاقة الحساس ومن اتصاله.',
       endedSentence: 'انقطعت القراءات من {{start}} إلى {{end}}.',
     },
     humidityMissing: {
@@ -85,7 +85,7 @@ export const arDelivery: ArabicTranslation<typeof enDelivery> = {
   escalation: {
     subject: 'إنذار بلا استجابة · {{title}}',
     explanation:
-      'لم يُقرّ أحد بهذا الإنذار منذ {{minutes}} دقيقة. كلّف أحدًا بالتحقق الآن، ثم سجّل الإقرار في تطبيق Frostline.',
+      'مرّت {{minutes}} دقيقة دون أن يُقرّ أحد بهذا الإنذار. كلّف أحدًا بالتحقق الآن، ثم سجّل الإقرار في تطبيق Frostline.',
     sensor: 'الحساس',
     room: 'الغرفة',
     site: 'الموقع',

@@ -9,8 +9,8 @@ const BELOW_LIMIT = {
 } as const;
 
 const NEAR_LIMIT = {
-  sentence: 'Reached {{value}}. Near the {{limit}} limit since {{start}}.',
-  endedSentence: 'Reached {{value}}. Was near the {{limit}} limit from {{start}} to {{end}}.',
+  sentence: 'Reached {{value}}. Close to the {{limit}} limit since {{start}}.',
+  endedSentence: 'Reached {{value}}. Was close to the {{limit}} limit from {{start}} to {{end}}.',
 } as const;
 
 export const enDelivery = {
@@ -42,8 +42,8 @@ export const enDelivery = {
       endedSentence: 'There were no readings from {{start}} to {{end}}.',
     },
     humidityMissing: {
-      title: 'Humidity not reporting',
-      endedTitle: 'Humidity was not reporting',
+      title: 'No humidity readings',
+      endedTitle: 'Had no humidity readings',
       sentence: 'No humidity readings since {{start}}. Check the probe.',
       endedSentence: 'There were no humidity readings from {{start}} to {{end}}.',
     },

@@ -32,7 +32,7 @@ describe('describeAlert', () => {
     [
       'Getting warm',
       { severity: 'warning', value: 7.5 },
-      'Reached 7.5 °C. Near the 8 °C limit since 12:00.',
+      'Reached 7.5 °C. Close to the 8 °C limit since 12:00.',
     ],
     [
       'Too humid',
@@ -50,7 +50,7 @@ describe('describeAlert', () => {
       'No readings since 11:29. Check its power and connection.',
     ],
     [
-      'Humidity not reporting',
+      'No humidity readings',
       { ...offline, metric: 'humidity' },
       'No humidity readings since 11:29. Check the probe.',
     ],

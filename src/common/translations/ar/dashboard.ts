@@ -17,7 +17,7 @@ export const arDashboard: ArabicTranslation<typeof enDashboard> = {
   clearFilters: 'إلغاء التصفية',
   noSensors: 'لا توجد حساسات مسندة إليك.',
   noSensorsHint: 'اطلب من مسؤول النظام صلاحية الوصول إلى موقع أو غرفة.',
-  checkAgain: 'التحقق مجددًا',
+  checkAgain: 'التحقق مرة أخرى',
   noMatches: 'لا توجد حساسات مطابقة',
   noMatchesHint: 'جرّب بحثًا آخر، أو ألغِ التصفية.',
   loadFailed: 'تعذّر تحميل الحساسات',

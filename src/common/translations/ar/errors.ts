@@ -13,7 +13,7 @@ export const arErrors: ArabicTranslation<typeof enErrors> = {
   not_found: 'غير متاح',
   duplicate_id: 'سبق حفظ هذا الإجراء.',
   sensor_not_normal: 'لم يعد الحساس إلى وضعه الطبيعي بعد.',
-  payload_too_large: 'حجم البيانات أكبر من المسموح بإرساله.',
+  payload_too_large: 'حجم البيانات أكبر من الحد المسموح به.',
   too_many_readings: 'قراءات هذه الفترة كثيرة جدًا. اختر فترة أقصر.',
   rate_limited: 'محاولات كثيرة. انتظر بضع دقائق ثم حاول مرة أخرى.',
   internal_error: 'حدثت مشكلة في الخادم. حاول مرة أخرى.',

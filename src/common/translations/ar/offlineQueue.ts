@@ -4,8 +4,8 @@ import type { enOfflineQueue } from '../en/offlineQueue';
 export const arOfflineQueue: ArabicTranslation<typeof enOfflineQueue> = {
   title: {
     note: 'لم تُحفظ ملاحظتك',
-    acknowledge: 'لم يتم الإقرار بالتنبيه',
-    resolve: 'لم يتم إنهاء التنبيه',
+    acknowledge: 'لم يُسجَّل الإقرار بالتنبيه',
+    resolve: 'لم يُسجَّل إنهاء التنبيه',
     mute: 'لم يُحفظ الكتم',
     cancelMute: 'لم يُلغَ الكتم',
   },
@@ -16,5 +16,5 @@ export const arOfflineQueue: ArabicTranslation<typeof enOfflineQueue> = {
   refusedCount_many: 'لم يُحفظ {{count}} إجراءً',
   refusedCount_other: 'لم يُحفظ {{count}} إجراء',
   review: 'مراجعة',
-  discard: 'تجاهل',
+  discard: 'حذف',
 };

@@ -4,7 +4,7 @@ import type { enReportDocument } from '../en/reportDocument';
 export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
   title: 'تقرير درجة الحرارة والرطوبة',
   pageNumber: 'صفحة {{pageNumber}} من {{pageCount}}',
-  generatedBy: 'أنشأه {{name}} في {{time}}',
+  generatedBy: 'إعداد {{name}} في {{time}}',
   offline: {
     title:
       'أُنشئ دون اتصال من البيانات المحفوظة على هذا الهاتف، وقد تنقصه قراءات وتنبيهات وملاحظات.',
@@ -23,7 +23,7 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     retired: 'أُخرج من الخدمة في {{date}}',
     period: 'الفترة',
     timeZone: 'المنطقة الزمنية',
-    generatedBy: 'أنشأه',
+    generatedBy: 'إعداد',
     generatedAt: 'تاريخ الإنشاء',
     limits: 'الحدود',
     limitsChanged: 'تغيّرت خلال الفترة',
@@ -57,7 +57,7 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
   },
   verdict: {
     out_of_range: 'خارج النطاق',
-    incomplete: 'ضمن النطاق فيما قيس، مع نقص في البيانات',
+    incomplete: 'القراءات المتوفرة ضمن النطاق، والبيانات ناقصة',
     in_range: 'ضمن النطاق طوال الفترة',
     no_data: 'لا توجد بيانات في هذه الفترة',
     someOutOfRange: 'حساسات خارج النطاق: {{affectedCount}} من {{sensorCount}}',
@@ -83,10 +83,10 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     allNoted_few: 'الإجراء المتخذ موثّق لكل منها.',
     allNoted_many: 'الإجراء المتخذ موثّق لكل منها.',
     allNoted_other: 'الإجراء المتخذ موثّق لكل منها.',
-    unnoted: 'ما زال بلا ملاحظة عن الإجراء المتخذ: {{unnotedCount}}.',
     uncachedExcursion: 'يدل تنبيه حرج على تجاوز لم تُحفظ جميع قراءاته على هذا الهاتف.',
+    unnoted: 'التنبيهات التي ما زالت بلا ملاحظة عن الإجراء المتخذ: {{unnotedCount}}.',
     noSavedData: 'لا توجد قراءات محفوظة لهذه الفترة',
-    alertsOmitted: 'استبعد منشئ التقرير سجل التنبيهات منه.',
+    alertsOmitted: 'استُبعد سجل التنبيهات من هذا التقرير باختيار مُعِدّه.',
   },
   result: {
     title: 'النتيجة',
@@ -105,7 +105,7 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     title: 'الإجراءات المتخذة',
     all: 'كل تنبيه حرج مع آخر ملاحظة عليه. ترد جميع الملاحظات في سجل التنبيهات.',
     longest:
-      'أطول التنبيهات الحرجة ({{shownCount}} من {{alertCount}}) مع آخر ملاحظة على كل منها. ترد جميعها في سجل التنبيهات.',
+      'أطول التنبيهات الحرجة ({{shownCount}} من {{alertCount}}) مع آخر ملاحظة على كل منها. وترد كلها في سجل التنبيهات.',
     latestNote: 'آخر ملاحظة',
   },
   statistics: {
@@ -114,10 +114,10 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     mean: 'المتوسط',
     max: 'الأعلى',
     mkt: 'MKT',
-    mktCaption: 'متوسط الحرارة الحركية',
+    mktCaption: 'متوسط درجة الحرارة الحركية',
     readingCount: 'عدد القراءات',
     inRange: 'ضمن النطاق',
-    measured: 'مقيسة دون حدود',
+    measured: 'قياس بلا حدود محددة',
     above: 'فوق الحد',
     below: 'تحت الحد',
     noData: 'لا بيانات',
@@ -127,12 +127,12 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     shortMean: 'متوسط',
     shortMax: 'أعلى',
     method:
-      'حُسبت الإحصاءات من جميع القراءات، وقورنت كل قراءة بالحدود السارية وقتها. لا يُعدّ انقطاع البيانات ضمن النطاق، ولا يبرّر متوسط الحرارة الحركية أي تجاوز.',
+      'حُسبت الإحصاءات من جميع القراءات، وقورنت كل قراءة بالحدود السارية وقتها. لا يُعدّ انقطاع البيانات ضمن النطاق، ولا يبرّر متوسط درجة الحرارة الحركية أي تجاوز.',
   },
   gaps: { title: 'انقطاعات البيانات', duration: 'المدة' },
   days: {
     title: 'الملخص اليومي',
-    caption: 'درجات الحرارة بالدرجة المئوية. القيمة المكتوبة بخط عريض مع سهم خارج النطاق.',
+    caption: 'درجات الحرارة بالدرجة المئوية. يدل الخط العريض والسهم على قيمة خارج النطاق.',
     date: 'التاريخ',
     clockChange: '{{hourCount}} ساعة',
     humidityMin: 'أدنى رطوبة (%)',
@@ -143,7 +143,7 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     none: 'لا توجد تنبيهات في هذه الفترة.',
     noneSaved: 'لا توجد على هذا الهاتف تنبيهات محفوظة لهذه الفترة.',
     alert: 'التنبيه',
-    severity: 'الخطورة',
+    severity: 'درجة الخطورة',
     started: 'البداية',
     ended: 'النهاية',
     ongoing: 'مستمر',
@@ -154,8 +154,8 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     limitValue: 'الحد {{limit}}',
     history: 'الإقرارات والملاحظات',
     note: 'ملاحظة من {{name}}',
-    acknowledged: 'أقرّ به {{name}}',
-    resolved: 'أنهاه {{name}}',
+    acknowledged: 'إقرار من {{name}}',
+    resolved: 'إنهاء بواسطة {{name}}',
     received: 'وصلت في {{time}}',
   },
   csv: {
@@ -164,15 +164,15 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     minAt: 'وقت أدنى قراءة',
     maxAt: 'وقت أعلى قراءة',
   },
-  signature: { name: 'راجعه', date: 'التاريخ', signature: 'التوقيع' },
+  signature: { name: 'اسم المراجِع', date: 'التاريخ', signature: 'التوقيع' },
   readings: {
     title: 'القراءات',
     hourlyTitle: 'القراءات لكل ساعة',
-    caption: 'القيمة المكتوبة بخط عريض مع سهم خارج النطاق.',
+    caption: 'يدل الخط العريض والسهم على قيمة خارج النطاق.',
     captionWithHumidity:
-      'درجة الحرارة بالدرجة المئوية والرطوبة بالنسبة المئوية. القيمة المكتوبة بخط عريض مع سهم خارج النطاق.',
+      'درجة الحرارة بالدرجة المئوية والرطوبة بالنسبة المئوية. يدل الخط العريض والسهم على قيمة خارج النطاق.',
     time: 'الوقت',
-    utcOffset: 'فرق التوقيت العالمي',
+    utcOffset: 'الفرق عن التوقيت العالمي',
     omitted: 'يقتصر هذا التقرير على الصفوف اليومية، ولا يتضمن جدول القراءات.',
   },
 };

@@ -15,7 +15,7 @@ export const arSubscription: ArabicTranslation<typeof enSubscription> = {
   search: 'ابحث باسم العميل أو الباقة',
   ends: 'ينتهي في {{date}}',
   ended: 'انتهى في {{date}}',
-  lastDay: 'اليوم هو الأخير',
+  lastDay: 'اليوم آخر يوم',
   daysLeft_zero: 'لم يتبقَّ أي يوم',
   daysLeft_one: 'بقي يوم واحد',
   daysLeft_two: 'بقي يومان',
@@ -47,7 +47,7 @@ export const arSubscription: ArabicTranslation<typeof enSubscription> = {
   },
   sensors: {
     title: 'الحساسات المشمولة',
-    search: 'ابحث بالاسم أو المكان أو رقم الجهاز',
+    search: 'حساس أو غرفة أو موقع أو رقم IMEI',
     imei: 'رقم IMEI',
     model: 'الطراز',
     emptyTitle: 'لا توجد حساسات مشمولة',

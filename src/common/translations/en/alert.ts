@@ -53,7 +53,7 @@ export const enAlert = {
     limit: 'Limit',
     now: 'Now',
     chartMarker: 'Alert',
-    chartFailed: 'The chart could not be loaded.',
+    chartFailed: 'Could not load the chart.',
     openSensor: 'Open sensor',
     history: 'History',
     acknowledge: 'Acknowledge',

@@ -1,5 +1,5 @@
 export const enAuth = {
-  tagline: "Sign in with your organisation's account",
+  tagline: 'Sign in with your organisation’s account',
   email: 'E-mail',
   password: 'Password',
   signIn: 'Sign in',

@@ -32,7 +32,7 @@ export const enSubscription = {
   },
   sensors: {
     title: 'Covered sensors',
-    search: 'Search by name, place or IMEI',
+    search: 'Sensor, room, site or IMEI',
     imei: 'IMEI',
     model: 'Model',
     emptyTitle: 'No sensors covered',
