@@ -8,7 +8,7 @@ import { OPERATIONS } from './openApi.js';
 const server = useTestServer();
 const { createValidFields, sendRequest } = useApiFixture(server);
 
-const MALFORMED_BODIES = [
+const MALFORMED_BODIES: { name: string; body?: string; headers?: Record<string, string> }[] = [
   { name: 'cut JSON', body: '{"a":' },
   { name: 'null', body: 'null' },
   { name: 'a NUL character', body: '\0' },
