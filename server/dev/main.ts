@@ -3,6 +3,7 @@ import { systemClock } from '../src/clock.js';
 import type { Config } from '../src/config.js';
 import { migrateDatabase } from '../src/database/migrateDatabase.js';
 import { exitWithError } from '../src/exitWithError.js';
+import { waitForStopSignal } from '../src/waitForStopSignal.js';
 import { createTemporaryDatabaseUrl } from './createTemporaryDatabaseUrl.js';
 import { dropDatabase, ensureDatabase } from './databases.js';
 import { formatDemoLogins } from './demo/formatDemoLogins.js';
@@ -14,13 +15,6 @@ interface DevOptions {
   demoData: boolean;
   simulator: boolean;
   temporaryDatabase?: boolean;
-}
-
-/** The listeners stay, because the terminal, npm and tsx can each deliver the same signal. */
-function waitForStopSignal(): Promise<null> {
-  return new Promise(resolve => {
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve(null));
-  });
 }
 
 async function prepareAndStartServer(
@@ -42,7 +36,7 @@ async function prepareAndStartServer(
 }
 
 async function runDevServer(options: DevOptions): Promise<void> {
-  const stopSignal = waitForStopSignal();
+  const stopSignal = waitForStopSignal().then(() => null);
   const config = loadDevConfig();
   if (options.temporaryDatabase) config.DATABASE_URL = createTemporaryDatabaseUrl('dev');
   await ensureDatabase(config.DATABASE_URL);

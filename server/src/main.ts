@@ -6,6 +6,7 @@ import { createLogger } from './logger.js';
 import { createSmtpMailer } from './modules/mail/smtpMailer.js';
 import { createPushSender } from './modules/push/createPushSender.js';
 import { startServer, type RunningServer } from './server.js';
+import { waitForStopSignal } from './waitForStopSignal.js';
 
 /** Nothing is lost past it: readings and delivery jobs are committed before they are confirmed. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
@@ -38,10 +39,7 @@ async function runServer(): Promise<void> {
   const mailer = createSmtpMailer(config.SMTP_URL, config.MAIL_FROM);
   const server = await startServer(config, { clock: systemClock, logger, mailer, pushSender });
 
-  // The listeners stay, because npm and the terminal each send their own SIGINT.
-  const stopSignal = new Promise<string>(resolve =>
-    process.on('SIGINT', resolve).on('SIGTERM', resolve)
-  );
+  const stopSignal = waitForStopSignal();
   logger.info({ host: config.HOST, port: server.port }, 'Server listening');
   if (!config.FCM_SERVICE_ACCOUNT_FILE) logger.warn('Without FCM, Android phones get no alarm');
   if (!config.APNS_KEY_FILE) logger.warn('Without APNs, iPhones get no alarm');

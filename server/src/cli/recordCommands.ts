@@ -3,12 +3,9 @@ import type { EntityManager, FindOptionsOrder, FindOptionsWhere } from 'typeorm'
 import { z } from 'zod';
 import { recordIdSchema } from '../modules/admin/field.schemas.js';
 import { getRecord, type RecordType } from '../modules/admin/records.js';
+import type { Identified } from '../modules/audit/audit.service.js';
 import { defineCommand, type AdminCommand, type CommandContext } from './command.js';
 import { formatTable } from './formatResult.js';
-
-interface Identified {
-  id: string;
-}
 
 /** A record type, with the way that the command line names one record. */
 export interface Subject<Entity extends Identified> {

@@ -1,4 +1,4 @@
-import { installJobQueues } from '../modules/delivery/jobs.js';
+import { installJobQueues } from '../modules/delivery/installJobQueues.js';
 import { connectDatabase } from './dataSource.js';
 
 /** Applies the pending migrations and returns their count. */

@@ -1,6 +1,5 @@
 // The real server for the browser tests, on a temporary database. It also serves the exported
 // preview, so the app and the API share one origin.
-import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { pino } from 'pino';
@@ -13,6 +12,7 @@ import { configSchema, parseSettings } from '../../src/config.js';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';
 import { createSmtpMailer } from '../../src/modules/mail/smtpMailer.js';
 import { startServer } from '../../src/server.js';
+import { waitForStopSignal } from '../../src/waitForStopSignal.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { createFixtureRouter } from './createFixtureRouter.js';
 
@@ -44,7 +44,7 @@ try {
       .use(createApp(context))
   );
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await waitForStopSignal();
   await server.stop();
   await smtpServer.stop();
 } finally {

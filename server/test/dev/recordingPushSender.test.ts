@@ -2,7 +2,7 @@ import express from 'express';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createRecordedPushRouter, RecordingPushSender } from '../../dev/recordingPushSender.js';
-import { createPush, EXPECTED_PUSH } from '../support/pushProviders.js';
+import { createPush, EXPECTED_PUSH } from '../support/pushFixtures.js';
 
 async function createClient(tokens: string[]) {
   const sender = new RecordingPushSender();

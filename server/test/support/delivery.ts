@@ -29,7 +29,7 @@ export function createDevice(
 }
 
 /** pg-boss reads the database's clock, so this makes exactly the jobs due that the test clock has reached. */
-export async function releaseDueJobs({ context }: DeliveryServer) {
+async function releaseDueJobs({ context }: DeliveryServer) {
   await context.dataSource.query(
     `UPDATE pgboss.job SET start_after = now()
       + CASE WHEN (data ->> 'dueAt')::timestamptz <= $1 THEN -1 ELSE 1 END * interval '1 day'

@@ -1,11 +1,13 @@
 import { createRecord, updateRecord } from '../../modules/admin/records.js';
 import {
-  createRoom,
-  createSite,
-  CUSTOMER,
   newCustomerSchema,
   newRoomSchema,
   newSiteSchema,
+} from '../../modules/organisation/organisationAdmin.schemas.js';
+import {
+  createRoom,
+  createSite,
+  CUSTOMER,
   ROOM,
   SITE,
   updateRoom,

@@ -17,7 +17,7 @@ import {
   rotateDeviceKey,
   SENSOR,
   setSensorLimits,
-  takeSensorOutOfService,
+  retireAndAuditSensor,
   updateSensor,
 } from '../../modules/sensor/sensorAdmin.service.js';
 import { SUBSCRIPTION } from '../../modules/subscription/subscriptionAdmin.service.js';
@@ -102,8 +102,7 @@ export const sensorCommands: CommandGroup = {
     defineRecordCommand(subject, {
       verb: 'retire',
       summary: 'Take a sensor out of service for good. Its history stays available for reports',
-      run: async (context, sensor) =>
-        SENSOR.serialize(await takeSensorOutOfService(context, sensor)),
+      run: async (context, sensor) => SENSOR.serialize(await retireAndAuditSensor(context, sensor)),
     }),
   ],
 };

@@ -1,7 +1,7 @@
 import { CUSTOMER } from '../../modules/organisation/organisationAdmin.service.js';
+import { newSubscriptionSchema } from '../../modules/subscription/subscriptionAdmin.schemas.js';
 import {
   createSubscription,
-  newSubscriptionSchema,
   renewSubscription,
   SUBSCRIPTION,
   updateSubscription,

@@ -1,12 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { z } from 'zod';
 import { mailSettingsSchema, parseSettings } from '../../config.js';
-import { localeSchema } from '../../http/common.schemas.js';
-import {
-  createChoiceSchema,
-  createNameSchema,
-  recordIdSchema,
-} from '../../modules/admin/field.schemas.js';
+import { recordIdSchema } from '../../modules/admin/field.schemas.js';
 import { rejectInput } from '../../modules/admin/inputError.js';
 import { getRecord } from '../../modules/admin/records.js';
 import {
@@ -19,7 +14,8 @@ import type { LinkSender } from '../../modules/auth/passwordLink.service.js';
 import { createSmtpMailer } from '../../modules/mail/smtpMailer.js';
 import { CUSTOMER } from '../../modules/organisation/organisationAdmin.service.js';
 import { User } from '../../modules/user/user.entity.js';
-import { emailSchema, roleSchema } from '../../modules/user/user.schemas.js';
+import { emailSchema } from '../../modules/user/user.schemas.js';
+import { scopeShape, userFieldsSchema } from '../../modules/user/userAdmin.schemas.js';
 import {
   createUser,
   disableUser,
@@ -50,21 +46,6 @@ const subject: Subject<User> = {
     const user = await manager.findOneBy(User, { email: reference });
     return user ?? rejectInput('user', reference, 'No user has this address');
   },
-};
-
-const userFieldsSchema = z.object({
-  email: emailSchema,
-  displayName: createNameSchema(),
-  role: createChoiceSchema(roleSchema.options),
-  customerId: recordIdSchema.describe('for an operator or a manager'),
-  locale: createChoiceSchema(localeSchema.options),
-});
-
-const idListSchema = z.array(recordIdSchema).overwrite(ids => [...new Set(ids)]);
-
-const scopeShape = {
-  siteId: idListSchema.describe('sites that an operator sees in full').optional(),
-  roomId: idListSchema.describe('rooms that an operator sees').optional(),
 };
 
 async function readPasswordHash(stdin: CommandContext['stdin']): Promise<string> {

@@ -9,6 +9,10 @@ export function normalizeText(text: string): string {
   return text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
 }
 
+export function isBlank(text = ''): boolean {
+  return normalizeText(text) === '';
+}
+
 export function isSameName(first: string, second: string): boolean {
   return first.toLowerCase() === second.toLowerCase();
 }
@@ -21,7 +25,7 @@ function convertToAsciiNumber(text: string): string {
     .replace(/^[\u2212\u2013]/, '-');
 }
 
-export const textSchema = z.string().overwrite(normalizeText);
+const textSchema = z.string().overwrite(normalizeText);
 
 export const numericTextSchema = textSchema.overwrite(convertToAsciiNumber);
 

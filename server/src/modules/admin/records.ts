@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
-import { auditChange, auditCreations, type ChangeContext } from '../audit/audit.service.js';
+import {
+  type Identified,
+  auditChange,
+  auditCreations,
+  type ChangeContext,
+} from '../audit/audit.service.js';
 import type { AuditSubjectType } from '../audit/auditEntry.entity.js';
 import { rejectInput } from './inputError.js';
-
-interface Identified {
-  id: string;
-}
 
 /** A kind of record that administrators manage. */
 export interface RecordType<Entity extends Identified> {

@@ -46,7 +46,7 @@ export class Alert {
   /** The server's time when it recorded the alert. */
   @Column('timestamptz') raisedAt!: Date;
 
-  /** The server's time when it queued the first push. Null while the push is held back. */
+  /** The server's time when it queued the first push. Null while the push is delayed. */
   @Column('timestamptz', { nullable: true }) notifiedAt!: Date | null;
 
   @Column('uuid', { nullable: true })

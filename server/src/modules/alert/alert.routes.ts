@@ -2,8 +2,7 @@ import type { ServerContext } from '../../context.js';
 import { implementRoute, type Route } from '../../http/route.js';
 import { getSensorInScope } from '../sensor/getSensorInScope.js';
 import { alertContracts } from './alert.schemas.js';
-import { getAlertInScope } from './getAlertInScope.js';
-import { listAlerts } from './listAlerts.js';
+import { getAlertInScope, listAlerts } from './alert.service.js';
 
 export function createAlertRoutes({ dataSource: { manager }, clock }: ServerContext): Route[] {
   return [

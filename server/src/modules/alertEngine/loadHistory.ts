@@ -9,28 +9,28 @@ const CONTEXT_READING_COUNT = 700;
 /** Shared by the intervals between late readings, which may be years apart. */
 const INNER_CONTEXT_READING_COUNT = 25_000;
 
-const SENSOR_READINGS = `
+const SENSOR_READINGS_SQL = `
   SELECT ${READING_FORMAT.buildSelectList('reading')} FROM reading WHERE sensor_id = $1`;
 
-const INTERVAL_READINGS = `${SENSOR_READINGS} AND reading.at > start_at AND reading.at < end_at`;
+const INTERVAL_READINGS_SQL = `${SENSOR_READINGS_SQL} AND reading.at > start_at AND reading.at < end_at`;
 
-const READINGS_QUERY = `
-  (${SENSOR_READINGS} AND reading.at < $2 ORDER BY reading.at DESC LIMIT $4)
-  UNION ALL (${SENSOR_READINGS} AND reading.at > $3 ORDER BY reading.at LIMIT $4)
+const READINGS_SQL = `
+  (${SENSOR_READINGS_SQL} AND reading.at < $2 ORDER BY reading.at DESC LIMIT $4)
+  UNION ALL (${SENSOR_READINGS_SQL} AND reading.at > $3 ORDER BY reading.at LIMIT $4)
   UNION ALL SELECT context.* FROM (
     SELECT at AS start_at, lead(at) OVER (ORDER BY at) AS end_at
     FROM unnest($5::timestamptz[]) AS at
   ) AS late_interval, LATERAL (
-    (${INTERVAL_READINGS} ORDER BY reading.at LIMIT $6)
-    UNION (${INTERVAL_READINGS} ORDER BY reading.at DESC LIMIT $6)
+    (${INTERVAL_READINGS_SQL} ORDER BY reading.at LIMIT $6)
+    UNION (${INTERVAL_READINGS_SQL} ORDER BY reading.at DESC LIMIT $6)
   ) AS context
   ORDER BY at`;
 
-const LIMIT_PERIODS_QUERY = `
+const LIMIT_PERIODS_SQL = `
   SELECT ${LIMIT_PERIOD_FORMAT.buildSelectList('sensor_limit')} FROM sensor_limit
   WHERE sensor_id = $1 ORDER BY valid_from`;
 
-const RESOLVED_ALERTS_QUERY = `
+const RESOLVED_ALERTS_SQL = `
   SELECT ${ALERT_FORMAT.buildSelectList('alert')} FROM alert
   WHERE sensor_id = $1 AND severity = 'critical' AND status = 'resolved'
     AND ended_at >= $2 AND ($3::timestamptz IS NULL OR started_at <= $3)`;
@@ -43,7 +43,7 @@ export async function loadHistory(
 ): Promise<{ history: ReadingHistory; resolvedAlerts: AlertValues[] }> {
   const firstAt = Math.min(...lateTimes);
   const lastAt = Math.max(...lateTimes);
-  const readings: ReadingValues[] = await manager.query(READINGS_QUERY, [
+  const readings: ReadingValues[] = await manager.query(READINGS_SQL, [
     sensor.id,
     new Date(firstAt),
     new Date(lastAt),
@@ -55,8 +55,8 @@ export async function loadHistory(
   const until = Math.max(lastAt, readings.at(-1)?.at ?? lastAt);
   const includesNewestReading = until >= (sensor.status.lastReadingAt ?? until);
 
-  const limitPeriods = await manager.query(LIMIT_PERIODS_QUERY, [sensor.id]);
-  const resolvedAlerts = await manager.query(RESOLVED_ALERTS_QUERY, [
+  const limitPeriods = await manager.query(LIMIT_PERIODS_SQL, [sensor.id]);
+  const resolvedAlerts = await manager.query(RESOLVED_ALERTS_SQL, [
     sensor.id,
     new Date(from),
     includesNewestReading ? null : new Date(until),

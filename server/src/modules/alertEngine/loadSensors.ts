@@ -10,7 +10,7 @@ export interface StoredSensor extends SensorSnapshot {
   firstSeenAt: number | null;
 }
 
-const SENSORS_QUERY = `
+const SENSORS_SQL = `
   SELECT sensor.id, sensor.device_key_hash AS "deviceKeyHash",
     ${buildEpochExpression('status.first_seen_at')} AS "firstSeenAt",
     (SELECT to_json(item) FROM (SELECT ${SETTINGS_FORMAT.buildSelectList('sensor')}) AS item)
@@ -31,5 +31,5 @@ export async function lockAndLoadSensors(
   sensorIds: string[]
 ): Promise<StoredSensor[]> {
   await lockSensorStatuses(manager, sensorIds);
-  return manager.query(SENSORS_QUERY, [sensorIds]);
+  return manager.query(SENSORS_SQL, [sensorIds]);
 }

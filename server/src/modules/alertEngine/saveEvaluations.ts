@@ -15,7 +15,7 @@ interface AlertChange {
   stored: AlertValues | undefined;
 }
 
-const UPDATE_STATUSES = `
+const UPDATE_STATUSES_SQL = `
   UPDATE sensor_status SET ${STATUS_FORMAT.buildAssignments([
     'temperature',
     'humidity',
@@ -30,8 +30,8 @@ const UPDATE_STATUSES = `
   ])}
   FROM ${STATUS_FORMAT.input} WHERE sensor_status.sensor_id = input.sensor_id`;
 
-// Leaves alone what users set: the acknowledgement, and the time of a resolution by hand.
-const UPDATE_ALERTS = `
+// Keeps what users set: the acknowledgement, and the time of a manual resolution.
+const UPDATE_ALERTS_SQL = `
   UPDATE alert SET ${ALERT_FORMAT.buildAssignments([
     'value',
     'peakValue',
@@ -48,13 +48,13 @@ const UPDATE_ALERTS = `
     status = CASE WHEN input.resolved_at IS NULL THEN alert.status ELSE 'resolved' END
   FROM ${ALERT_FORMAT.input} WHERE alert.id = input.id`;
 
-const INSERT_ALERTS = `
+const INSERT_ALERTS_SQL = `
   INSERT INTO alert (${ALERT_FORMAT.columnList}, status, raised_at)
   SELECT input.*, CASE WHEN resolved_at IS NULL THEN 'open' ELSE 'resolved' END,
     $${ALERT_FORMAT.columnCount + 1}
   FROM ${ALERT_FORMAT.input}`;
 
-const INSERT_EXTENDED_EVENTS = `
+const INSERT_EXTENDED_EVENTS_SQL = `
   INSERT INTO alert_event (alert_id, type, at) SELECT unnest($1::uuid[]), 'extended', $2`;
 
 function listAlertChanges({ stored, result }: Evaluation): AlertChange[] {
@@ -85,16 +85,16 @@ export async function saveEvaluations(
   const statuses = evaluations
     .filter(({ stored, result }) => result.status !== stored.status)
     .map(({ stored, result }) => ({ ...result.status, sensorId: stored.id }));
-  await STATUS_FORMAT.writeRows(manager, UPDATE_STATUSES, statuses);
+  await STATUS_FORMAT.writeRows(manager, UPDATE_STATUSES_SQL, statuses);
 
   const changes = evaluations.flatMap(listAlertChanges);
   const updatedRows = changes.filter(({ stored }) => stored).map(({ row }) => row);
   const newRows = changes.filter(({ stored }) => !stored).map(({ row }) => row);
   // In this order, because a unique index allows one ongoing alert a metric and severity.
-  await ALERT_FORMAT.writeRows(manager, UPDATE_ALERTS, updatedRows);
-  await ALERT_FORMAT.writeRows(manager, INSERT_ALERTS, newRows, [now]);
+  await ALERT_FORMAT.writeRows(manager, UPDATE_ALERTS_SQL, updatedRows);
+  await ALERT_FORMAT.writeRows(manager, INSERT_ALERTS_SQL, newRows, [now]);
 
   const extendedIds = changes.filter(isExtended).map(({ row }) => row.id);
-  if (extendedIds.length > 0) await manager.query(INSERT_EXTENDED_EVENTS, [extendedIds, now]);
+  if (extendedIds.length > 0) await manager.query(INSERT_EXTENDED_EVENTS_SQL, [extendedIds, now]);
   return changes.filter(isNewlyNotified).map(({ row }) => row.id);
 }

@@ -7,7 +7,7 @@ import { ProblemError } from '../../http/problem.js';
 import { Alert } from '../alert/alert.entity.js';
 import { AlertAction } from '../alert/alertAction.entity.js';
 import type { AlertDetail } from '../alert/findAlertsInScope.js';
-import { getAlertInScope } from '../alert/getAlertInScope.js';
+import { getAlertInScope } from '../alert/alert.service.js';
 import { OpenedAlarm } from '../delivery/openedAlarm.entity.js';
 import { Device } from '../device/device.entity.js';
 import { lockSensorStatuses } from '../sensor/lockSensorStatuses.js';

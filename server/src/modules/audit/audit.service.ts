@@ -10,15 +10,16 @@ export interface ChangeContext {
   now: Date;
 }
 
-/** A record as administrators see it: without a password hash or a key. */
-interface AuditedRecord {
+export interface Identified {
   id: string;
 }
+
+// Each field of a record reaches the log, so callers remove password hashes and keys first.
 
 export async function auditCreations(
   { manager, actor, now }: ChangeContext,
   subjectType: AuditSubjectType,
-  records: AuditedRecord[]
+  records: Identified[]
 ): Promise<void> {
   const entries = records.map(({ id, ...newValues }) => ({ subjectId: id, newValues }));
   await insertInBatches(
@@ -36,7 +37,7 @@ export async function auditEvent(
 }
 
 /** Records the fields that differ, and nothing when none does. */
-export async function auditChange<Subject extends AuditedRecord>(
+export async function auditChange<Subject extends Identified>(
   context: ChangeContext,
   subjectType: AuditSubjectType,
   action: string,

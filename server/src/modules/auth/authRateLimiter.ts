@@ -6,7 +6,7 @@ import { hashSecretToken } from '../../secretToken.js';
 
 /**
  * An e-mail address used from a client address. No limit blocks an e-mail address as such, because
- * a stranger could then lock its user out.
+ * another client could then lock its user out.
  */
 export interface AuthClient {
   email: string;
@@ -17,7 +17,7 @@ export interface AuthRateLimiter {
   /** Runs `attemptSignIn` unless the client has failed too often. Only failures count. */
   limitSignIn<Result>(client: AuthClient, attemptSignIn: () => Promise<Result>): Promise<Result>;
 
-  /** Returns false when the mailbox has had enough links this hour. Those links remain valid. */
+  /** Returns false when `email` has reached its hourly limit of links. Those links remain valid. */
   limitPasswordReset(client: AuthClient): Promise<boolean>;
 }
 

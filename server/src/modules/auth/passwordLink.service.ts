@@ -28,7 +28,7 @@ export interface ValidPasswordLink {
   user: User;
 }
 
-/** Returns the link's expiry time. Earlier links stay valid, so a stranger cannot cancel them. */
+/** Returns the link's expiry time. Earlier links stay valid, so another client cannot revoke them. */
 export async function sendPasswordLink(
   manager: EntityManager,
   { mailer, publicUrl }: LinkSender,
@@ -70,7 +70,7 @@ export async function sendPasswordReset(context: ServerContext, email: string): 
   await sendPasswordLink(manager, sender, { purpose: 'reset', user }, context.clock.now());
 }
 
-/** Does not use the link up, because mail scanners open links before the user does. */
+/** Does not invalidate the link, because mail scanners open links before the user does. */
 export async function findValidPasswordLink(
   { dataSource: { manager }, clock }: ServerContext,
   token: string

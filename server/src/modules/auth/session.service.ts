@@ -76,7 +76,7 @@ export async function refreshSession(
     const session = await lockSession(manager, refreshToken);
     if (!session || session.expiresAt <= now) return null;
     if (tokenHash !== session.tokenHash && tokenHash !== session.previousTokenHash) {
-      // Two holders share this session, so one of them has stolen it.
+      // Reuse of a rotated token shows that two clients hold it, so the session is revoked.
       await manager.update(Session, session.id, { expiresAt: now });
       return null;
     }

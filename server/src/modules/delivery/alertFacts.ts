@@ -32,7 +32,7 @@ function buildShortName(column: string): string {
     THEN left(${column}, ${MAX_NAME_LENGTH - 1}) || '…' ELSE ${column} END`;
 }
 
-const ALERT_FACTS_QUERY = `
+const ALERT_FACTS_SQL = `
   SELECT alert.id, alert.sensor_id AS "sensorId", alert.severity, alert.metric, alert.status,
     alert.direction, alert.threshold, coalesce(alert.peak_value, alert.value) AS value,
     alert.last_reading_at AS "lastReadingAt", alert.started_at AS "startedAt",
@@ -54,6 +54,6 @@ export async function loadAlertFacts(
   jobs: { alertId: string | null }[]
 ): Promise<Map<string, AlertFacts>> {
   const alertIds = jobs.flatMap(job => job.alertId ?? []);
-  const alerts: AlertFacts[] = await manager.query(ALERT_FACTS_QUERY, [alertIds]);
+  const alerts: AlertFacts[] = await manager.query(ALERT_FACTS_SQL, [alertIds]);
   return new Map(alerts.map(alert => [alert.id, alert]));
 }

@@ -24,7 +24,7 @@ interface Recipient {
   severity: AlertSeverity;
 }
 
-const RECIPIENTS_QUERY = `
+const RECIPIENTS_SQL = `
   SELECT alert.id AS "alertId", app_user.id AS "userId", device.token AS "deviceToken",
     device.platform, alert.severity
   FROM alert
@@ -35,7 +35,7 @@ const RECIPIENTS_QUERY = `
   WHERE alert.id = ANY ($1)`;
 
 /** Makes pg-boss run its statement through the manager, and so in the manager's transaction. */
-function useManager(manager: EntityManager): PgBoss.ConnectionOptions {
+function createConnectionOptions(manager: EntityManager): PgBoss.ConnectionOptions {
   const executeSql: PgBoss.Db['executeSql'] = async (sql, values) => {
     const result = await manager.query(sql, values);
     // TypeORM returns [rows, rowCount] for an UPDATE, and the rows alone for other statements.
@@ -72,7 +72,7 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
     });
   }
 
-  /** Starts the maintenance that releases the jobs of a server that died. */
+  /** Starts the maintenance that releases the jobs of a terminated server. */
   async start(logger: Logger): Promise<void> {
     this.boss.on('error', error => logger.error({ err: error }, 'Job maintenance failed'));
     await this.boss.start();
@@ -90,7 +90,7 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
   ): Promise<void> {
     if (alertIds.length === 0) return;
     const now = this.clock.now();
-    const recipients: Recipient[] = await manager.query(RECIPIENTS_QUERY, [alertIds]);
+    const recipients: Recipient[] = await manager.query(RECIPIENTS_SQL, [alertIds]);
     const jobs = recipients.map(
       ({ alertId, userId, deviceToken, platform, severity }): QueuedJob => ({
         queueName: `push-${platform}`,
@@ -119,7 +119,7 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
       // A delay in seconds, because pg-boss compares with the database's clock.
       startAfter: String(Math.max(0, Date.parse(job.dueAt) - now) / SECOND_MS),
     }));
-    await this.boss.insert(inserts, useManager(manager));
+    await this.boss.insert(inserts, createConnectionOptions(manager));
   }
 
   /** Takes due jobs that no other worker holds. */
@@ -128,12 +128,12 @@ export class DeliveryQueue extends EventEmitter<{ wake: [] }> {
     queueName: QueueName,
     batchSize: number
   ): Promise<PgBoss.Job<Job>[]> {
-    return this.boss.fetch(queueName, { batchSize, ...useManager(manager) });
+    return this.boss.fetch(queueName, { batchSize, ...createConnectionOptions(manager) });
   }
 
   /** Finished jobs are deleted, not archived: delivery_attempt is the record. */
   async deleteJobs(manager: EntityManager, queueName: QueueName, jobIds: string[]): Promise<void> {
-    await this.boss.deleteJob(queueName, jobIds, useManager(manager));
+    await this.boss.deleteJob(queueName, jobIds, createConnectionOptions(manager));
   }
 
   /** Call after the commit, so that this server's workers need not wait for their next poll. */

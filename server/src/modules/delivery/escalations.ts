@@ -12,7 +12,7 @@ export const MANAGER_CONDITION = `(
 )`;
 
 /** Inserts in id order, so that two servers cannot deadlock on the same alerts. */
-const RECORD_DUE_ESCALATIONS_QUERY = `
+const RECORD_DUE_ESCALATIONS_SQL = `
   WITH new_escalation AS (
     INSERT INTO escalation (alert_id)
     SELECT id FROM alert
@@ -33,7 +33,7 @@ export async function enqueueDueEscalations(context: ServerContext): Promise<voi
   const now = clock.now();
   await dataSource.transaction(async manager => {
     const recipients: { alertId: string; userId: string }[] = await manager.query(
-      RECORD_DUE_ESCALATIONS_QUERY,
+      RECORD_DUE_ESCALATIONS_SQL,
       [new Date(now.getTime() - ESCALATION_DELAY_MINUTES * MINUTE_MS)]
     );
     const jobs = recipients.map(({ alertId, userId }): QueuedJob => ({

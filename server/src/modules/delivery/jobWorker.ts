@@ -8,7 +8,7 @@ import { DeliveryAttempt, type AttemptStatus } from './deliveryAttempt.entity.js
 import type { DeliveryJob, QueuedJob, QueueName } from './jobs.js';
 import { getRetryTime } from './retryPolicy.js';
 
-/** Small enough that preparing one batch does not hold up requests. */
+/** Small enough that preparing one batch does not block requests. */
 const BATCH_SIZE = 100;
 
 export interface AttemptResult extends Omit<PushResult, 'status'> {
@@ -32,8 +32,8 @@ export interface JobHandler<Job> {
 }
 
 /**
- * Works one queue. Jobs are fetched and recorded in batches, but each is sent on its own, so a
- * request that hangs holds up no other. (pg-boss's own worker waits for a whole batch.) A job is
+ * Processes one queue. Jobs are fetched and recorded in batches, but each is sent on its own, so a
+ * request that hangs blocks no other. (pg-boss's own worker waits for a whole batch.) A job is
  * deleted only with the record of its attempt; if that fails, the job expires and runs again.
  */
 export class JobWorker<Job extends DeliveryJob> extends EventEmitter<{ stepDue: [] }> {

@@ -1,7 +1,6 @@
-import PgBoss from 'pg-boss';
 import type { DevicePlatform } from '../device/device.schemas.js';
 
-/** One queue for each provider, so that a slow one holds up no other. */
+/** One queue for each provider, so that a slow one blocks no other. */
 export type QueueName = `push-${DevicePlatform}` | 'escalation-mail';
 
 /** Times are ISO 8601 strings from the server's clock. */
@@ -40,29 +39,6 @@ export interface QueuedJob {
   job: DeliveryJob;
 }
 
-/** After this time the job of a server that died is released. It exceeds the send timeouts. */
-const JOB_EXPIRY_SECONDS: Record<QueueName, number> = {
-  'push-android': 30,
-  'push-ios': 30,
-  'escalation-mail': 120,
-};
-
-/** pg-boss counts only expiries. A failed attempt is queued again as a new job. */
-const MAX_EXPIRY_COUNT = 100;
-
 export function createFirstAttempt(userId: string, dueAt: Date): Job {
   return { userId, createdAt: dueAt.toISOString(), dueAt: dueAt.toISOString(), attemptNumber: 1 };
-}
-
-/** Creates or upgrades pg-boss's schema and the queues. */
-export async function installJobQueues(databaseUrl: string): Promise<void> {
-  const boss = new PgBoss({ connectionString: databaseUrl, supervise: false, schedule: false });
-  await boss.start();
-  try {
-    for (const [name, expireInSeconds] of Object.entries(JOB_EXPIRY_SECONDS)) {
-      await boss.createQueue(name, { name, expireInSeconds, retryLimit: MAX_EXPIRY_COUNT });
-    }
-  } finally {
-    await boss.stop({ graceful: false });
-  }
 }

@@ -16,7 +16,7 @@ interface Recipient extends TextSettings {
 }
 
 /** An account has no time zone, so it comes from the manager's most recent phone. */
-const RECIPIENT_QUERY = `
+const RECIPIENT_SQL = `
   SELECT app_user.email, app_user.locale, coalesce((
     SELECT time_zone FROM device WHERE user_id = app_user.id ORDER BY registered_at DESC LIMIT 1
   ), 'UTC') AS "timeZone"
@@ -24,7 +24,7 @@ const RECIPIENT_QUERY = `
   JOIN sensor ON ${MANAGER_CONDITION}
   WHERE app_user.id = $1 AND sensor.id = $2`;
 
-const RECORD_FIRST_MAIL_QUERY = `
+const RECORD_FIRST_MAIL_SQL = `
   WITH emailed AS (
     UPDATE escalation SET emailed_at = $2
     WHERE alert_id = ANY ($1) AND emailed_at IS NULL
@@ -69,7 +69,7 @@ export function createMailJobHandler({
         if (!alert) throw new Error(`Alert ${alertId} does not exist.`);
         if (alert.acknowledgedAt) return { status: 'acknowledged' };
         if (alert.endedAt) return { status: 'ended' };
-        const [recipient]: Recipient[] = await dataSource.query(RECIPIENT_QUERY, [
+        const [recipient]: Recipient[] = await dataSource.query(RECIPIENT_SQL, [
           userId,
           alert.sensorId,
         ]);
@@ -83,7 +83,7 @@ export function createMailJobHandler({
       const alertIds = attempts.flatMap(({ job, status }) =>
         status === 'sent' ? job.alertId : []
       );
-      await manager.query(RECORD_FIRST_MAIL_QUERY, [alertIds, clock.now()]);
+      await manager.query(RECORD_FIRST_MAIL_SQL, [alertIds, clock.now()]);
     },
   };
 }

@@ -16,7 +16,7 @@ interface Recipient extends PushDevice, RecipientState {
 }
 
 /** Has no row for a job whose device is gone or whose user may no longer receive it. */
-const RECIPIENTS_QUERY = `
+const RECIPIENTS_SQL = `
   SELECT job.position::integer - 1 AS "jobIndex", device.token, device.platform, device.locale,
     device.time_zone AS "timeZone", device.allows_critical_alerts AS "allowsCriticalAlerts",
     device.apns_environment AS "apnsEnvironment", opened_alarm.opened_at AS "openedAt",
@@ -42,7 +42,7 @@ async function loadRecipients(
   jobs: PushJob[],
   now: Date
 ): Promise<Map<number, Recipient>> {
-  const recipients: Recipient[] = await manager.query(RECIPIENTS_QUERY, [
+  const recipients: Recipient[] = await manager.query(RECIPIENTS_SQL, [
     jobs.map(job => job.deviceToken),
     jobs.map(job => job.userId),
     jobs.map(job => job.alertId),
@@ -51,17 +51,20 @@ async function loadRecipients(
   return new Map(recipients.map(recipient => [recipient.jobIndex, recipient]));
 }
 
-/** Keeps a token that was registered again while the provider's refusal was on its way. */
+/** Keeps a token that was registered again while the provider's rejection was on its way. */
 async function deleteInvalidTokens(
   manager: EntityManager,
   attempts: Attempt<PushJob>[]
 ): Promise<void> {
-  const refusals = attempts.filter(attempt => attempt.status === 'invalid_token');
-  if (refusals.length === 0) return;
+  const rejections = attempts.filter(attempt => attempt.status === 'invalid_token');
+  if (rejections.length === 0) return;
   await manager.query(
-    `DELETE FROM device USING unnest($1::text[], $2::timestamptz[]) AS refusal (token, at)
-    WHERE device.token = refusal.token AND device.registered_at <= refusal.at`,
-    [refusals.map(refusal => refusal.job.deviceToken), refusals.map(refusal => refusal.at)]
+    `DELETE FROM device USING unnest($1::text[], $2::timestamptz[]) AS rejection (token, at)
+    WHERE device.token = rejection.token AND device.registered_at <= rejection.at`,
+    [
+      rejections.map(rejection => rejection.job.deviceToken),
+      rejections.map(rejection => rejection.at),
+    ]
   );
 }
 

@@ -9,7 +9,7 @@ const ACKNOWLEDGED_INTERVAL_MS = 4 * HOUR_MS;
  * A reminder that would reach no phone stays due. It sounds as soon as a mute ends or a phone
  * registers, and the alert's history never claims a ring that nobody could hear.
  */
-const RECORD_DUE_REMINDERS_QUERY = `
+const RECORD_DUE_REMINDERS_SQL = `
   INSERT INTO alert_event (alert_id, type, at)
   SELECT alert.id, 'sounded_again', $1
   FROM alert
@@ -37,7 +37,7 @@ export async function enqueueDueReminders(context: ServerContext): Promise<void>
     );
     if (!isLocked) return;
     const now = clock.now();
-    const events: { alertId: string }[] = await manager.query(RECORD_DUE_REMINDERS_QUERY, [
+    const events: { alertId: string }[] = await manager.query(RECORD_DUE_REMINDERS_SQL, [
       now,
       new Date(now.getTime() - UNACKNOWLEDGED_INTERVAL_MS),
       new Date(now.getTime() - ACKNOWLEDGED_INTERVAL_MS),

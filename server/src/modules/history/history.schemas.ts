@@ -65,11 +65,11 @@ export const bucketSchema = z
       'boundaries. No bucket spans midnight in timeZone, and buckets without data are left out.',
   });
 
-export const limitPeriodSchema = z
+const limitPeriodSchema = z
   .object({ validFrom: timeSchema, ...limitsShape })
   .meta({ id: 'LimitPeriod' });
 
-export const historySchema = z
+const historySchema = z
   .object({
     from: timeSchema,
     to: timeSchema,

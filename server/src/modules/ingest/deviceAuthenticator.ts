@@ -8,7 +8,7 @@ const MAX_LOOKUPS_PER_BATCH = 500;
 const MAX_PENDING_LOOKUPS = 5000;
 
 /** Also starts the offline deadline of a sensor that makes its first request. */
-const FIND_SENSORS = `
+const FIND_SENSORS_SQL = `
   WITH device AS (
     SELECT id, device_key_hash FROM sensor WHERE device_key_hash = ANY ($1) AND retired_at IS NULL
   ), first_request AS (
@@ -55,7 +55,7 @@ export class DeviceAuthenticator {
 
   private async findDevices(keyHashes: string[]): Promise<Map<string, DeviceIdentity>> {
     const { dataSource, clock } = this.context;
-    const devices: DeviceIdentity[] = await dataSource.query(FIND_SENSORS, [
+    const devices: DeviceIdentity[] = await dataSource.query(FIND_SENSORS_SQL, [
       keyHashes,
       clock.now(),
     ]);

@@ -15,14 +15,14 @@ const REJECTION_FORMAT = new RowFormat<WithSensorId<{ reason: string; payload: s
   payload: 'text',
 });
 
-const FIND_READINGS = `
+const FIND_READINGS_SQL = `
   SELECT ${READING_FORMAT.buildSelectList('reading')}
   FROM ${KEY_FORMAT.input} JOIN reading USING (sensor_id, at)`;
 
-const INSERT_READINGS = `
+const INSERT_READINGS_SQL = `
   INSERT INTO reading (${READING_FORMAT.columnList}) SELECT * FROM ${READING_FORMAT.input}`;
 
-const INSERT_REJECTIONS = `
+const INSERT_REJECTIONS_SQL = `
   INSERT INTO rejected_reading (${REJECTION_FORMAT.columnList}, received_at)
   SELECT input.*, $${REJECTION_FORMAT.columnCount + 1} FROM ${REJECTION_FORMAT.input}`;
 
@@ -39,11 +39,11 @@ export async function findReadings(
   keys: ReadingKey[]
 ): Promise<ReadingRow[]> {
   if (keys.length === 0) return [];
-  return manager.query(FIND_READINGS, KEY_FORMAT.createParameters(keys));
+  return manager.query(FIND_READINGS_SQL, KEY_FORMAT.createParameters(keys));
 }
 
 export function insertReadings(manager: EntityManager, rows: ReadingRow[]): Promise<void> {
-  return READING_FORMAT.writeRows(manager, INSERT_READINGS, rows);
+  return READING_FORMAT.writeRows(manager, INSERT_READINGS_SQL, rows);
 }
 
 export function insertRejections(
@@ -56,5 +56,5 @@ export function insertRejections(
     reason,
     payload: formatPayload(input),
   }));
-  return REJECTION_FORMAT.writeRows(manager, INSERT_REJECTIONS, rows, [receivedAt]);
+  return REJECTION_FORMAT.writeRows(manager, INSERT_REJECTIONS_SQL, rows, [receivedAt]);
 }

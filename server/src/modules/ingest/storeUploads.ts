@@ -31,7 +31,7 @@ async function lockUploadingSensors(
 }
 
 /** A reading that is newer than the status cannot be stored already. */
-function listPossibleRepeats({ sensor, uploads }: SensorUploads): ValidReading[] {
+function listPossibleDuplicates({ sensor, uploads }: SensorUploads): ValidReading[] {
   return uploads.flatMap(({ readings }) =>
     readings
       .filter(reading => typeof reading !== 'string')
@@ -45,7 +45,7 @@ async function writeUploads(
   now: Date
 ): Promise<{ results: Map<Upload, IngestResult>; dueAlertIds: string[] }> {
   const groups = await lockUploadingSensors(manager, allUploads);
-  const storedReadings = await findReadings(manager, groups.flatMap(listPossibleRepeats));
+  const storedReadings = await findReadings(manager, groups.flatMap(listPossibleDuplicates));
   const storedReadingsBySensorId = groupBy(storedReadings, reading => reading.sensorId);
 
   const results = new Map<Upload, IngestResult>();
@@ -53,8 +53,8 @@ async function writeUploads(
   const allRejections: Rejection[] = [];
   const evaluations: Evaluation[] = [];
   for (const { sensor, uploads } of groups) {
-    const repeats = storedReadingsBySensorId.get(sensor.id) ?? [];
-    const knownReadings = new Map(repeats.map(reading => [reading.at, reading]));
+    const sensorStoredReadings = storedReadingsBySensorId.get(sensor.id) ?? [];
+    const knownReadings = new Map(sensorStoredReadings.map(reading => [reading.at, reading]));
     const sensorReadings: ReadingRow[] = [];
     for (const upload of uploads) {
       const { newReadings, rejections, ...reply } = classifyReadings(upload, knownReadings);

@@ -10,7 +10,7 @@ import { OFFLINE_CHECK_ID, OfflineCheck } from './offlineCheck.entity.js';
 const CHECK_INTERVAL_MS = 10 * SECOND_MS;
 
 /** $1 is the time, and $2 the minutes of an outage whose grace period is running. */
-const OVERDUE_SENSORS_QUERY = `
+const OVERDUE_SENSORS_SQL = `
   SELECT sensor.id FROM sensor
   JOIN sensor_status AS status ON status.sensor_id = sensor.id
   WHERE sensor.retired_at IS NULL
@@ -45,7 +45,7 @@ export async function runOfflineCheck(context: ServerContext): Promise<void> {
   const now = context.clock.now();
   const heartbeat = advanceHeartbeat(previousHeartbeat, now);
 
-  const overdueSensors: { id: string }[] = await manager.query(OVERDUE_SENSORS_QUERY, [
+  const overdueSensors: { id: string }[] = await manager.query(OVERDUE_SENSORS_SQL, [
     now,
     heartbeat.outageMs / MINUTE_MS,
   ]);

@@ -1,16 +1,12 @@
 import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
-import {
-  createChoiceSchema,
-  createNameSchema,
-  isSameName,
-  recordIdSchema,
-} from '../admin/field.schemas.js';
+import { isSameName } from '../admin/field.schemas.js';
 import { rejectInput } from '../admin/inputError.js';
 import { createRecord, getRecord, updateRecord, type RecordType } from '../admin/records.js';
 import type { ChangeContext } from '../audit/audit.service.js';
 import { Customer } from './customer.entity.js';
-import { customerSchema, roomSchema, roomTypeSchema, siteSchema } from './organisation.schemas.js';
+import { customerSchema, roomSchema, siteSchema } from './organisation.schemas.js';
+import type { newRoomSchema, newSiteSchema } from './organisationAdmin.schemas.js';
 import { Room } from './room.entity.js';
 import { Site } from './site.entity.js';
 
@@ -29,20 +25,6 @@ export const ROOM: RecordType<Room> = {
   entity: Room,
   serialize: room => roomSchema.parse(room),
 };
-
-export const newCustomerSchema = z.object({ name: createNameSchema() });
-
-export const newSiteSchema = z.object({
-  customerId: recordIdSchema,
-  name: createNameSchema(),
-  branchCode: createNameSchema(30).describe('unique within the customer'),
-});
-
-export const newRoomSchema = z.object({
-  siteId: recordIdSchema,
-  name: createNameSchema().describe('unique within the site'),
-  type: createChoiceSchema(roomTypeSchema.options),
-});
 
 // The import identifies a site by its branch code and a room by its name, so both are unique.
 

@@ -43,12 +43,13 @@ const ROOMS_SQL = `
   ORDER BY room.name`;
 
 function sumCounts(nodes: Counts[]): Counts {
-  const sum = (key: keyof Counts): number => nodes.reduce((total, node) => total + node[key], 0);
+  const sumField = (key: keyof Counts): number =>
+    nodes.reduce((total, node) => total + node[key], 0);
   return {
-    deviceCount: sum('deviceCount'),
-    dangerCount: sum('dangerCount'),
-    cautionCount: sum('cautionCount'),
-    offlineCount: sum('offlineCount'),
+    deviceCount: sumField('deviceCount'),
+    dangerCount: sumField('dangerCount'),
+    cautionCount: sumField('cautionCount'),
+    offlineCount: sumField('offlineCount'),
   };
 }
 

@@ -61,7 +61,9 @@ function isTokenError({ message, details }: FcmError): boolean {
 
 /** THIRD_PARTY_AUTH_ERROR, the other 401, is about the project's APNs or web push credentials. */
 function isAccessTokenError(status: number, error?: FcmError): boolean {
-  return status === 401 && !error?.details.some(d => d.errorCode === 'THIRD_PARTY_AUTH_ERROR');
+  return (
+    status === 401 && !error?.details.some(detail => detail.errorCode === 'THIRD_PARTY_AUTH_ERROR')
+  );
 }
 
 function classifyStatus(status: number): PushResult['status'] {

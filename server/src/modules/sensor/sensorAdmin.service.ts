@@ -10,10 +10,11 @@ import { auditChange, auditCreations, type ChangeContext } from '../audit/audit.
 import type { DeliveryQueue } from '../delivery/deliveryQueue.js';
 import { ROOM } from '../organisation/organisationAdmin.service.js';
 import { SUBSCRIPTION } from '../subscription/subscriptionAdmin.service.js';
+import { checkLimits } from './checkLimits.js';
 import { insertSensors, type InsertedSensor, type NewSensor } from './insertSensor.js';
 import { lockSensorStatuses } from './lockSensorStatuses.js';
 import { Sensor } from './sensor.entity.js';
-import { checkLimits, type limitsSchema, type newSensorSchema } from './sensorAdmin.schemas.js';
+import type { limitsSchema, newSensorSchema } from './sensorAdmin.schemas.js';
 import { pickLimits } from './sensorLimit.entity.js';
 
 export const SENSOR: RecordType<Sensor> = {
@@ -41,7 +42,7 @@ function checkInService({ id, retiredAt }: Sensor): void {
 }
 
 /** The caller has validated `sensors`. */
-export async function storeSensors(
+export async function insertAndAuditSensors(
   context: ChangeContext,
   sensors: NewSensor[]
 ): Promise<InsertedSensor[]> {
@@ -69,7 +70,7 @@ export async function createSensor(
     customerId
   );
   await checkImeiUnused(manager, values.imei);
-  const [insertedSensor] = await storeSensors(context, [{ customerId, ...values }]);
+  const [insertedSensor] = await insertAndAuditSensors(context, [{ customerId, ...values }]);
   return insertedSensor as InsertedSensor;
 }
 
@@ -124,7 +125,7 @@ export async function rotateDeviceKey(
   return { sensor: await updateRecord(context, SENSOR, sensor, changes, 'rotate-key'), deviceKey };
 }
 
-export async function takeSensorOutOfService(
+export async function retireAndAuditSensor(
   context: ChangeContext,
   sensor: Sensor
 ): Promise<Sensor> {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../clock.js';
 import type { LimitColumns } from './limitColumns.js';
-import type { Direction, ReadingState, SensorState } from './sensor.schemas.js';
+import type { Direction, ReadingState } from './sensor.schemas.js';
 
 export const LIMIT_METRICS = ['temperature', 'humidity'] as const;
 export type LimitMetric = (typeof LIMIT_METRICS)[number];
@@ -60,27 +60,12 @@ export function exceedsOfflineInterval(intervalMs: number, offlineAfterMin: numb
   return intervalMs > offlineAfterMin * MINUTE_MS;
 }
 
-export function getSensorState(
-  {
-    lastReadingAt,
-    readingState,
-  }: { lastReadingAt: Date | null; readingState: ReadingState | null },
-  offlineAfterMin: number,
-  now: Date
-): SensorState {
-  if (lastReadingAt === null || readingState === null) return 'offline';
-  const ageMs = now.getTime() - lastReadingAt.getTime();
-  return exceedsOfflineInterval(ageMs, offlineAfterMin) ? 'offline' : readingState;
-}
-
-/** The SQL form of getSensorState. `nowParameter` is a placeholder, such as `$2` or `:now`. */
-export function buildStateExpression(
-  nowParameter: string,
-  sensorAlias = 'sensor',
-  statusAlias = 'status'
-): string {
+/**
+ * SQL for the state of the `sensor` row, whose sensor_status has the alias `status`. `time` is an
+ * SQL expression.
+ */
+export function buildStateExpression(time: string): string {
   return `CASE
-    WHEN ${statusAlias}.last_reading_at + ${sensorAlias}.offline_after_min * interval '1 minute'
-      >= ${nowParameter} THEN ${statusAlias}.reading_state
-    ELSE 'offline' END`;
+    WHEN status.last_reading_at + sensor.offline_after_min * interval '1 minute' >= ${time}
+    THEN status.reading_state ELSE 'offline' END`;
 }

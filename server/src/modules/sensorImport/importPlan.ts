@@ -4,9 +4,9 @@ import { isSameName } from '../admin/field.schemas.js';
 import { rejectInput } from '../admin/inputError.js';
 import type { Room } from '../organisation/room.entity.js';
 import type { Site } from '../organisation/site.entity.js';
+import { checkLimits } from '../sensor/checkLimits.js';
 import type { NewSensor } from '../sensor/insertSensor.js';
 import type { Sensor } from '../sensor/sensor.entity.js';
-import { checkLimits } from '../sensor/sensorAdmin.schemas.js';
 import type { Subscription } from '../subscription/subscription.entity.js';
 import type { ImportRow } from './importRow.schemas.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { newRoomSchema, newSiteSchema } from '../organisation/organisationAdmin.service.js';
+import { newRoomSchema, newSiteSchema } from '../organisation/organisationAdmin.schemas.js';
 import { newSensorSchema } from '../sensor/sensorAdmin.schemas.js';
 
 export const importRowSchema = z.object({

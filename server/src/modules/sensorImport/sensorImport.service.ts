@@ -8,7 +8,7 @@ import { Room } from '../organisation/room.entity.js';
 import { Site } from '../organisation/site.entity.js';
 import { Sensor } from '../sensor/sensor.entity.js';
 import { imeiSchema } from '../sensor/sensorAdmin.schemas.js';
-import { storeSensors } from '../sensor/sensorAdmin.service.js';
+import { insertAndAuditSensors } from '../sensor/sensorAdmin.service.js';
 import type { Subscription } from '../subscription/subscription.entity.js';
 import { ImportError } from './importError.js';
 import { ImportPlan } from './importPlan.js';
@@ -61,7 +61,7 @@ async function storePlan(
   await auditCreations(context, 'site', plan.newSites.map(SITE.serialize));
   await insertInBatches(context.manager, Room, plan.newRooms);
   await auditCreations(context, 'room', plan.newRooms.map(ROOM.serialize));
-  const sensors = await storeSensors(context, plan.newSensors);
+  const sensors = await insertAndAuditSensors(context, plan.newSensors);
   return sensors.map(({ sensor: { id, imei }, deviceKey }) => ({ id, imei, deviceKey }));
 }
 

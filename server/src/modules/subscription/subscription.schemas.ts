@@ -14,7 +14,7 @@ const subscriptionShape = {
 
 export const subscriptionSchema = z.object(subscriptionShape).meta({ id: 'Subscription' });
 
-export const coveredSensorSchema = z
+const coveredSensorSchema = z
   .object({
     id: idSchema,
     name: z.string(),

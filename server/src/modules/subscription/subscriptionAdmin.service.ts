@@ -1,23 +1,16 @@
 import { z } from 'zod';
-import { createNameSchema, dateSchema, recordIdSchema } from '../admin/field.schemas.js';
 import { rejectInput } from '../admin/inputError.js';
 import { createRecord, getRecord, updateRecord, type RecordType } from '../admin/records.js';
 import type { ChangeContext } from '../audit/audit.service.js';
 import { CUSTOMER } from '../organisation/organisationAdmin.service.js';
 import { Subscription } from './subscription.entity.js';
+import type { newSubscriptionSchema } from './subscriptionAdmin.schemas.js';
 
 export const SUBSCRIPTION: RecordType<Subscription> = {
   name: 'subscription',
   entity: Subscription,
   serialize: subscription => subscription,
 };
-
-export const newSubscriptionSchema = z.object({
-  customerId: recordIdSchema,
-  plan: createNameSchema(60),
-  startDate: dateSchema.describe('YYYY-MM-DD'),
-  endDate: dateSchema.describe('YYYY-MM-DD, the last day covered'),
-});
 
 function checkPeriod({ startDate, endDate }: Pick<Subscription, 'startDate' | 'endDate'>): void {
   if (endDate < startDate) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { AlertFacts } from '../../../src/modules/delivery/alertFacts.js';
 import { describeAlert, type TextSettings } from '../../../src/modules/delivery/describeAlert.js';
-import { ALERT_FACTS } from '../../support/pushProviders.js';
+import { ALERT_FACTS } from '../../support/pushFixtures.js';
 import { TEST_START_TIME } from '../../support/testClock.js';
 
 function getText(alert: Partial<AlertFacts>, settings: Partial<TextSettings> = {}) {

@@ -1,10 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  ALERT_FACTS,
-  createPush,
-  EXPECTED_PUSH,
-  useTestProviders,
-} from '../../support/pushProviders.js';
+import { ALERT_FACTS, createPush, EXPECTED_PUSH } from '../../support/pushFixtures.js';
+import { useTestProviders } from '../../support/pushProviders.js';
 
 const providers = useTestProviders();
 const iosPush = createPush({ platform: 'ios' });

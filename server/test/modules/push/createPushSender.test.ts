@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createPushSender } from '../../../src/modules/push/createPushSender.js';
-import { createPush, useTestProviders } from '../../support/pushProviders.js';
+import { createPush } from '../../support/pushFixtures.js';
+import { useTestProviders } from '../../support/pushProviders.js';
 
 const providers = useTestProviders();
 

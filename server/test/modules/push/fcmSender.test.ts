@@ -3,12 +3,8 @@ import { describe, expect, it } from 'vitest';
 import type { ProviderReply } from '../../../dev/pushMocks/mockProvider.js';
 import { createMockEndpoints } from '../../../dev/pushMocks/createMockEndpoints.js';
 import { createFcmSender } from '../../../src/modules/push/fcmSender.js';
-import {
-  ALERT_FACTS,
-  createPush,
-  EXPECTED_PUSH,
-  useTestProviders,
-} from '../../support/pushProviders.js';
+import { ALERT_FACTS, createPush, EXPECTED_PUSH } from '../../support/pushFixtures.js';
+import { useTestProviders } from '../../support/pushProviders.js';
 
 const providers = useTestProviders();
 

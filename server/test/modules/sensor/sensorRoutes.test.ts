@@ -70,12 +70,13 @@ describe('GET /sensors/status', () => {
   });
 
   it.each([
-    { ageMin: 30, state: 'normal' },
-    { ageMin: 31, state: 'offline' },
-  ])('gives $state when the last reading is $ageMin min old', async ({ ageMin, state }) => {
+    { time: '12:30:00.000', state: 'normal' },
+    { time: '12:30:00.001', state: 'offline' },
+    { time: '12:31:00.000', state: 'offline' },
+  ])('gives $state at $time for a last reading of 12:00', async ({ time, state }) => {
     const { sensor, getBody } = await createFixture();
     await postReadings(server, sensor, [{ temperature: 5 }]);
-    server.clock.advanceMinutes(ageMin);
+    server.clock.setTime(`2027-01-10T${time}Z`);
 
     expect((await getBody('/sensors/status')).items).toMatchObject([{ state }]);
   });

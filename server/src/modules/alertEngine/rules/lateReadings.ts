@@ -103,13 +103,13 @@ function applyExcursion(
 }
 
 /** Late readings can complete or interrupt the 10 min that end a warning or resolve an alert. */
-function retrackAlert(alert: AlertValues, timeline: Timeline): AlertValues {
+function reevaluateRecovery(alert: AlertValues, timeline: Timeline): AlertValues {
   if (alert.resolvedAt !== null || isOngoingCritical(alert)) return alert;
-  const retracked = timeline.samples
+  const reevaluated = timeline.samples
     .filter(({ at }) => at > alert.lastBreachAt)
     .reduce(advanceAlert, { ...alert, recoveringSince: null, normalSince: null });
-  if (timeline.includesNewestReading) return retracked;
-  return { ...retracked, recoveringSince: alert.recoveringSince, normalSince: alert.normalSince };
+  if (timeline.includesNewestReading) return reevaluated;
+  return { ...reevaluated, recoveringSince: alert.recoveringSince, normalSince: alert.normalSince };
 }
 
 /** A late reading can open a critical alert while a warning, or an offline alert, is ongoing. */
@@ -125,7 +125,7 @@ function applyTimeline(alerts: AlertValues[], timeline: Timeline): AlertValues[]
   const excursions = timeline.samples.reduce(applySample, []).filter(isCritical);
   const adjustedAlerts = excursions
     .reduce((result, excursion) => applyExcursion(result, excursion, timeline), alerts)
-    .map(alert => retrackAlert(alert, timeline));
+    .map(alert => reevaluateRecovery(alert, timeline));
   return keepOneOngoingAlert(adjustedAlerts);
 }
 

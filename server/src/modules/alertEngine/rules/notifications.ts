@@ -4,8 +4,8 @@ import type { AlertValues, SensorSettings, SensorSnapshot } from './types.js';
 
 const PAST_ALARM_INTERVAL_MS = HOUR_MS;
 
-/** Freezing does its damage at once, so a temperature below the minimum is never held back. */
-function isHeldBack(alert: AlertValues, { alarmDelayMin }: SensorSettings): boolean {
+/** Freezing does its damage at once, so a temperature below the minimum is never delayed. */
+function isDelayed(alert: AlertValues, { alarmDelayMin }: SensorSettings): boolean {
   if (alert.severity !== 'critical') return false;
   if (alert.metric === 'temperature' && alert.direction === 'below') return false;
   return alert.lastBreachAt - alert.startedAt < alarmDelayMin * MINUTE_MS;
@@ -35,7 +35,7 @@ export function markDueNotifications(
 ): SensorSnapshot {
   const { settings, status, alerts } = snapshot;
   const candidates = alerts.filter(
-    alert => alert.notifiedAt === null && !isHeldBack(alert, settings)
+    alert => alert.notifiedAt === null && !isDelayed(alert, settings)
   );
   if (candidates.length === 0) return snapshot;
 

@@ -1,9 +1,10 @@
 import type { EntityManager, SelectQueryBuilder } from 'typeorm';
 import type { z } from 'zod';
+import { ProblemError } from '../../http/problem.js';
 import { buildScopeCondition } from '../user/scope.js';
 import { Alert } from './alert.entity.js';
 import type { alertContracts } from './alert.schemas.js';
-import { findAlertsInScope } from './findAlertsInScope.js';
+import { findAlertsInScope, type AlertDetail } from './findAlertsInScope.js';
 
 type AlertQuery = z.output<typeof alertContracts.listAlerts.query>;
 type AlertFilter = Omit<AlertQuery, 'page' | 'pageSize'>;
@@ -66,4 +67,16 @@ export async function listAlerts(
   const alertIds = pageRows.map(({ id }) => id);
   const items = await findAlertsInScope(manager, userId, alertIds, now);
   return { items, page, pageSize, totalCount, openCount };
+}
+
+/** Throws not_found for an unknown alert and for one outside the user's scope alike. */
+export async function getAlertInScope(
+  manager: EntityManager,
+  userId: string,
+  alertId: string,
+  now: Date
+): Promise<AlertDetail> {
+  const [alert] = await findAlertsInScope(manager, userId, [alertId], now);
+  if (!alert) throw new ProblemError('not_found', `Alert ${alertId} was not found.`);
+  return alert;
 }
