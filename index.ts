@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { createAlarmPlayer } from '~/common/services/native/alarmPlayer';
@@ -40,4 +41,6 @@ const services: Services = {
   tokenStorage,
 };
 
+// The app hides the splash screen once it has loaded the session and the fonts.
+void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 
 import '../index';
 
@@ -20,13 +21,25 @@ jest.mock('expo-audio', () => ({}));
 jest.mock('expo-notifications', () =>
   jest.requireActual('~tests/support/mockNotifications').createNotificationsMock()
 );
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock'));
 jest.mock('react-native-pdf', () => 'Pdf');
 
+function renderEntry(): void {
+  const [RootComponent] = jest.mocked(registerRootComponent).mock.calls[0]!;
+  render(<RootComponent />);
+}
+
 describe('production entry', () => {
   it('renders Sign-in with the native services', async () => {
-    const [RootComponent] = jest.mocked(registerRootComponent).mock.calls[0]!;
-    render(<RootComponent />);
+    renderEntry();
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('hides the splash screen once the first screen has rendered', async () => {
+    jest.mocked(SplashScreen.hide).mockClear();
+    renderEntry();
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(SplashScreen.hide).toHaveBeenCalled();
   });
 });

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import type { DatePicker } from '~/common/services/DatePicker';
 import { DateTimeField } from '~/ui/components/DateTimeField';
@@ -15,11 +15,16 @@ const INLINE_PICKER: DatePicker = {
   Picker: ({ onChange }) => <Button label="Pick" onPress={() => onChange(PICKED_VALUE)} />,
 };
 
-async function openField(datePicker: DatePicker): Promise<jest.Mock> {
+async function openField(datePicker: DatePicker, isInSheet = false): Promise<jest.Mock> {
   const onChange = jest.fn();
   render(
     <ServicesContext value={{ ...createTestServices(), datePicker }}>
-      <DateTimeField label="From" value={new Date('2027-01-10T08:00:00Z')} onChange={onChange} />
+      <DateTimeField
+        label="From"
+        isInSheet={isInSheet}
+        value={new Date('2027-01-10T08:00:00Z')}
+        onChange={onChange}
+      />
     </ServicesContext>
   );
   await pressByRole('button', /^From/);
@@ -43,6 +48,17 @@ describe('DateTimeField', () => {
     await pressByRole('button', 'Pick');
     await pressByRole('button', 'Done');
     expect(onChange).toHaveBeenCalledWith(PICKED_MINUTE);
+  });
+
+  it("reports an inline picker's value at once inside a sheet", async () => {
+    const onChange = await openField(INLINE_PICKER, true);
+    await pressByRole('button', 'Pick');
+    expect(onChange).toHaveBeenCalledWith(PICKED_MINUTE);
+  });
+
+  it('opens no second sheet inside a sheet', async () => {
+    await openField(INLINE_PICKER, true);
+    expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
   });
 
   it("discards an inline picker's value on Close", async () => {

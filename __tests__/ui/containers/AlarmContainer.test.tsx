@@ -59,6 +59,14 @@ describe('the ringing view', () => {
     expect(listStackRouteNames()).toEqual(['Tabs', 'AlertDetail']);
   });
 
+  it('hides a dialog that would cover the opened alert', async () => {
+    await renderApp({ services, tab: { name: 'Settings' } });
+    await pressButton('Sign out');
+    await deliverPush(CRITICAL_PUSH);
+    await pressButton('Stop and open alert');
+    expect(screen.queryByText('Cancel', { includeHiddenElements: true })).toBeNull();
+  });
+
   it("keeps another alert's screen underneath", async () => {
     await renderApp({ services, route: ALERT_ROUTE });
     await deliverPush(createAlertPush('offline'));

@@ -1,6 +1,7 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { DatePickerOptions } from '~/common/services/DatePicker';
 import { useLanguage } from '~/ui/hooks/useLanguage';
@@ -14,6 +15,8 @@ import type { FieldProps } from '~/ui/presentation/Field';
 interface DateTimeFieldProps extends FieldProps, DatePickerOptions {
   /** Android limits only the day, so the form must still validate the time against the limits. */
   onChange: (value: Date) => void;
+  /** Sheets cannot be nested, so an inline picker then expands below the field. */
+  isInSheet?: boolean;
 }
 
 export function DateTimeField({
@@ -21,16 +24,17 @@ export function DateTimeField({
   minimumDate,
   maximumDate,
   onChange,
+  isInSheet = false,
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { datePicker } = useServices();
   const [draftValue, setDraftValue] = useState(value);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   function confirmValue(pickedValue: Date | null): void {
-    setIsSheetVisible(false);
+    setIsPickerVisible(false);
     if (pickedValue) onChange(startOfMinute(pickedValue));
   }
 
@@ -39,32 +43,40 @@ export function DateTimeField({
       confirmValue(await datePicker.pickDateTime({ value, minimumDate, maximumDate }));
     } else {
       setDraftValue(value);
-      setIsSheetVisible(true);
+      setIsPickerVisible(!isPickerVisible);
     }
   }
+
+  const inlinePicker = datePicker.presentation === 'inline' && (
+    <Column align="center" style={styles.picker}>
+      <datePicker.Picker
+        accessibilityLabel={fieldProps.label}
+        language={language}
+        value={isInSheet ? value : draftValue}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        onChange={isInSheet ? date => onChange(startOfMinute(date)) : setDraftValue}
+      />
+    </Column>
+  );
 
   return (
     <>
       <DateTimeSelectField {...fieldProps} value={value} onPress={openPicker} />
-      {datePicker.presentation === 'inline' && (
+      {isInSheet ? (
+        isPickerVisible && inlinePicker
+      ) : (
         <BottomSheet
-          isVisible={isSheetVisible}
+          isVisible={isPickerVisible}
           title={fieldProps.label}
           onClose={() => confirmValue(null)}
           footer={<Button label={t('actions.done')} onPress={() => confirmValue(draftValue)} />}
         >
-          <Column align="center">
-            <datePicker.Picker
-              accessibilityLabel={fieldProps.label}
-              language={language}
-              value={draftValue}
-              minimumDate={minimumDate}
-              maximumDate={maximumDate}
-              onChange={setDraftValue}
-            />
-          </Column>
+          {inlinePicker}
         </BottomSheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ picker: { width: '100%' } });

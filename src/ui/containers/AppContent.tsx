@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
@@ -32,6 +33,7 @@ export function AppContent({ initialState }: { initialState?: InitialState }): R
       theme={NAVIGATION_THEME}
       direction={direction}
       initialState={initialState}
+      onReady={SplashScreen.hide}
     >
       <StatusBar style="light" />
       <RootNavigator />

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 
 import { CrashScreen } from '~/ui/screens/CrashScreen';
@@ -11,6 +12,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(): void {
+    // After an error in the first render, the splash screen would cover the restart button.
+    SplashScreen.hide();
   }
 
   override render(): ReactNode {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '~/common/constants/colors';
 import { SPACING } from '~/common/constants/sizes';
 import { useDirection } from '~/ui/hooks/useDirection';
+import { useIsScreenFocused } from '~/ui/hooks/useIsScreenFocused';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -14,14 +15,19 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The modal layer under sheets and dialogs. */
+/**
+ * The modal layer under sheets and dialogs. Do not nest it: when two close together, iOS keeps the
+ * outer one as an invisible view that blocks every touch.
+ */
 export function Overlay({ isVisible, onClose, justify, children }: OverlayProps): ReactElement {
   const direction = useDirection();
   const insets = useSafeAreaInsets();
+  // An opened alarm pushes another screen, which a modal of this one would cover.
+  const isScreenFocused = useIsScreenFocused();
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       onRequestClose={onClose}
       animationType="fade"
       transparent

@@ -12,6 +12,8 @@ import {
 } from '~/common/constants/typography';
 import { useDirection } from '~/ui/hooks/useDirection';
 
+import { getArabicBaselineStyle, getDirectionMark } from './arabicTextCorrections';
+
 // In a right-to-left layout, React Native mirrors "left" and "right".
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
 
@@ -34,8 +36,10 @@ export function Text({
 }: TextProps): ReactElement {
   const writingDirection = useDirection();
   const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
-  const ownText = Children.toArray(children).filter(child => typeof child === 'string');
-  const script = detectScript(ownText.join(''));
+  const ownText = Children.toArray(children)
+    .filter(child => typeof child === 'string')
+    .join('');
+  const script = detectScript(ownText);
 
   return (
     <NativeText
@@ -51,10 +55,12 @@ export function Text({
           textAlign: TEXT_ALIGNMENTS[align],
           writingDirection,
         },
+        script === 'arabic' && getArabicBaselineStyle(fontSize, maxScale),
         style,
       ]}
       {...props}
     >
+      {script === 'arabic' && getDirectionMark(ownText, writingDirection)}
       {children}
     </NativeText>
   );

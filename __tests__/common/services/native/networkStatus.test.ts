@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetworkStatus } from '~/common/services/native/networkStatus';
 
@@ -16,6 +17,12 @@ describe('networkStatus', () => {
     createNetworkStatus().subscribe(listener);
     jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
     expect(listener).toHaveBeenLastCalledWith(isOnline);
+  });
+
+  it('reads the network state again when the app becomes active', () => {
+    createNetworkStatus();
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+    expect(NetInfo.refresh).toHaveBeenCalled();
   });
 
   it('turns off the reachability requests to a third party', () => {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +27,6 @@ import { TextField } from '~/ui/presentation/TextField';
 export function NoteSheet({ alertId }: { alertId: string }): ReactElement {
   const { t } = useTranslation('alert');
   const dispatch = useAppDispatch();
-  // An opened alarm pushes another screen above this one.
-  const isFocused = useIsFocused();
   const draft = useAppSelector(state => selectNoteDraft(state, alertId));
   const unsaved = useAppSelector(state => selectUnsavedResponse(state, alertId));
   const form = useFormik({
@@ -44,7 +41,7 @@ export function NoteSheet({ alertId }: { alertId: string }): ReactElement {
 
   return (
     <BottomSheet
-      isVisible={isFocused}
+      isVisible
       title={t('note.add')}
       onClose={() => dispatch(noteEditorClosed({ alertId, draft: note }))}
       footer={

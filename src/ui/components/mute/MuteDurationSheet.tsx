@@ -97,6 +97,7 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
       {choice === 'custom' && (
         <Row wrap gap="sm" align="flex-start">
           <DateTimeField
+            isInSheet
             label={t('common:from')}
             value={period.from}
             minimumDate={startOfMinute(now)}
@@ -104,6 +105,7 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
             style={styles.field}
           />
           <DateTimeField
+            isInSheet
             label={t('common:to')}
             value={period.until}
             minimumDate={period.from}

@@ -72,7 +72,7 @@ export function GenerationControls({ onGenerate }: { onGenerate: () => void }): 
       <Button label={t('form.generate')} onPress={onGenerate} />
       {generation.status === 'tooLarge' && (
         <ConfirmDialog
-          isVisible={isFocused}
+          isVisible
           title={t('tooLarge.title')}
           message={t('tooLarge.message', {
             rowCount: formatCount(generation.rowCount),

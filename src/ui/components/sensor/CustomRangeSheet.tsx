@@ -43,6 +43,7 @@ export function CustomRangeSheet({
       {(['from', 'to'] as const).map(bound => (
         <DateTimeField
           key={bound}
+          isInSheet
           label={t(`common:${bound}`)}
           value={new Date(period[bound])}
           maximumDate={new Date(now)}
