@@ -6,6 +6,7 @@ import { createHttpTransport } from '~/common/services/native/httpTransport';
 import type { Services } from '~/common/services/Services';
 import { App } from '~/ui/App';
 
+import { emulateFontScale } from './emulateFontScale';
 import { PreviewRoot } from './PreviewRoot';
 import { browserAlarmPlayer } from './services/browserAlarmPlayer';
 import { browserDatePicker } from './services/browserDatePicker';
@@ -47,6 +48,7 @@ const services: Services = {
   tokenStorage: browserStorage,
 };
 
+emulateFontScale();
 registerRootComponent(() => (
   <PreviewRoot>
     <App services={services} />
