@@ -20,13 +20,13 @@ silenceConsole('warn');
 
 describe('durableStorage', () => {
   it('keeps a value when the cache is cleared', async () => {
-    await durableStorage.write(ENTRY, ['note']);
+    await durableStorage.update(ENTRY, () => ['note']);
     await cache.clear();
     expect(await durableStorage.read(ENTRY)).toEqual(['note']);
   });
 
   it("does not read another user's value", async () => {
-    await durableStorage.write(ENTRY, ['note']);
+    await durableStorage.update(ENTRY, () => ['note']);
     expect(await createDurableStorage(storage, 'user-2', cache).read(ENTRY)).toBeUndefined();
   });
 
@@ -40,19 +40,19 @@ describe('durableStorage', () => {
   it('frees the cache for a write when the storage is full', async () => {
     storage.capacity = 1500;
     await cache.write({ key: 'sensors', version: 1 }, 'a'.repeat(1000));
-    await durableStorage.write(ENTRY, ['b'.repeat(1000)]);
+    await durableStorage.update(ENTRY, () => ['b'.repeat(1000)]);
     expect(await durableStorage.read(ENTRY)).toEqual(['b'.repeat(1000)]);
   });
 
   it('rejects a write that does not fit, and keeps the previous value', async () => {
     storage.capacity = 100;
-    await durableStorage.write(ENTRY, ['note']);
-    await expect(durableStorage.write(ENTRY, ['b'.repeat(1000)])).rejects.toThrow('full');
+    await durableStorage.update(ENTRY, () => ['note']);
+    await expect(durableStorage.update(ENTRY, () => ['b'.repeat(1000)])).rejects.toThrow('full');
     expect(await durableStorage.read(ENTRY)).toEqual(['note']);
   });
 
   it('rejects an update when the storage is unreadable, and keeps the value', async () => {
-    await durableStorage.write(ENTRY, ['note']);
+    await durableStorage.update(ENTRY, () => ['note']);
     jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('disk I/O error'));
     await expect(durableStorage.update(ENTRY, () => [])).rejects.toThrow('disk I/O error');
     expect(await durableStorage.read(ENTRY)).toEqual(['note']);

@@ -74,6 +74,19 @@ describe('"not reporting" between refreshes', () => {
     expect(selectStateCounts(store.getState()).offline).toBe(1);
   });
 
+  it('starts for an old cache within 3 s when the server does not answer', async () => {
+    const services = createTestServices();
+    services.apiMock.on('get', '/sensors/status', () => createFleet([createSensorStatus()]));
+    await openDashboard(services);
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    services.apiMock.fail('get', '/sensors/status', 'pending');
+    const { store } = await openDashboard(services);
+
+    await jest.advanceTimersByTimeAsync(3 * SECOND_MS);
+
+    expect(selectStateCounts(store.getState())).toMatchObject({ normal: 0, offline: 1 });
+  });
+
   it.each([
     ['ahead', -HOUR_MS],
     ['behind', HOUR_MS],

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '~/common/constants/time';
 import { MockProblem } from '~dev/api/ApiMock';
 import { createAlert } from '~dev/api/fixtures/alerts';
+import { createAlertPush } from '~dev/api/fixtures/pushes';
+import { createFleet, getTimeMinutesAgo } from '~dev/api/fixtures/sensors';
 import { mockAlertRoutes } from '~dev/api/handlers/alert';
 import { createTestServices } from '~tests/support/createTestServices';
 import { renderApp } from '~tests/support/renderApp';
@@ -40,6 +43,21 @@ describe('AlertDetailScreen', () => {
     expect(services.apiMock.getRequests('get', '/sensors/{id}/history')).toMatchObject([
       { query: { from: '2025-03-01T09:00:00.000Z', to: '2025-03-01T11:00:00.000Z' } },
     ]);
+  });
+
+  it("ends a recent alert's chart at the server's time when the phone's clock is behind", async () => {
+    const services = createTestServices();
+    const serverNow = Date.now() + HOUR_MS;
+    services.apiMock.on('get', '/sensors/status', () => createFleet(undefined, serverNow));
+    mockAlertRoutes(services.apiMock, [
+      createAlert({ startedAt: getTimeMinutesAgo(10, serverNow) }),
+    ]);
+    await renderApp({ services });
+
+    await act(async () => services.pushGateway.openNotification(createAlertPush('critical')));
+
+    const [request] = services.apiMock.getRequests('get', '/sensors/{id}/history');
+    expect(Date.parse(request?.query.to ?? '')).toBeGreaterThanOrEqual(serverNow);
   });
 
   it('shows "Not available" for an alert out of scope', async () => {
@@ -89,7 +107,9 @@ describe('AlertDetailScreen', () => {
     await pressButton('Add action note');
     await pressButton('Closed the door');
     await pressButton('Moved the stock');
-    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Closed the door. Moved the stock.');
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(
+      'Closed the door. Moved the stock.'
+    );
   });
 
   it('keeps the typed text when the editor is closed', async () => {

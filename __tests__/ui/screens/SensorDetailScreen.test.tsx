@@ -1,8 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { MockProblem } from '~dev/api/ApiMock';
 import { createHistory } from '~dev/api/fixtures/history';
-import { createSensorDetail, createSensorStatus } from '~dev/api/fixtures/sensors';
+import {
+  createSensorDetail,
+  createSensorStatus,
+  getTimeMinutesAgo,
+} from '~dev/api/fixtures/sensors';
 import { mockSensorRoutes } from '~dev/api/handlers/sensor';
 import { DAY_MS, HOUR_MS } from '~/common/constants/time';
 import { parsePeriod } from '~/features/History/History';
@@ -66,6 +71,28 @@ describe('SensorDetailScreen', () => {
   it('shows "Not available" for a sensor outside the scope', async () => {
     await renderSensor({}, 'sensor-of-another-customer');
     expect(screen.getByRole('heading', { name: 'Not available' })).toBeOnTheScreen();
+  });
+
+  it('keeps a sensor that has left the scope hidden when the network fails', async () => {
+    const { services } = await renderSensor();
+    services.apiMock.fail('get', '/sensors/{id}', new MockProblem(404, 'not_found'));
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+    await act(async () => services.networkStatus.setValue(false));
+
+    expect(screen.queryByLabelText(/^Limits/)).toBeNull();
+  });
+
+  it("shows the newest reading after the phone's clock was set back", async () => {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + HOUR_MS);
+    const { services } = await renderApp();
+    const warmSensor = createSensorStatus({ temperature: 12, lastReadingAt: getTimeMinutesAgo(0) });
+    clock.mockRestore();
+    services.apiMock.on('get', '/sensors/{id}', () => createSensorDetail(warmSensor));
+
+    await pressByRole('button', /^Door side/);
+
+    expect(screen.getByLabelText('12.0 °C')).toBeOnTheScreen();
   });
 
   it('shows a skeleton during the first load', async () => {

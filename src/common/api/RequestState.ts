@@ -1,6 +1,6 @@
-import type { ApiError } from './ApiError';
+import { isUnavailableError, type ApiError } from './ApiError';
 
-/** Server data with the state of its latest request. A failure keeps the previous data. */
+/** Server data with the state of its latest request.  */
 export interface RequestState<Data> {
   data: Data | null;
   /** When `data` was received, in epoch milliseconds. */
@@ -20,3 +20,16 @@ export const INITIAL_REQUEST_STATE: RequestState<never> = {
   isLoading: false,
   error: null,
 };
+
+export function createLoadedState<Data>(result: TimestampedData<Data>): RequestState<Data> {
+  return { ...result, isLoading: false, error: null };
+}
+
+/** Keeps the previous data, unless the user may no longer see it. */
+export function createFailedState<Data>(
+  request: RequestState<Data>,
+  error: ApiError
+): RequestState<Data> {
+  const retained = isUnavailableError(error) ? INITIAL_REQUEST_STATE : request;
+  return { ...retained, isLoading: false, error };
+}

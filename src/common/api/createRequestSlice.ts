@@ -5,8 +5,14 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import { isUnavailableError, type ApiError } from './ApiError';
-import { INITIAL_REQUEST_STATE, type RequestState, type TimestampedData } from './RequestState';
+import type { ApiError } from './ApiError';
+import {
+  createFailedState,
+  createLoadedState,
+  INITIAL_REQUEST_STATE,
+  type RequestState,
+  type TimestampedData,
+} from './RequestState';
 
 /** The id of a resource that takes no parameter, such as a list. */
 export const SINGLETON_ID = 'all';
@@ -33,32 +39,34 @@ export function createRequestSlice<Name extends string, Data>(
   const received = createAction<Result, string>(`${name}/received`);
   const failed = createAction<{ id: string; error: ApiError }, string>(`${name}/failed`);
 
-  function reducer(state: RequestsById<Data> = {}, action: UnknownAction): RequestsById<Data> {
-    const update = (id: string, changes: Partial<RequestState<Data>>): RequestsById<Data> => ({
-      ...state,
-      [id]: { ...(state[id] ?? INITIAL_REQUEST_STATE), ...changes },
-    });
+  function reduceRequests(
+    state: RequestsById<Data> = {},
+    action: UnknownAction
+  ): RequestsById<Data> {
+    const getRequest = (id: string): RequestState<Data> => state[id] ?? INITIAL_REQUEST_STATE;
 
-    if (requested.match(action)) return update(action.payload.id, { isLoading: true });
+    if (requested.match(action)) {
+      const { id } = action.payload;
+      return { ...state, [id]: { ...getRequest(id), isLoading: true } };
+    }
     if (restored.match(action)) {
       const { id, ...result } = action.payload;
-      return update(id, result);
+      return { ...state, [id]: { ...getRequest(id), ...result } };
     }
     if (received.match(action)) {
       const { id, ...result } = action.payload;
-      return update(id, { ...result, isLoading: false, error: null });
+      return { ...state, [id]: createLoadedState(result) };
     }
     if (failed.match(action)) {
       const { id, error } = action.payload;
-      const discardedData = isUnavailableError(error) ? INITIAL_REQUEST_STATE : {};
-      return update(id, { ...discardedData, isLoading: false, error });
+      return { ...state, [id]: createFailedState(getRequest(id), error) };
     }
     return state;
   }
 
   return {
     reducerPath: name,
-    reducer,
+    reducer: reduceRequests,
     requested,
     restored,
     received,

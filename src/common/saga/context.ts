@@ -55,15 +55,6 @@ export function* readDurable<Value>(entry: StorageEntry<Value>): SagaGenerator<V
   return yield* waitForPromise(durableStorage.read(entry));
 }
 
-/** Returns once the value is on disk. Throws when it cannot be stored. */
-export function* writeDurable<Value>(
-  entry: StorageEntry<Value>,
-  value: Value
-): SagaGenerator<void> {
-  const durableStorage = yield* getContextValue('durableStorage');
-  yield* waitForPromise(durableStorage.write(entry, value));
-}
-
 /** Returns the changed value once it is on disk. Throws when it cannot be stored. */
 export function* updateDurable<Value>(
   entry: StorageEntry<Value>,

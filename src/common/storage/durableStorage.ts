@@ -9,9 +9,10 @@ export type ValueUpdater<Value> = (value: Value | undefined) => Value;
 export interface DurableStorage {
   /** Rejects when the storage is unreadable, so that the caller does not overwrite the entry. */
   read<Value>(entry: StorageEntry<Value>): Promise<Value | undefined>;
-  /** Resolves once the value is on disk, and rejects when it cannot be stored. */
-  write<Value>(entry: StorageEntry<Value>, value: Value): Promise<void>;
-  /** Reads, changes and writes the value with no other access in between. Resolves to the result. */
+  /**
+   * Reads, changes and writes the value with no other access in between. Resolves to the result
+   * once it is on disk, and rejects when it cannot be stored.
+   */
   update<Value>(entry: StorageEntry<Value>, changeValue: ValueUpdater<Value>): Promise<Value>;
 }
 
@@ -67,7 +68,6 @@ export function createDurableStorage(
 
   return {
     read: entry => enqueue(() => readValue(entry)),
-    write: (entry, value) => enqueue(() => writeValue(entry, value)),
     update: (entry, changeValue) =>
       enqueue(async () => {
         const value = changeValue(await readValue(entry));

@@ -14,6 +14,7 @@ import {
 import { toApiError } from '~/common/api/ApiError';
 import { REQUEST_TIMEOUT_MS } from '~/common/api/sendHttpRequest';
 import { MINUTE_MS, SECOND_MS } from '~/common/constants/time';
+import { getDeviceTimeZone } from '~/common/format/dates';
 import { callApi, getServices, readCache, writeCache } from '~/common/saga/context';
 import { takeEveryEvent } from '~/common/saga/takeEveryEvent';
 import type { StorageEntry } from '~/common/storage/StorageEntry';
@@ -79,7 +80,7 @@ function* attemptRegistration(): SagaGenerator<boolean> {
       ...(yield* call(pushGateway.getDeviceInfo)),
       token,
       locale: yield* select(selectLanguage),
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      timeZone: getDeviceTimeZone(),
     });
     yield* put(registrationSucceeded(token));
     yield* writeCache(REGISTERED_TOKEN, token);

@@ -31,9 +31,13 @@ export function getAlertChartId({ sensorId, startedAt }: Alert): string {
 }
 
 /** The 2 h around the alert's start. For a recent alert they end now instead of in the future. */
-export function fetchAlertChart(api: ApiClient, chartId: string): Promise<History> {
+export function fetchAlertChart(
+  api: ApiClient,
+  chartId: string,
+  serverNow: number
+): Promise<History> {
   const { sensorId, startedAt }: Pick<Alert, 'sensorId' | 'startedAt'> = JSON.parse(chartId);
   const start = Date.parse(startedAt);
-  const to = Math.min(start + HOUR_MS, Math.max(Date.now(), start + MINUTE_MS));
+  const to = Math.min(start + HOUR_MS, Math.max(serverNow, start + MINUTE_MS));
   return fetchHistory(api, sensorId, { from: to - 2 * HOUR_MS, to }, 'reading');
 }

@@ -14,11 +14,13 @@ function* saveResponse({
 }: ReturnType<typeof responseSubmitted>): SagaGenerator<void> {
   const { haptics } = yield* getServices();
   const { kind, alertId, note } = response;
-  const createdAt = new Date(yield* getServerNow()).toISOString();
+  const queuedAt = yield* getServerNow();
+  const createdAt = new Date(queuedAt).toISOString();
   const noteBody = note === undefined ? undefined : { id: uuid.v4(), note, createdAt };
-  const sensorName = (yield* select(selectAlertCopies))[alertId]?.data.sensor.name;
+  const request = createResponseRequest(kind, alertId, noteBody);
+  const subject = (yield* select(selectAlertCopies))[alertId]?.data.sensor.name ?? null;
   try {
-    yield* call(enqueueRequest, createResponseRequest(kind, alertId, noteBody), sensorName);
+    yield* call(enqueueRequest, { request, queuedAt, subject });
     yield* put(responseSaved(response));
     haptics.playFeedback('success');
   } catch (error) {

@@ -1,11 +1,14 @@
 import { call, put, select, takeEvery, throttle, type SagaGenerator } from 'typed-redux-saga';
 
 import { MINUTE_MS } from '~/common/constants/time';
+import { callApi } from '~/common/saga/context';
 import { watchCachedRequests } from '~/common/saga/watchCachedRequests';
 import { pushReceived } from '~/features/Alarm/alarmSlice';
 import { selectUser } from '~/features/Auth/authSlice';
 import { repeatInForeground } from '~/features/Connectivity/repeatInForeground';
+import type { History } from '~/features/History/History';
 import { requestAccepted, requestRefused } from '~/features/OfflineQueue/offlineQueueSlice';
+import { getServerNow } from '~/features/Sensor/sensorSaga';
 
 import { ALERT_STATUSES } from './Alert';
 import { fetchAlert, fetchAlertChart, fetchAlertPage, getAlertPageId } from './alertApi';
@@ -37,16 +40,20 @@ function* loadLastPage(): SagaGenerator<void> {
   if (id) yield* put(alertPageSlice.requested({ id }));
 }
 
+function* loadAlertChart(chartId: string): SagaGenerator<History> {
+  return yield* callApi(fetchAlertChart, chartId, yield* getServerNow());
+}
+
 /** Keeps the response on screen between leaving the queue and the next fetch. */
 function* applyAcceptedResponse({
-  payload: { request },
+  payload: request,
 }: ReturnType<typeof requestAccepted>): SagaGenerator<void> {
   const alertId = getRespondedAlertId(request);
   if (!alertId) return;
   const user = yield* select(selectUser);
   const copy = (yield* select(selectAlertCopies))[alertId];
   if (user && copy) {
-    const context = { user, at: new Date().toISOString(), isPending: false };
+    const context = { user, at: new Date(yield* getServerNow()).toISOString(), isPending: false };
     yield* put(acceptedResponseApplied(applyResponse(copy.data, request, context)));
   }
   yield* call(refreshAlert, alertId);
@@ -59,11 +66,19 @@ function* refreshAlert(alertId: string | undefined): SagaGenerator<void> {
 }
 
 export function* watchAlerts(): SagaGenerator<void> {
-  yield* watchCachedRequests({ slice: alertPageSlice, fetchData: fetchAlertPage, cacheVersion: 1 });
-  yield* watchCachedRequests({ slice: alertDetailSlice, fetchData: fetchAlert, cacheVersion: 1 });
+  yield* watchCachedRequests({
+    slice: alertPageSlice,
+    fetchData: id => callApi(fetchAlertPage, id),
+    cacheVersion: 1,
+  });
+  yield* watchCachedRequests({
+    slice: alertDetailSlice,
+    fetchData: id => callApi(fetchAlert, id),
+    cacheVersion: 1,
+  });
   yield* watchCachedRequests({
     slice: alertChartSlice,
-    fetchData: fetchAlertChart,
+    fetchData: loadAlertChart,
     cacheVersion: 1,
   });
   yield* takeEvery([nextAlertPageRequested, nextAlertPageRetried], loadLastPage);

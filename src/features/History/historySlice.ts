@@ -2,6 +2,8 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { ApiError } from '~/common/api/ApiError';
 import {
+  createFailedState,
+  createLoadedState,
   INITIAL_REQUEST_STATE,
   type RequestState,
   type TimestampedData,
@@ -37,14 +39,6 @@ const initialState: HistoryState = {
   readings: INITIAL_REQUEST_STATE,
 };
 
-function toLoaded<Data>(loaded: TimestampedData<Data>): RequestState<Data> {
-  return { ...loaded, isLoading: false, error: null };
-}
-
-function toFailed<Data>(request: RequestState<Data>, error: ApiError): RequestState<Data> {
-  return { ...request, isLoading: false, error };
-}
-
 export const historySlice = createSlice({
   name: 'history',
   initialState,
@@ -68,10 +62,10 @@ export const historySlice = createSlice({
       state.detail = { ...state.detail, isLoading: true };
     },
     detailLoaded(state, action: PayloadAction<TimestampedData<SensorDetail>>) {
-      state.detail = toLoaded(action.payload);
+      state.detail = createLoadedState(action.payload);
     },
     detailFailed(state, action: PayloadAction<ApiError>) {
-      state.detail = toFailed(state.detail, action.payload);
+      state.detail = createFailedState(state.detail, action.payload);
     },
     rangeChanged(state, action: PayloadAction<ChartRange>) {
       state.range = action.payload;
@@ -83,20 +77,20 @@ export const historySlice = createSlice({
       histories[range.kind] = { ...histories[range.kind], isLoading: true };
     },
     historyLoaded({ histories, range }, action: PayloadAction<TimestampedData<History>>) {
-      histories[range.kind] = toLoaded(action.payload);
+      histories[range.kind] = createLoadedState(action.payload);
     },
     historyFailed({ histories, range }, action: PayloadAction<ApiError>) {
-      histories[range.kind] = toFailed(histories[range.kind], action.payload);
+      histories[range.kind] = createFailedState(histories[range.kind], action.payload);
     },
     readingsPageRequested(state, action: PayloadAction<number>) {
       state.page = action.payload;
       state.readings = { ...state.readings, isLoading: true };
     },
     readingsLoaded(state, action: PayloadAction<TimestampedData<ReadingsPage>>) {
-      state.readings = toLoaded(action.payload);
+      state.readings = createLoadedState(action.payload);
     },
     readingsFailed(state, action: PayloadAction<ApiError>) {
-      state.readings = toFailed(state.readings, action.payload);
+      state.readings = createFailedState(state.readings, action.payload);
     },
   },
   selectors: {

@@ -1,18 +1,15 @@
 import uuid from 'react-native-uuid';
-import { put, select, takeEvery, takeLatest, takeLeading } from 'typed-redux-saga';
+import { put, select, takeEvery, takeLeading } from 'typed-redux-saga';
 import type { SagaGenerator } from 'typed-redux-saga';
 
 import type { PlainRequest } from '~/common/api/ApiClient';
-import { toApiError } from '~/common/api/ApiError';
 import { SINGLETON_ID } from '~/common/api/createRequestSlice';
-import type { TimestampedData } from '~/common/api/RequestState';
-import { callApi, getServices, readCache, writeCache } from '~/common/saga/context';
-import type { StorageEntry } from '~/common/storage/StorageEntry';
+import { callApi, getServices } from '~/common/saga/context';
+import { watchCachedRequests } from '~/common/saga/watchCachedRequests';
 
 import { requestAccepted } from '../OfflineQueue/offlineQueueSlice';
 import { enqueueRequest } from '../OfflineQueue/queueStorage';
 import { getServerNow } from '../Sensor/sensorSaga';
-import type { Mute } from './Mute';
 import {
   buildCancelRequest,
   buildCreateRequest,
@@ -30,26 +27,6 @@ import {
   serverMutesSlice,
 } from './muteSlice';
 
-const MUTES_CACHE_ENTRY: StorageEntry<TimestampedData<Mute[]>> = { key: 'mutes', version: 1 };
-
-function* storeServerMutes(data: Mute[]): SagaGenerator<void> {
-  const result = { data, updatedAt: Date.now() };
-  yield* put(serverMutesSlice.received({ id: SINGLETON_ID, ...result }));
-  yield* writeCache(MUTES_CACHE_ENTRY, result);
-}
-
-function* loadMutes(): SagaGenerator<void> {
-  if ((yield* select(selectServerMutes)).data === null) {
-    const cached = yield* readCache(MUTES_CACHE_ENTRY);
-    if (cached) yield* put(serverMutesSlice.restored({ id: SINGLETON_ID, ...cached }));
-  }
-  try {
-    yield* storeServerMutes(yield* callApi(fetchMutes));
-  } catch (error) {
-    yield* put(serverMutesSlice.failed({ id: SINGLETON_ID, error: toApiError(error) }));
-  }
-}
-
 /** Keeps the list right between a request leaving the queue and the next response. */
 function* applyAcceptedRequest(request: PlainRequest): SagaGenerator<void> {
   const createdMute = getCreatedMute(request);
@@ -57,15 +34,17 @@ function* applyAcceptedRequest(request: PlainRequest): SagaGenerator<void> {
   if (!changedId) return;
   const { data } = yield* select(selectServerMutes);
   const otherMutes = (data ?? []).filter(({ id }) => id !== changedId);
-  yield* storeServerMutes(createdMute ? [...otherMutes, createdMute] : otherMutes);
+  const mutes = createdMute ? [...otherMutes, createdMute] : otherMutes;
+  yield* put(serverMutesSlice.received({ id: SINGLETON_ID, data: mutes, updatedAt: Date.now() }));
   // This also cancels a running request, whose response could predate the change.
   yield* put(serverMutesSlice.requested({ id: SINGLETON_ID }));
 }
 
 function* saveRequests(requests: PlainRequest[]): SagaGenerator<void> {
   const { haptics } = yield* getServices();
+  const queuedAt = yield* getServerNow();
   try {
-    for (const request of requests) yield* enqueueRequest(request);
+    for (const request of requests) yield* enqueueRequest({ request, queuedAt, subject: null });
     yield* put(muteFormClosed());
   } catch (error) {
     console.warn('Queueing a mute request failed', error);
@@ -83,8 +62,12 @@ function* createMute({ payload }: ReturnType<typeof muteRequested>): SagaGenerat
 }
 
 export function* watchMutes(): SagaGenerator<void> {
-  yield* takeLatest(serverMutesSlice.requested, loadMutes);
-  yield* takeEvery(requestAccepted, ({ payload }) => applyAcceptedRequest(payload.request));
+  yield* watchCachedRequests({
+    slice: serverMutesSlice,
+    fetchData: () => callApi(fetchMutes),
+    cacheVersion: 1,
+  });
+  yield* takeEvery(requestAccepted, ({ payload }) => applyAcceptedRequest(payload));
   yield* takeLeading(muteRequested, createMute);
   yield* takeEvery(muteCancelRequested, ({ payload: ids }) =>
     saveRequests(ids.map(buildCancelRequest))

@@ -4,7 +4,7 @@ import type { PlainRequest } from '~/common/api/ApiClient';
 export interface QueuedRequest {
   id: string;
   request: PlainRequest;
-  /** In epoch milliseconds. */
+  /** In epoch milliseconds, on the server's clock. */
   queuedAt: number;
   /** The name of what the action concerns, shown if the server refuses it. */
   subject: string | null;

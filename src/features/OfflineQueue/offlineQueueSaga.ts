@@ -20,7 +20,7 @@ import { removeRequest, restoreQueue, setRefusalCode } from './queueStorage';
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** Any other failure can pass, such as an expired login or a proxy's error page. */
+/** Any other failure is treated as temporary, such as an expired login or a proxy's error page. */
 const PERMANENT_REFUSAL_CODES: string[] = [
   'invalid_request',
   'forbidden',
@@ -31,9 +31,8 @@ const PERMANENT_REFUSAL_CODES: string[] = [
 
 /** Returns false when the request has to be sent again. */
 function* sendRequest({ id, request }: QueuedRequest): SagaGenerator<boolean> {
-  let response: unknown;
   try {
-    response = yield* callApi(api => api.send(request));
+    yield* callApi(api => api.send(request));
   } catch (error) {
     const { code } = toApiError(error);
     if (PERMANENT_REFUSAL_CODES.includes(code)) {
@@ -44,7 +43,7 @@ function* sendRequest({ id, request }: QueuedRequest): SagaGenerator<boolean> {
     // duplicate_id means that the server stored an earlier attempt whose reply was lost.
     if (code !== 'duplicate_id') return false;
   }
-  yield* put(requestAccepted({ request, response }));
+  yield* put(requestAccepted(request));
   yield* call(removeRequest, id);
   return true;
 }

@@ -32,10 +32,8 @@ export const offlineQueueSlice = createSlice({
   },
 });
 
-/** Precedes the request's removal from the queue. `response` is undefined for a repeated id. */
-export const requestAccepted = createAction<{ request: PlainRequest; response: unknown }>(
-  'offlineQueue/requestAccepted'
-);
+/** Precedes the request's removal from the queue.  */
+export const requestAccepted = createAction<PlainRequest>('offlineQueue/requestAccepted');
 export const requestRefused = createAction<PlainRequest>('offlineQueue/requestRefused');
 
 /** The payload of both is the id of a refused request. */

@@ -1,7 +1,6 @@
 import uuid from 'react-native-uuid';
 import { put, type SagaGenerator } from 'typed-redux-saga';
 
-import type { PlainRequest } from '~/common/api/ApiClient';
 import { readDurable, updateDurable } from '~/common/saga/context';
 import type { StorageEntry } from '~/common/storage/StorageEntry';
 
@@ -24,10 +23,9 @@ export function* restoreQueue(): SagaGenerator<void> {
 
 /** Returns once the request is on disk. Throws when it cannot be stored or the queue is full. */
 export function* enqueueRequest(
-  request: PlainRequest,
-  subject: string | null = null
+  action: Pick<QueuedRequest, 'request' | 'queuedAt' | 'subject'>
 ): SagaGenerator<void> {
-  const item = { id: uuid.v4(), request, queuedAt: Date.now(), subject, refusalCode: null };
+  const item = { ...action, id: uuid.v4(), refusalCode: null };
   yield* updateQueue(items => {
     if (items.length >= MAX_QUEUE_LENGTH) {
       throw new Error(`The offline queue is at its limit of ${MAX_QUEUE_LENGTH} requests`);

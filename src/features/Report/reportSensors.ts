@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { SagaGenerator } from 'typed-redux-saga';
 
 import { createRequestSlice, SINGLETON_ID } from '~/common/api/createRequestSlice';
+import { callApi } from '~/common/saga/context';
 import { watchCachedRequests } from '~/common/saga/watchCachedRequests';
 
 import type { SensorDetail } from '../Sensor/Sensor';
@@ -35,7 +36,7 @@ export const selectReportSensors = createSelector(
 export function watchRetiredSensors(): SagaGenerator<void> {
   return watchCachedRequests({
     slice: retiredSensorsSlice,
-    fetchData: fetchRetiredSensors,
+    fetchData: () => callApi(fetchRetiredSensors),
     cacheVersion: 1,
   });
 }

@@ -23,6 +23,7 @@ export const CLOCK_TICK_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Pushes can arrive by the hundred, and one refresh covers them all. */
 const PUSH_DEBOUNCE_MS = 500;
+const SLOW_REFRESH_MS = 3 * SECOND_MS;
 
 /** Dispatches `refreshAction` now, on a timer and after a push. Blocks until it is cancelled. */
 export function* refreshWhileVisible(refreshAction: Action): SagaGenerator<void> {
@@ -41,10 +42,17 @@ function* tickClock(): SagaGenerator<never> {
   }
 }
 
+/** While the server is slow, old data must not keep a normal state until the request times out. */
+function* evaluateIfRefreshIsSlow(): SagaGenerator<void> {
+  yield* delay(SLOW_REFRESH_MS);
+  if ((yield* select(selectFleetRequest)).isLoading) yield* put(clockTicked(Date.now()));
+}
+
 export function* watchDashboard(): SagaGenerator<void> {
   yield* takeLatest(dashboardVisibilityChanged, function* ({ payload: isVisible }) {
     if (!isVisible) return;
     yield* fork(tickClock);
+    yield* takeLatest(fleetRequested, evaluateIfRefreshIsSlow);
     yield* call(refreshWhileVisible, fleetRequested());
   });
 }

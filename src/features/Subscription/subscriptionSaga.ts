@@ -1,5 +1,6 @@
 import type { SagaGenerator } from 'typed-redux-saga';
 
+import { callApi } from '~/common/saga/context';
 import { watchCachedRequests } from '~/common/saga/watchCachedRequests';
 
 import { fetchSubscriptionDetail, fetchSubscriptions } from './subscriptionApi';
@@ -8,12 +9,12 @@ import { subscriptionDetailSlice, subscriptionListSlice } from './subscriptionSl
 export function* watchSubscriptions(): SagaGenerator<void> {
   yield* watchCachedRequests({
     slice: subscriptionListSlice,
-    fetchData: fetchSubscriptions,
+    fetchData: () => callApi(fetchSubscriptions),
     cacheVersion: 1,
   });
   yield* watchCachedRequests({
     slice: subscriptionDetailSlice,
-    fetchData: fetchSubscriptionDetail,
+    fetchData: id => callApi(fetchSubscriptionDetail, id),
     cacheVersion: 1,
   });
 }

@@ -8,7 +8,7 @@ import {
   sensorOpened,
   sensorRefreshRequested,
 } from '~/features/History/historySlice';
-import type { LocatedSensor, SensorDetail } from '~/features/Sensor/Sensor';
+import { type LocatedSensor, type SensorDetail, type SensorStatus } from '~/features/Sensor/Sensor';
 import { selectFleetRequest, selectLocatedSensor } from '~/features/Sensor/sensorSlice';
 
 import { useAppDispatch } from './useAppDispatch';
@@ -18,6 +18,11 @@ import { useManualRefresh, type ScreenRequest } from './useManualRefresh';
 export interface SensorView extends LocatedSensor {
   /** Null while only the Dashboard's copy of the sensor is known. */
   detail: SensorDetail | null;
+}
+
+/** Compares the sensor's own times, because the phone's clock can be set back between requests. */
+function hasNewerReading(sensor: SensorStatus, otherCopy: SensorStatus): boolean {
+  return (sensor.lastReadingAt ?? '') > (otherCopy.lastReadingAt ?? '');
 }
 
 /** Keeps a sensor current while its screen is visible, starting from the Dashboard's copy. */
@@ -37,7 +42,7 @@ export function useSensorDetail(sensorId: string): ScreenRequest<SensorView> {
   function getNewestView(): { data: SensorView | null; updatedAt: number | null } {
     const { data: detail, error, updatedAt } = request;
     if (error && isUnavailableError(error)) return { data: null, updatedAt: null };
-    if (located && (fleetUpdatedAt ?? 0) > (updatedAt ?? 0)) {
+    if (located && (!detail || hasNewerReading(located.sensor, detail))) {
       return { data: { ...located, detail }, updatedAt: fleetUpdatedAt };
     }
     if (!detail) return { data: null, updatedAt: null };
