@@ -36,7 +36,7 @@ function setOnline(isOnline: boolean): Promise<void> {
   return act(async () => services.networkStatus.setValue(isOnline));
 }
 
-function listSentMutes(): Mute[] {
+function listSentMutes(): Partial<Mute>[] {
   return services.apiMock.getRequests('post', '/mutes').map(({ body }) => body);
 }
 

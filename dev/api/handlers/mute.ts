@@ -7,8 +7,9 @@ export function mockMuteRoutes(apiMock: ApiMock, initialMutes: Mute[] = []): voi
   let mutes = initialMutes;
   apiMock.on('get', '/mutes', () => ({ items: mutes }));
   apiMock.on('post', '/mutes', ({ body }) => {
-    mutes = [...mutes, body];
-    return body;
+    const mute = { id: `mute-${mutes.length + 1}`, ...body };
+    mutes = [...mutes, mute];
+    return mute;
   });
   apiMock.on('delete', '/mutes/{id}', ({ path }) => {
     mutes = mutes.filter(({ id }) => id !== path.id);
