@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,7 +6,12 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { Site } from '../../src/modules/organisation/site.entity.js';
 import { Sensor } from '../../src/modules/sensor/sensor.entity.js';
 import { getAdminError, getAdminResult, runAdmin } from '../support/adminCli.js';
-import { createOrganisation, createSensor, type Organisation } from '../support/factories.js';
+import {
+  generateImei,
+  createOrganisation,
+  createSensor,
+  type Organisation,
+} from '../support/factories.js';
 import { postReadings } from '../support/postReadings.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -24,7 +29,7 @@ function createRow(overrides: object = {}) {
     room: 'Fridge',
     room_type: 'pharmacy',
     name: 'Shelf',
-    imei: `35${randomInt(1e12, 1e13)}`,
+    imei: generateImei(),
     model: 'FL-200',
     temp_min: 2,
     temp_max: 8,

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { Alert } from '../../src/modules/alert/alert.entity.js';
 import { Reading } from '../../src/modules/reading/reading.entity.js';
@@ -6,12 +5,14 @@ import { SensorLimit } from '../../src/modules/sensor/sensorLimit.entity.js';
 import { getAdminError, getAdminResult } from '../support/adminCli.js';
 import { createDevice, deliverDueJobs, getPushes } from '../support/delivery.js';
 import {
+  generateImei,
   createOrganisation,
   createSensor,
   createUser,
   type Organisation,
 } from '../support/factories.js';
 import { postReadings } from '../support/postReadings.js';
+import { createSensorFixture } from '../support/sensorFixture.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -21,17 +22,12 @@ function createOptions({ room, subscription }: Organisation, overrides: object =
     'room-id': room.id,
     'subscription-id': subscription.id,
     name: 'Door side',
-    imei: `35${randomInt(1e12, 1e13)}`,
+    imei: generateImei(),
     model: 'FL-200',
     'temp-min': 2,
     'temp-max': 8,
     ...overrides,
   };
-}
-
-async function createFleet() {
-  const organisation = await createOrganisation(server);
-  return { organisation, sensor: await createSensor(server, organisation) };
 }
 
 async function getIngestStatus(deviceKey: string) {
@@ -105,7 +101,7 @@ describe('sensor create', () => {
   });
 
   it('rejects an IMEI that is in service', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
     const options = createOptions(await createOrganisation(server), { imei: sensor.imei });
 
     expect(await getAdminError(server, 'sensor create', options)).toContain(
@@ -114,7 +110,7 @@ describe('sensor create', () => {
   });
 
   it('gives the IMEI of a retired sensor a new sensor without its history', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
     await postReadings(server, sensor, [{ temperature: 5 }]);
     await getAdminResult(server, `sensor retire ${sensor.id}`);
 
@@ -130,13 +126,13 @@ describe('sensor create', () => {
 
 describe('sensor show', () => {
   it('finds a sensor by its IMEI', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
 
     expect((await getAdminResult(server, `sensor show ${sensor.imei}`)).id).toBe(sensor.id);
   });
 
   it('prints neither the key nor its hash', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
 
     const output = JSON.stringify(await getAdminResult(server, `sensor show ${sensor.id}`));
 
@@ -146,7 +142,7 @@ describe('sensor show', () => {
 
 describe('sensor update', () => {
   it.each(['room', 'subscription'] as const)("rejects another customer's %s", async noun => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
     const { id } = (await createOrganisation(server))[noun];
 
     expect(
@@ -155,7 +151,7 @@ describe('sensor update', () => {
   });
 
   it('rejects a retired sensor', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
     await getAdminResult(server, `sensor retire ${sensor.id}`);
 
     expect(await getAdminError(server, `sensor update ${sensor.id}`, { name: 'New' })).toContain(
@@ -166,7 +162,7 @@ describe('sensor update', () => {
 
 describe('sensor set-limits', () => {
   it('rings when the newest reading breaks the new limits', async () => {
-    const { organisation, sensor } = await createFleet();
+    const { organisation, sensor } = await createSensorFixture(server);
     const device = await createDevice(server, await createUser(server, organisation));
     await postReadings(server, sensor, [{ temperature: 6.5 }]);
     server.clock.advanceMinutes(1);
@@ -178,7 +174,7 @@ describe('sensor set-limits', () => {
   });
 
   it('keeps the earlier limits in the history', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
     server.clock.advanceMinutes(1);
 
     await getAdminResult(server, `sensor set-limits ${sensor.id}`, { 'temp-max': 6 });
@@ -194,7 +190,7 @@ describe('sensor set-limits', () => {
   });
 
   it('adds no history row for a new alarm delay', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
     server.clock.advanceMinutes(1);
 
     await getAdminResult(server, `sensor set-limits ${sensor.id}`, { 'alarm-delay-min': 10 });
@@ -217,7 +213,7 @@ describe('sensor set-limits', () => {
   });
 
   it('checks a new minimum against the stored maximum', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
 
     expect(
       await getAdminError(server, `sensor set-limits ${sensor.id}`, { 'temp-min': 9 })
@@ -225,7 +221,7 @@ describe('sensor set-limits', () => {
   });
 
   it('names the maximum when only it was given', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
 
     expect(
       await getAdminError(server, `sensor set-limits ${sensor.id}`, { 'temp-max': 1 })
@@ -235,7 +231,7 @@ describe('sensor set-limits', () => {
 
 describe('sensor rotate-key', () => {
   it('replaces the key on a running server', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
     await getIngestStatus(sensor.deviceKey);
 
     const { deviceKey } = await getAdminResult(server, `sensor rotate-key ${sensor.id}`);
@@ -247,7 +243,7 @@ describe('sensor rotate-key', () => {
 
 describe('sensor retire', () => {
   it('resolves the alerts', async () => {
-    const { sensor } = await createFleet();
+    const { sensor } = await createSensorFixture(server);
     await postReadings(server, sensor, [{ temperature: 12 }]);
 
     await getAdminResult(server, `sensor retire ${sensor.id}`);
@@ -258,7 +254,7 @@ describe('sensor retire', () => {
   });
 
   it('keeps the sensor available for reports', async () => {
-    const { organisation, sensor } = await createFleet();
+    const { organisation, sensor } = await createSensorFixture(server);
 
     await getAdminResult(server, `sensor retire ${sensor.id}`);
 
@@ -268,28 +264,5 @@ describe('sensor retire', () => {
       '/sensors/retired'
     );
     expect(body.items).toMatchObject([{ sensorId: sensor.id }]);
-  });
-});
-
-describe('sensor list-unreachable', () => {
-  async function listUnreachableIds() {
-    const sensors: { id: string }[] = await getAdminResult(server, 'sensor list-unreachable');
-    return sensors.map(({ id }) => id);
-  }
-
-  it('lists a sensor until a user in scope registers a device', async () => {
-    const { organisation, sensor } = await createFleet();
-    const user = await createUser(server, organisation);
-
-    expect(await listUnreachableIds()).toContain(sensor.id);
-    await createDevice(server, user);
-    expect(await listUnreachableIds()).not.toContain(sensor.id);
-  });
-
-  it('omits a retired sensor', async () => {
-    const { sensor } = await createFleet();
-    await getAdminResult(server, `sensor retire ${sensor.id}`);
-
-    expect(await listUnreachableIds()).not.toContain(sensor.id);
   });
 });

@@ -4,6 +4,7 @@ import { recordIdSchema } from '../../modules/admin/field.schemas.js';
 import { rejectInput } from '../../modules/admin/inputError.js';
 import { getRecord } from '../../modules/admin/records.js';
 import { CUSTOMER, ROOM } from '../../modules/organisation/organisationAdmin.service.js';
+import { RejectedReading } from '../../modules/reading/rejectedReading.entity.js';
 import type { InsertedSensor } from '../../modules/sensor/insertSensor.js';
 import { listUnreachableSensors } from '../../modules/sensor/listUnreachableSensors.js';
 import { Sensor } from '../../modules/sensor/sensor.entity.js';
@@ -29,6 +30,8 @@ import {
   type Subject,
 } from '../recordCommands.js';
 import { importCommand } from './importCommand.js';
+
+const MAX_REJECTED_READING_COUNT = 100;
 
 const subject: Subject<Sensor> = {
   type: SENSOR,
@@ -73,6 +76,17 @@ export const sensorCommands: CommandGroup = {
       example: '',
       schema: z.object({}),
       run: ({ manager, now }) => listUnreachableSensors(manager, now),
+    }),
+    defineRecordCommand(subject, {
+      verb: 'list-rejected',
+      summary: `List a sensor's newest ${MAX_REJECTED_READING_COUNT} rejected readings, with their reasons`,
+      run: ({ manager }, sensor) =>
+        manager.find(RejectedReading, {
+          select: { receivedAt: true, reason: true, payload: true },
+          where: { sensorId: sensor.id },
+          order: { receivedAt: 'DESC' },
+          take: MAX_REJECTED_READING_COUNT,
+        }),
     }),
     defineShowCommand(subject),
     defineRecordCommand(subject, {
