@@ -1,17 +1,17 @@
 import { join } from 'node:path';
 import supertest from 'supertest';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { getLinkPath, PASSWORD, postNewPassword, postSignIn } from './support/accounts.js';
 import { createInstallation, runProgram } from './support/productionInstallation.js';
 
 const TIMEOUT_MS = 300_000;
 const EMAIL = 'manager@example.com';
 
-beforeAll(() => runProgram('npm', ['run', 'build', '--', '--noCheck']), TIMEOUT_MS);
+const cleanups: (() => Promise<void>)[] = [];
 
 /** The steps of docs/deployment.md and docs/administration.md, up to a reading of 12 °C. */
 async function onboardCustomer() {
-  const installation = await createInstallation();
+  const installation = await createInstallation(cleanUp => cleanups.unshift(cleanUp));
   const { runAdmin } = installation;
   await installation.migrate();
   const server = await installation.startServer();
@@ -51,9 +51,20 @@ function runServerToExit(env: NodeJS.ProcessEnv) {
   return runProgram(process.execPath, ['dist/main.js'], { env, timeout: TIMEOUT_MS / 2 });
 }
 
+let onboarded: Awaited<ReturnType<typeof onboardCustomer>>;
+
+beforeAll(async () => {
+  await runProgram('npm', ['run', 'build', '--', '--noCheck']);
+  onboarded = await onboardCustomer();
+}, 2 * TIMEOUT_MS);
+
+afterAll(async () => {
+  for (const cleanUp of cleanups) await cleanUp();
+});
+
 describe('the production build', { timeout: TIMEOUT_MS }, () => {
   it('takes an import, an invitation, a sign-in and a reading that raises an alert', async () => {
-    const { server, sensor } = await onboardCustomer();
+    const { server, sensor } = onboarded;
 
     expect(await fetchItems(server, '/alerts')).toMatchObject([
       { sensorId: sensor.id, severity: 'critical', value: 12 },
@@ -61,7 +72,7 @@ describe('the production build', { timeout: TIMEOUT_MS }, () => {
   });
 
   it('serves the same data from a dump restored into another database', async () => {
-    const { installation, server, sensor } = await onboardCustomer();
+    const { installation, server, sensor } = onboarded;
     const paths = [
       '/sensors/status',
       '/alerts',

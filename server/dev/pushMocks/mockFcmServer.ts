@@ -6,17 +6,17 @@ import { MockProvider, writeReply, type ProviderReply } from './mockProvider.js'
 
 const ACCESS_TOKEN = 'mock-access-token';
 const CLIENT_EMAIL = 'sender@example.com';
+const SIGNING_KEYS = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 /** Serves Google's OAuth token endpoint and FCM's messages:send. It verifies the credentials. */
 export class MockFcmServer extends MockProvider {
   tokenRequestCount = 0;
-  private readonly keys = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
   /** The content of FCM_SERVICE_ACCOUNT_FILE. */
   readonly serviceAccount = {
     project_id: 'frostline-test',
     client_email: CLIENT_EMAIL,
-    private_key: this.keys.privateKey.export({ type: 'pkcs8', format: 'pem' }).toString(),
+    private_key: SIGNING_KEYS.privateKey.export({ type: 'pkcs8', format: 'pem' }).toString(),
   };
 
   protected readonly server = createServer((request, response) => {
@@ -36,7 +36,7 @@ export class MockFcmServer extends MockProvider {
 
   private async issueAccessToken(form: URLSearchParams): Promise<ProviderReply> {
     this.tokenRequestCount++;
-    const assertion = await jwtVerify(form.get('assertion') ?? '', this.keys.publicKey, {
+    const assertion = await jwtVerify(form.get('assertion') ?? '', SIGNING_KEYS.publicKey, {
       issuer: CLIENT_EMAIL,
     }).catch(() => undefined);
     return assertion?.payload.scope === 'https://www.googleapis.com/auth/firebase.messaging'

@@ -1,9 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { contracts } from '../../src/contracts.js';
 import type { RouteContract } from '../../src/http/contract.js';
-import { hashPassword } from '../../src/modules/auth/password.js';
 import type { User } from '../../src/modules/user/user.entity.js';
-import { PASSWORD } from '../support/accounts.js';
+import { PASSWORD_HASH } from '../support/accounts.js';
 import { checkOffline } from '../support/checkOffline.js';
 import { createUser } from '../support/factories.js';
 import { useTestServer } from '../support/testServer.js';
@@ -70,10 +69,9 @@ describe.each(CALLERS)('$title', ({ getValues, hiddenTargetNames }) => {
 
   beforeAll(async () => {
     targets = await createTargets(server);
-    const passwordHash = await hashPassword(PASSWORD);
     user = await createUser(server, targets.ownRoom, {
       ...getValues(targets.ownRoom),
-      passwordHash,
+      passwordHash: PASSWORD_HASH,
     });
     await checkOffline(server);
   });

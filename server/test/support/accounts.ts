@@ -7,11 +7,14 @@ import type { TestServer } from './testServer.js';
 type Server = Pick<TestServer, 'url'>;
 
 export const PASSWORD = 'correct horse battery';
+export const PASSWORD_HASH = await hashPassword(PASSWORD);
 
 /** A manager of a new organisation, whose password is PASSWORD. */
 export async function createAccount(server: TestServer, values: Partial<User> = {}) {
-  const passwordHash = await hashPassword(PASSWORD);
-  return createUser(server, await createOrganisation(server), { passwordHash, ...values });
+  return createUser(server, await createOrganisation(server), {
+    passwordHash: PASSWORD_HASH,
+    ...values,
+  });
 }
 
 export function postSignIn(server: Server, email: string, password = PASSWORD) {

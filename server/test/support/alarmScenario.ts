@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { onTestFinished } from 'vitest';
 import { MINUTE_MS } from '../../src/clock.js';
 import type { ServerServices } from '../../src/context.js';
 import { Alert } from '../../src/modules/alert/alert.entity.js';
 import { DeliveryAttempt } from '../../src/modules/delivery/deliveryAttempt.entity.js';
-import type { Device } from '../../src/modules/device/device.entity.js';
+import { Device } from '../../src/modules/device/device.entity.js';
 import type { MuteKind } from '../../src/modules/mute/mute.schemas.js';
 import type { NewSensor } from '../../src/modules/sensor/insertSensor.js';
 import { createDevice, deliverDueJobs, getPushes } from './delivery.js';
-import { createOrganisation, createSensor, createUser } from './factories.js';
 import { postReadings } from './postReadings.js';
+import { createSensorFixture } from './sensorFixture.js';
 import type { TestServer } from './testServer.js';
 
 interface ScenarioOptions {
@@ -20,12 +21,12 @@ interface ScenarioOptions {
 
 /** A new customer with a sensor of 2 to 8 °C and a manager who has one phone. */
 export async function createAlarmScenario(server: TestServer, options: ScenarioOptions = {}) {
-  const organisation = await createOrganisation(server);
-  const sensor = await createSensor(server, organisation, options.sensor);
-  const user = await createUser(server, organisation);
+  const { organisation, sensor, user, getBody } = await createSensorFixture(server, options.sensor);
   const device = await createDevice(server, user, options.device);
+  // Otherwise the ongoing alerts of this test would send reminders during each later one.
+  onTestFinished(async () => void (await server.manager.deleteAll(Device)));
 
-  const deliver = () => deliverDueJobs({ context: { ...server.context, ...options.services } });
+  const deliverJobs = () => deliverDueJobs({ context: { ...server.context, ...options.services } });
 
   const findAlerts = () =>
     server.manager.find(Alert, { where: { sensorId: sensor.id }, order: { startedAt: 'ASC' } });
@@ -42,7 +43,7 @@ export async function createAlarmScenario(server: TestServer, options: ScenarioO
   /** Advances the clock, and delivers what is then due. */
   async function advanceMinutes(minutes: number) {
     server.clock.advanceMinutes(minutes);
-    await deliver();
+    await deliverJobs();
   }
 
   return {
@@ -50,7 +51,7 @@ export async function createAlarmScenario(server: TestServer, options: ScenarioO
     sensor,
     user,
     device,
-    deliver,
+    deliverJobs,
     findAlerts,
     raiseAlert,
     advanceMinutes,
@@ -62,21 +63,20 @@ export async function createAlarmScenario(server: TestServer, options: ScenarioO
 
     async soundAlarm(temperature = 9) {
       const alert = await raiseAlert(temperature);
-      await deliver();
+      await deliverJobs();
       return alert;
     },
 
     async postReadingAfter(minutes: number, temperature: number) {
       server.clock.advanceMinutes(minutes);
       await postReadings(server, sensor, [{ temperature }]);
-      await deliver();
+      await deliverJobs();
     },
 
-    respond: (alert: { id: string }, action: string, body?: object) =>
+    postResponse: (alert: { id: string }, action: string, body?: object) =>
       server.sendAs(user, 'post', `/alerts/${alert.id}/${action}`, body),
 
-    fetchAlert: async (alert: { id: string }) =>
-      (await server.sendAs(user, 'get', `/alerts/${alert.id}`)).body,
+    fetchAlert: (alert: { id: string }) => getBody(`/alerts/${alert.id}`),
 
     createMute: (kind: MuteKind, until: string, from: Date | string = server.clock.now()) =>
       server.sendAs(user, 'post', '/mutes', { id: randomUUID(), kind, from, until }),

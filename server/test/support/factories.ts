@@ -40,6 +40,10 @@ export async function createOrganisation(database: Database, name = `Customer ${
 
 export type Organisation = Awaited<ReturnType<typeof createOrganisation>>;
 
+export function generateImei() {
+  return `35${randomInt(1e12, 1e13)}`;
+}
+
 /** A sensor with limits of 2 to 8 °C, with its `deviceKey`. */
 export async function createSensor(
   { manager, clock }: Database,
@@ -53,7 +57,7 @@ export async function createSensor(
       roomId: room.id,
       subscriptionId: subscription.id,
       name: 'Door side',
-      imei: `35${randomInt(1e12, 1e13)}`,
+      imei: generateImei(),
       model: 'FL-200',
       tempMin: 2,
       tempMax: 8,

@@ -42,7 +42,7 @@ export async function createMonitoredSensor(server: TestServer, values: Partial<
       return server.manager.find(RejectedReading, { where: { sensorId }, order: { id: 'ASC' } });
     },
     async deliverAlarms() {
-      await scenario.deliver();
+      await scenario.deliverJobs();
       return scenario.getPushes().filter(push => push.isAlarm);
     },
   };

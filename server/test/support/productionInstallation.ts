@@ -21,13 +21,15 @@ async function stopProcess(child: ChildProcess, signal: NodeJS.Signals) {
   return child.exitCode;
 }
 
-/** Runs dist/main.js until the test ends. */
-async function startProductionServer(env: NodeJS.ProcessEnv) {
+/** Registers a function that releases a resource. */
+type AddCleanup = (cleanUp: () => Promise<void>) => void;
+
+async function startProductionServer(env: NodeJS.ProcessEnv, addCleanup: AddCleanup) {
   const child = spawn(process.execPath, ['dist/main.js'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  onTestFinished(async () => void (await stopProcess(child, 'SIGKILL')));
+  addCleanup(async () => void (await stopProcess(child, 'SIGKILL')));
   const logLines: string[] = [];
   const port = await new Promise<number>((resolve, reject) => {
     child.on('exit', exitCode => reject(new Error(`The server exited with ${exitCode}.`)));
@@ -41,17 +43,17 @@ async function startProductionServer(env: NodeJS.ProcessEnv) {
 }
 
 /**
- * An empty database, a local SMTP server and a generated APNs key, all removed when the test ends.
+ * An empty database, a local SMTP server and a generated APNs key, by default for one test.
  * Register no device on it: a push would go to Apple.
  */
-export async function createInstallation() {
+export async function createInstallation(addCleanup: AddCleanup = onTestFinished) {
   const databaseUrl = createTemporaryDatabaseUrl('production');
   await ensureDatabase(databaseUrl);
-  onTestFinished(() => dropDatabase(databaseUrl));
+  addCleanup(() => dropDatabase(databaseUrl));
   const directory = await mkdtemp(join(tmpdir(), 'frostline-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
+  addCleanup(() => rm(directory, { recursive: true }));
   const smtpServer = await startSmtpServer();
-  onTestFinished(smtpServer.stop);
+  addCleanup(smtpServer.stop);
 
   const keyFile = join(directory, 'apns.p8');
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -83,7 +85,7 @@ export async function createInstallation() {
     settingsWithoutPush,
     mails: smtpServer.messages,
     migrate: () => runProgram('npm', ['run', 'migrate'], { env: baseEnvironment }),
-    startServer: () => startProductionServer(settings),
+    startServer: () => startProductionServer(settings, addCleanup),
     /** Only an invitation gets more settings than DATABASE_URL. */
     async runAdmin(command: string) {
       const env = command.startsWith('user invite') ? settings : baseEnvironment;

@@ -5,6 +5,14 @@ export function parseTime(time: string): number {
   return Date.parse(`2027-01-10T${time}:00Z`);
 }
 
+export function parseDate(time: string): Date {
+  return new Date(parseTime(time));
+}
+
+export function formatIsoTime(time: string): string {
+  return parseDate(time).toISOString();
+}
+
 export function formatTime(time: number | Date | null): string | null {
   return time === null ? null : new Date(time).toISOString().slice(11, 16);
 }
@@ -14,7 +22,7 @@ type Values = number | Record<string, unknown>;
 
 export function createReading(time: string, values: Values) {
   const fields = typeof values === 'number' ? { temperature: values } : values;
-  return { at: new Date(parseTime(time)), temperature: 5, ...fields };
+  return { at: parseDate(time), temperature: 5, ...fields };
 }
 
 /** Readings from `from` to `to`, both included. */

@@ -14,10 +14,10 @@ async function startAlarm() {
   return {
     ...scenario,
     alert,
-    acknowledge: () => scenario.respond(alert, 'acknowledge'),
-    resolve: () => scenario.respond(alert, 'resolve'),
+    acknowledgeAlert: () => scenario.postResponse(alert, 'acknowledge'),
+    resolveAlert: () => scenario.postResponse(alert, 'resolve'),
     addNote: (values: object = {}) =>
-      scenario.respond(alert, 'actions', { id: randomUUID(), note: 'Door shut.', ...values }),
+      scenario.postResponse(alert, 'actions', { id: randomUUID(), note: 'Door shut.', ...values }),
     fetchNotes: async () => (await scenario.fetchAlert(alert)).actions,
     findCriticalAlerts: async () =>
       (await scenario.findAlerts()).filter(({ severity }) => severity === 'critical'),
@@ -26,9 +26,9 @@ async function startAlarm() {
 
 describe('acknowledging', () => {
   it('records the user and the time', async () => {
-    const { acknowledge, user } = await startAlarm();
+    const { acknowledgeAlert, user } = await startAlarm();
     server.clock.advanceMinutes(3);
-    expect((await acknowledge()).body).toMatchObject({
+    expect((await acknowledgeAlert()).body).toMatchObject({
       status: 'acknowledged',
       acknowledgedBy: user.id,
       acknowledgedAt: '2027-01-10T12:03:00.000Z',
@@ -36,25 +36,26 @@ describe('acknowledging', () => {
   });
 
   it('keeps the first user when a second one acknowledges', async () => {
-    const { acknowledge, alert, organisation, user } = await startAlarm();
-    await acknowledge();
+    const { acknowledgeAlert, alert, organisation, user } = await startAlarm();
+    await acknowledgeAlert();
     const colleague = await createUser(server, organisation);
     const response = await server.sendAs(colleague, 'post', `/alerts/${alert.id}/acknowledge`);
     expect(response).toMatchObject({ status: 200, body: { acknowledgedBy: user.id } });
   });
 
   it('leaves a resolved alert resolved', async () => {
-    const { acknowledge, postReadingAfter, user } = await startAlarm();
+    const { acknowledgeAlert, postReadingAfter, user } = await startAlarm();
     for (const minutes of [1, 10]) await postReadingAfter(minutes, 5);
-    expect((await acknowledge()).body).toMatchObject({
+    expect((await acknowledgeAlert()).body).toMatchObject({
       status: 'resolved',
       acknowledgedBy: user.id,
     });
   });
 
   it('does not silence the next excursion: 9 °C, acknowledged; 7.5 °C for an hour; 12 °C', async () => {
-    const { acknowledge, findCriticalAlerts, getPushes, postReadingAfter } = await startAlarm();
-    await acknowledge();
+    const { acknowledgeAlert, findCriticalAlerts, getPushes, postReadingAfter } =
+      await startAlarm();
+    await acknowledgeAlert();
     for (let step = 0; step < 7; step++) await postReadingAfter(10, 7.5);
     await postReadingAfter(10, 12);
     const alarms = getPushes().filter(push => push.isAlarm);
@@ -66,10 +67,10 @@ describe('acknowledging', () => {
 
 describe('resolving', () => {
   it('ends the alert at the newest reading, and records the user and the time', async () => {
-    const { postReadingAfter, resolve, user } = await startAlarm();
+    const { postReadingAfter, resolveAlert, user } = await startAlarm();
     await postReadingAfter(2, 5);
     server.clock.advanceMinutes(1);
-    expect((await resolve()).body).toMatchObject({
+    expect((await resolveAlert()).body).toMatchObject({
       status: 'resolved',
       resolvedBy: user.id,
       resolvedAt: '2027-01-10T12:03:00.000Z',
@@ -83,20 +84,20 @@ describe('resolving', () => {
     ['caution', 7.5, 0],
     ['offline', 5, 31],
   ])('answers 409 while the state is %s', async (state, temperature, ageMinutes) => {
-    const { postReadingAfter, resolve } = await startAlarm();
+    const { postReadingAfter, resolveAlert } = await startAlarm();
     await postReadingAfter(1, temperature);
     server.clock.advanceMinutes(ageMinutes);
-    expect(await resolve()).toMatchObject({
+    expect(await resolveAlert()).toMatchObject({
       status: 409,
       body: { code: 'sensor_not_normal', detail: expect.stringContaining(`is ${state}`) },
     });
   });
 
   it('keeps the end of an alert that has already ended', async () => {
-    const { postReadingAfter, resolve } = await startAlarm();
+    const { postReadingAfter, resolveAlert } = await startAlarm();
     for (const minutes of [1, 10]) await postReadingAfter(minutes, 7.5);
     await postReadingAfter(1, 5);
-    expect((await resolve()).body).toMatchObject({
+    expect((await resolveAlert()).body).toMatchObject({
       status: 'resolved',
       endedAt: '2027-01-10T12:01:00.000Z',
       endReason: 'recovered',
@@ -104,22 +105,22 @@ describe('resolving', () => {
   });
 
   it('changes nothing when it is repeated, whatever the state is by then', async () => {
-    const { postReadingAfter, resolve } = await startAlarm();
+    const { postReadingAfter, resolveAlert } = await startAlarm();
     await postReadingAfter(1, 5);
-    await resolve();
+    await resolveAlert();
     await postReadingAfter(1, 12);
-    expect(await resolve()).toMatchObject({
+    expect(await resolveAlert()).toMatchObject({
       status: 200,
       body: { resolvedAt: '2027-01-10T12:01:00.000Z' },
     });
   });
 
   it('sounds a second alert for 9 °C, acknowledged; 6.5 °C; resolved by hand; 12 °C five minutes later', async () => {
-    const { acknowledge, findCriticalAlerts, getPushes, postReadingAfter, resolve } =
+    const { acknowledgeAlert, findCriticalAlerts, getPushes, postReadingAfter, resolveAlert } =
       await startAlarm();
-    await acknowledge();
+    await acknowledgeAlert();
     await postReadingAfter(1, 6.5);
-    await resolve();
+    await resolveAlert();
     await postReadingAfter(5, 12);
     const alerts = await findCriticalAlerts();
     expect(alerts.map(alert => alert.status)).toEqual(['resolved', 'open']);
@@ -127,10 +128,10 @@ describe('resolving', () => {
   });
 
   it('does not hide a later excursion that the sensor dated before the resolve', async () => {
-    const { findCriticalAlerts, postReadingAfter, resolve, sensor } = await startAlarm();
+    const { findCriticalAlerts, postReadingAfter, resolveAlert, sensor } = await startAlarm();
     await postReadingAfter(1, 5);
     server.clock.advanceMinutes(10);
-    await resolve();
+    await resolveAlert();
     await postReadings(server, sensor, [{ temperature: 12, at: '2027-01-10T12:06:00Z' }]);
     expect(await findCriticalAlerts()).toMatchObject([{ status: 'resolved' }, { status: 'open' }]);
   });

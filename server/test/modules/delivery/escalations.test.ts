@@ -84,8 +84,8 @@ describe("the managers' e-mail", () => {
   });
 
   it('is not sent for an acknowledged alert', async () => {
-    const { advanceMinutes, alert, getMails, respond } = await startAlarm();
-    await respond(alert, 'acknowledge');
+    const { advanceMinutes, alert, getMails, postResponse } = await startAlarm();
+    await postResponse(alert, 'acknowledge');
     await advanceMinutes(30);
     expect(getMails()).toEqual([]);
   });
@@ -123,10 +123,10 @@ describe("the managers' e-mail", () => {
   });
 
   it('is queued once by concurrent checks', async () => {
-    const { deliver, getMails } = await startAlarm();
+    const { deliverJobs, getMails } = await startAlarm();
     server.clock.advanceMinutes(30);
     await Promise.all(Array.from({ length: 8 }, () => enqueueDueEscalations(server.context)));
-    await deliver();
+    await deliverJobs();
     expect(getMails()).toHaveLength(1);
   });
 });

@@ -46,16 +46,21 @@ describe('iOS repeats', () => {
     [
       'opened on that phone',
       'opened',
-      ({ respond, device }, alert) => respond(alert, 'opened', { deviceToken: device.token }),
+      ({ postResponse, device }, alert) =>
+        postResponse(alert, 'opened', { deviceToken: device.token }),
     ],
-    ['acknowledged', 'acknowledged', ({ respond }, alert) => respond(alert, 'acknowledge')],
+    [
+      'acknowledged',
+      'acknowledged',
+      ({ postResponse }, alert) => postResponse(alert, 'acknowledge'),
+    ],
     ['muted', 'muted', ({ createMute }) => createMute('alarms', '2027-01-11T00:00:00Z')],
     [
       'resolved',
       'ended',
-      async ({ respond, sensor }, alert) => {
+      async ({ postResponse, sensor }, alert) => {
         await postReadings(server, sensor, [{ temperature: 5 }]);
-        await respond(alert, 'resolve');
+        await postResponse(alert, 'resolve');
       },
     ],
   ])('stop once the alert is %s', async (_name, status, stopRing) => {
@@ -71,7 +76,7 @@ describe('iOS repeats', () => {
   it("go on when the alert is opened on the user's other phone", async () => {
     const scenario = await createIosScenario();
     const otherDevice = await createDevice(server, scenario.user, { platform: 'ios' });
-    await scenario.respond(await scenario.soundAlarm(), 'opened', {
+    await scenario.postResponse(await scenario.soundAlarm(), 'opened', {
       deviceToken: scenario.device.token,
     });
     await scenario.advanceMinutes(0.5);
@@ -80,7 +85,7 @@ describe('iOS repeats', () => {
 
   it('follow a reminder although the earlier ring was opened', async () => {
     const scenario = await createIosScenario();
-    await scenario.respond(await scenario.soundAlarm(), 'opened', {
+    await scenario.postResponse(await scenario.soundAlarm(), 'opened', {
       deviceToken: scenario.device.token,
     });
     await scenario.advanceMinutes(15);

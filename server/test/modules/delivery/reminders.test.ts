@@ -19,7 +19,7 @@ describe('reminders', () => {
 
   it('sound every 4 h for 8.2 °C that is acknowledged and then rises for a day', async () => {
     const scenario = await createAlarmScenario(server);
-    await scenario.respond(await scenario.soundAlarm(8.2), 'acknowledge');
+    await scenario.postResponse(await scenario.soundAlarm(8.2), 'acknowledge');
     for (let step = 1; step <= 48; step++) await scenario.postReadingAfter(30, 8.2 + step / 10);
     const hours = scenario.getPushMinutes(TEST_START_TIME).map(minutes => minutes / 60);
     expect(hours).toEqual([0, 4, 8, 12, 16, 20, 24]);
@@ -30,7 +30,7 @@ describe('reminders', () => {
     await scenario.postReadingAfter(0, 5);
     server.clock.advanceMinutes(31);
     await checkOffline(server);
-    await scenario.deliver();
+    await scenario.deliverJobs();
     await scenario.advanceMinutes(15);
     expect(scenario.getPushMinutes(TEST_START_TIME)).toEqual([31, 46]);
   });
@@ -97,8 +97,8 @@ describe('reminders', () => {
     const alert = await scenario.soundAlarm();
     server.clock.advanceMinutes(15);
     await enqueueDueReminders(server.context);
-    await scenario.respond(alert, 'acknowledge');
-    await scenario.deliver();
+    await scenario.postResponse(alert, 'acknowledge');
+    await scenario.deliverJobs();
     expect(await scenario.findAttempts('reminder')).toMatchObject([{ status: 'acknowledged' }]);
   });
 
@@ -107,7 +107,7 @@ describe('reminders', () => {
     await scenario.soundAlarm();
     server.clock.advanceMinutes(15);
     await Promise.all(Array.from({ length: 8 }, () => enqueueDueReminders(server.context)));
-    await scenario.deliver();
+    await scenario.deliverJobs();
     expect(await scenario.findAttempts('reminder')).toHaveLength(1);
   });
 });

@@ -90,7 +90,7 @@ describe('running workers', () => {
     await waitUntil(() => expect([scenario.getPushes().length, getMails().length]).toEqual([2, 1]));
 
     await Promise.all(runningServers.map(runningServer => runningServer.stopBackgroundLoops()));
-    await scenario.deliver();
+    await scenario.deliverJobs();
     expect([scenario.getPushes().length, getMails().length]).toEqual([2, 1]);
   });
 });

@@ -79,7 +79,7 @@ describe('POST /devices/test-alarm', () => {
     expect((await requestTestAlarm(scenario)).status).toBe(202);
     for (const time of ['12:00:09', '12:00:10', '12:00:40']) {
       server.clock.setTime(`2027-01-10T${time}Z`);
-      await scenario.deliver();
+      await scenario.deliverJobs();
     }
     expect(scenario.getPushes()).toMatchObject([
       {

@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../../src/clock.js';
 import { TEST_START_TIME } from '../../support/testClock.js';
 import { useTestServer } from '../../support/testServer.js';
+import { formatIsoTime } from '../../support/timeOfDay.js';
 import {
   createHistoryFixture,
   createReadings,
   listDurationsMin,
   sumTemperatureField,
-  toIsoTime,
 } from './historyFixture.js';
 
 const server = useTestServer();
@@ -19,7 +19,7 @@ function createFixture(...times: string[]) {
 }
 
 function createGap(from: string, to: string) {
-  return { from: toIsoTime(from), to: toIsoTime(to) };
+  return { from: formatIsoTime(from), to: formatIsoTime(to) };
 }
 
 describe('durations in GET /sensors/{id}/history', () => {
@@ -53,7 +53,7 @@ describe('durations in GET /sensors/{id}/history', () => {
     const { items } = await getHistory();
 
     expect(items[0]).toMatchObject({
-      start: toIsoTime('10:00'),
+      start: formatIsoTime('10:00'),
       temperature: { count: 0, min: null, durationMs: 2 * MINUTE_MS },
     });
   });
@@ -69,7 +69,7 @@ describe('durations in GET /sensors/{id}/history', () => {
   it('splits a duration at a bucket boundary', async () => {
     const { getHistory } = await createFixture('09:50', '10:10');
 
-    const history = await getHistory({ from: toIsoTime('09:00'), resolution: 'hour' });
+    const history = await getHistory({ from: formatIsoTime('09:00'), resolution: 'hour' });
 
     expect(listDurationsMin(history)).toEqual([10, 30]);
   });
@@ -97,23 +97,24 @@ describe('gaps in GET /sensors/{id}/history', () => {
   it('reports the time after now as a gap', async () => {
     const { getHistory } = await createFixture('11:38', '11:58');
 
-    const { gaps } = await getHistory({ from: toIsoTime('11:38'), to: toIsoTime('13:00') });
+    const { gaps } = await getHistory({ from: formatIsoTime('11:38'), to: formatIsoTime('13:00') });
 
     expect(gaps).toEqual([createGap('12:00', '13:00')]);
   });
 
   it('keeps one reading between two 6-hour gaps apart from its neighbours', async () => {
     const { getHistory } = await createFixture('00:00', '00:05', '06:05', '12:05');
-    server.clock.setTime(toIsoTime('13:00'));
+    server.clock.setTime(formatIsoTime('13:00'));
 
-    const { gaps } = await getHistory({ from: toIsoTime('00:00'), to: toIsoTime('12:05') });
+    const { gaps } = await getHistory({ from: formatIsoTime('00:00'), to: formatIsoTime('12:05') });
 
     expect(gaps).toEqual([createGap('00:10', '06:05'), createGap('06:10', '12:05')]);
   });
 
   it('splits every period exactly into durations and gaps, at every resolution', async () => {
     const offsetMs = fc.integer({ min: -30 * HOUR_MS, max: 5 * MINUTE_MS });
-    const toTime = (offset: number) => new Date(TEST_START_TIME.getTime() + offset).toISOString();
+    const formatOffsetTime = (offset: number) =>
+      new Date(TEST_START_TIME.getTime() + offset).toISOString();
 
     const property = fc.asyncProperty(
       fc.uniqueArray(offsetMs, { maxLength: 80, size: 'max' }),
@@ -121,10 +122,13 @@ describe('gaps in GET /sensors/{id}/history', () => {
       fc.constantFrom('reading', 'hour', 'day'),
       fc.constantFrom('UTC', 'Africa/Cairo', 'Asia/Kathmandu'),
       async (readingOffsets, periodOffsets, resolution, timeZone) => {
-        const readings = readingOffsets.map(offset => ({ at: toTime(offset), temperature: 5 }));
+        const readings = readingOffsets.map(offset => ({
+          at: formatOffsetTime(offset),
+          temperature: 5,
+        }));
         const { getHistory } = await createHistoryFixture(server, readings);
-        const from = toTime(Math.min(...periodOffsets));
-        const to = toTime(Math.max(...periodOffsets));
+        const from = formatOffsetTime(Math.min(...periodOffsets));
+        const to = formatOffsetTime(Math.max(...periodOffsets));
 
         const history = await getHistory({ from, to, resolution, timeZone });
 

@@ -1,7 +1,8 @@
 import type { NewSensor } from '../../../src/modules/sensor/insertSensor.js';
-import { createOrganisation, createSensor, createUser } from '../../support/factories.js';
+import { createSensorFixture } from '../../support/sensorFixture.js';
 import { insertReadings, type StoredReading } from '../../support/storedRecords.js';
 import type { TestServer } from '../../support/testServer.js';
+import { formatIsoTime } from '../../support/timeOfDay.js';
 
 interface Statistics {
   count: number;
@@ -22,14 +23,9 @@ export interface HistoryBody {
   limits: { validFrom: string; tempMax: number }[];
 }
 
-/** Returns an hh:mm time on the test clock's day in ISO 8601. The clock is at 12:00. */
-export function toIsoTime(time: string) {
-  return `2027-01-10T${time}:00.000Z`;
-}
-
 export function createReadings(temperatureByTime: Record<string, number>): StoredReading[] {
   return Object.entries(temperatureByTime).map(([time, temperature]) => ({
-    at: toIsoTime(time),
+    at: formatIsoTime(time),
     temperature,
   }));
 }
@@ -40,13 +36,15 @@ export async function createHistoryFixture(
   readings: StoredReading[],
   sensorValues: Partial<NewSensor> = {}
 ) {
-  const organisation = await createOrganisation(server);
-  const sensor = await createSensor(server, organisation, sensorValues);
-  const user = await createUser(server, organisation);
+  const { sensor, user } = await createSensorFixture(server, sensorValues);
   await insertReadings(server, sensor, readings);
 
   function requestHistory(query: Record<string, string> = {}) {
-    const defaults = { from: toIsoTime('10:00'), to: toIsoTime('11:00'), resolution: 'reading' };
+    const defaults = {
+      from: formatIsoTime('10:00'),
+      to: formatIsoTime('11:00'),
+      resolution: 'reading',
+    };
     const search = new URLSearchParams({ ...defaults, ...query });
     return server.sendAs(user, 'get', `/sensors/${sensor.id}/history?${search}`);
   }

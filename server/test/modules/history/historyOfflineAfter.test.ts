@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { getAdminResult } from '../../support/adminCli.js';
 import { useTestServer } from '../../support/testServer.js';
-import { createHistoryFixture, toIsoTime } from './historyFixture.js';
+import { formatIsoTime } from '../../support/timeOfDay.js';
+import { createHistoryFixture } from './historyFixture.js';
 
 const server = useTestServer();
 
@@ -13,15 +14,15 @@ interface Change {
 
 /** Returns the history of 06:00 to 11:00, of a sensor that was created at 00:00. */
 async function getHistoryAfterChange(readingTimes: string[], { time, fromMin, toMin }: Change) {
-  server.clock.setTime(toIsoTime('00:00'));
-  const readings = readingTimes.map(time => ({ at: toIsoTime(time), temperature: 5 }));
+  server.clock.setTime(formatIsoTime('00:00'));
+  const readings = readingTimes.map(time => ({ at: formatIsoTime(time), temperature: 5 }));
   const { sensor, getHistory } = await createHistoryFixture(server, readings, {
     offlineAfterMin: fromMin,
   });
-  server.clock.setTime(toIsoTime(time));
+  server.clock.setTime(formatIsoTime(time));
   await getAdminResult(server, `sensor set-limits ${sensor.id}`, { 'offline-after-min': toMin });
-  server.clock.setTime(toIsoTime('12:00'));
-  return getHistory({ from: toIsoTime('06:00') });
+  server.clock.setTime(formatIsoTime('12:00'));
+  return getHistory({ from: formatIsoTime('06:00') });
 }
 
 describe('a change of offlineAfterMin in GET /sensors/{id}/history', () => {
@@ -32,7 +33,7 @@ describe('a change of offlineAfterMin in GET /sensors/{id}/history', () => {
   ])('reports a gap when the value was $title', async ({ change }) => {
     const { gaps } = await getHistoryAfterChange(['06:00', '06:05', '11:00'], change);
 
-    expect(gaps).toEqual([{ from: toIsoTime('06:10'), to: toIsoTime('11:00') }]);
+    expect(gaps).toEqual([{ from: formatIsoTime('06:10'), to: formatIsoTime('11:00') }]);
   });
 
   it('adds no gap to the time before the value was lowered', async () => {
@@ -46,7 +47,7 @@ describe('a change of offlineAfterMin in GET /sensors/{id}/history', () => {
 
     const { gaps } = await getHistoryAfterChange(['06:00', '10:00', '11:00'], change);
 
-    expect(gaps).toEqual([{ from: toIsoTime('10:30'), to: toIsoTime('11:00') }]);
+    expect(gaps).toEqual([{ from: formatIsoTime('10:30'), to: formatIsoTime('11:00') }]);
   });
 
   it('is not listed as a change of limits', async () => {

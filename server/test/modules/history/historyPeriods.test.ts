@@ -1,12 +1,12 @@
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { createSteadyReadings } from '../../support/storedRecords.js';
 import { useTestServer } from '../../support/testServer.js';
+import { formatIsoTime } from '../../support/timeOfDay.js';
 import {
   createHistoryFixture,
   createReadings,
   listDurationsMin,
   sumTemperatureField,
-  toIsoTime,
 } from './historyFixture.js';
 
 const server = useTestServer();
@@ -63,14 +63,20 @@ describe('time zones in GET /sensors/{id}/history', () => {
 
     const { items } = await getHistory({ resolution: 'hour', timeZone: 'Asia/Kolkata' });
 
-    expect(items.map(({ start }) => start)).toEqual([toIsoTime('09:30'), toIsoTime('10:30')]);
+    expect(items.map(({ start }) => start)).toEqual([
+      formatIsoTime('09:30'),
+      formatIsoTime('10:30'),
+    ]);
   });
 
   it("splits a single reading's duration at midnight", async () => {
     const readings = createReadings({ '04:58': 5, '05:03': 5 });
     const { getHistory } = await createHistoryFixture(server, readings);
 
-    const history = await getHistory({ from: toIsoTime('04:00'), timeZone: 'America/New_York' });
+    const history = await getHistory({
+      from: formatIsoTime('04:00'),
+      timeZone: 'America/New_York',
+    });
 
     expect(listDurationsMin(history)).toEqual([2, 3, 5]);
   });
@@ -91,14 +97,14 @@ describe('the period of GET /sensors/{id}/history', () => {
   it('may end at its start', async () => {
     const { getHistory } = await createHistoryFixture(server, createReadings({ '10:00': 5 }));
 
-    const history = await getHistory({ to: toIsoTime('10:00') });
+    const history = await getHistory({ to: formatIsoTime('10:00') });
 
     expect(history).toMatchObject({ items: [{ temperature: { count: 1 } }], gaps: [] });
   });
 
   it.each<{ title: string; query: Record<string, string>; field: string }>([
     { title: 'of 367 days', query: { from: '2026-01-08T11:00:00Z' }, field: 'to' },
-    { title: 'that ends before it starts', query: { to: toIsoTime('09:59') }, field: 'to' },
+    { title: 'that ends before it starts', query: { to: formatIsoTime('09:59') }, field: 'to' },
     { title: 'with an impossible date', query: { from: '2026-02-30T00:00:00Z' }, field: 'from' },
     { title: 'in an unknown time zone', query: { timeZone: 'Mars/Olympus' }, field: 'timeZone' },
   ])('is refused $title, naming the field', async ({ query, field }) => {
@@ -113,30 +119,29 @@ describe('the period of GET /sensors/{id}/history', () => {
 describe('8 days of 10-second readings in GET /sensors/{id}/history', () => {
   const period = { from: '2027-01-02T00:00:00Z', to: '2027-01-10T00:00:00Z' };
 
-  function createFixture() {
-    return createHistoryFixture(server, createSteadyReadings(period.from, period.to, 1 / 6));
-  }
+  let fixture: Awaited<ReturnType<typeof createHistoryFixture>>;
+
+  beforeAll(async () => {
+    fixture = await createHistoryFixture(
+      server,
+      createSteadyReadings(period.from, period.to, 1 / 6)
+    );
+  });
 
   it('are each counted once by hour', async () => {
-    const { getHistory } = await createFixture();
-
-    const history = await getHistory({ ...period, resolution: 'hour' });
+    const history = await fixture.getHistory({ ...period, resolution: 'hour' });
 
     expect(sumTemperatureField(history, 'count')).toBe(69_121);
   });
 
   it('are refused as single readings with too_many_readings', async () => {
-    const { requestHistory } = await createFixture();
-
-    const response = await requestHistory(period);
+    const response = await fixture.requestHistory(period);
 
     expect(response.body).toMatchObject({ status: 422, code: 'too_many_readings' });
   });
 
   it('are returned as single readings for 7 of the days', async () => {
-    const { getHistory } = await createFixture();
-
-    const { items } = await getHistory({ ...period, from: '2027-01-03T00:00:00Z' });
+    const { items } = await fixture.getHistory({ ...period, from: '2027-01-03T00:00:00Z' });
 
     expect(items.length).toBe(60_481);
   });

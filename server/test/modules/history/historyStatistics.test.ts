@@ -3,12 +3,8 @@ import { MINUTE_MS } from '../../../src/clock.js';
 import { SensorLimit } from '../../../src/modules/sensor/sensorLimit.entity.js';
 import { createSteadyReadings } from '../../support/storedRecords.js';
 import { useTestServer } from '../../support/testServer.js';
-import {
-  createHistoryFixture,
-  createReadings,
-  sumTemperatureField,
-  toIsoTime,
-} from './historyFixture.js';
+import { formatIsoTime } from '../../support/timeOfDay.js';
+import { createHistoryFixture, createReadings, sumTemperatureField } from './historyFixture.js';
 
 const server = useTestServer();
 
@@ -27,9 +23,9 @@ describe('statistics in GET /sensors/{id}/history', () => {
       count: 4,
       sum: 19.8,
       min: 3.3,
-      minAt: toIsoTime('10:10'),
+      minAt: formatIsoTime('10:10'),
       max: 6.2,
-      maxAt: toIsoTime('10:05'),
+      maxAt: formatIsoTime('10:05'),
     });
   });
 
@@ -63,9 +59,9 @@ describe('statistics in GET /sensors/{id}/history', () => {
 
   it('judges humidity only over the readings that have it', async () => {
     const readings = [
-      { at: toIsoTime('10:00'), temperature: 5, humidity: 70 },
-      { at: toIsoTime('10:05'), temperature: 5 },
-      { at: toIsoTime('10:10'), temperature: 5, humidity: 50 },
+      { at: formatIsoTime('10:00'), temperature: 5, humidity: 70 },
+      { at: formatIsoTime('10:05'), temperature: 5 },
+      { at: formatIsoTime('10:10'), temperature: 5, humidity: 50 },
     ];
 
     const bucket = await getHourBucket(server, readings, { humMin: 30, humMax: 65 });
@@ -102,16 +98,16 @@ describe('statistics in GET /sensors/{id}/history', () => {
 describe('limits in GET /sensors/{id}/history', () => {
   /** Readings of 7 °C, and a maximum that was set to 8 °C at 10:10 and lowered to 6 °C at 10:20. */
   async function createFixtureWithLimitChange() {
-    server.clock.setTime(toIsoTime('10:10'));
+    server.clock.setTime(formatIsoTime('10:10'));
     const readings = createReadings({ '10:00': 7, '10:10': 7, '10:20': 7, '10:30': 7 });
     const fixture = await createHistoryFixture(server, readings);
     await server.manager.insert(SensorLimit, {
       ...fixture.sensor,
       sensorId: fixture.sensor.id,
-      validFrom: new Date(toIsoTime('10:20')),
+      validFrom: new Date(formatIsoTime('10:20')),
       tempMax: 6,
     });
-    server.clock.setTime(toIsoTime('12:00'));
+    server.clock.setTime(formatIsoTime('12:00'));
     return fixture;
   }
 
@@ -128,16 +124,16 @@ describe('limits in GET /sensors/{id}/history', () => {
     const { getHistory } = await createFixtureWithLimitChange();
 
     expect((await getHistory()).limits).toMatchObject([
-      { validFrom: toIsoTime('10:00'), tempMax: 8 },
-      { validFrom: toIsoTime('10:20'), tempMax: 6 },
+      { validFrom: formatIsoTime('10:00'), tempMax: 8 },
+      { validFrom: formatIsoTime('10:20'), tempMax: 6 },
     ]);
   });
 
   it('lists only the changed limits for a period after the change', async () => {
     const { getHistory } = await createFixtureWithLimitChange();
 
-    const { limits } = await getHistory({ from: toIsoTime('10:25') });
+    const { limits } = await getHistory({ from: formatIsoTime('10:25') });
 
-    expect(limits).toMatchObject([{ validFrom: toIsoTime('10:25'), tempMax: 6 }]);
+    expect(limits).toMatchObject([{ validFrom: formatIsoTime('10:25'), tempMax: 6 }]);
   });
 });

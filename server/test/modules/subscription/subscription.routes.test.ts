@@ -1,19 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { Sensor } from '../../../src/modules/sensor/sensor.entity.js';
 import { Subscription } from '../../../src/modules/subscription/subscription.entity.js';
-import { createOrganisation, createSensor, createUser } from '../../support/factories.js';
+import { createSensor } from '../../support/factories.js';
+import { createSensorFixture } from '../../support/sensorFixture.js';
 import { useTestServer } from '../../support/testServer.js';
 
 const server = useTestServer();
 
 /** A subscription with one sensor in service and one retired. */
 async function createFixture() {
-  const organisation = await createOrganisation(server);
-  const sensor = await createSensor(server, organisation);
+  const { organisation, sensor, getBody } = await createSensorFixture(server);
   const retiredSensor = await createSensor(server, organisation);
   await server.manager.update(Sensor, retiredSensor.id, { retiredAt: server.clock.now() });
-  const user = await createUser(server, organisation);
-  const getBody = async (path: string) => (await server.sendAs(user, 'get', path)).body;
   return { ...organisation, sensor, getBody };
 }
 

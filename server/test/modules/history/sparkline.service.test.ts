@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createOrganisation, createSensor, createUser } from '../../support/factories.js';
+import { createSensorFixture } from '../../support/sensorFixture.js';
 import { insertReadings, type StoredReading } from '../../support/storedRecords.js';
 import { useTestServer } from '../../support/testServer.js';
-import { createReadings, toIsoTime } from './historyFixture.js';
+import { formatIsoTime } from '../../support/timeOfDay.js';
+import { createReadings } from './historyFixture.js';
 
 const server = useTestServer();
 
 async function requestSparklines(readings: StoredReading[], otherSensorIds: string[] = []) {
-  const organisation = await createOrganisation(server);
-  const sensor = await createSensor(server, organisation);
-  const user = await createUser(server, organisation);
+  const { sensor, getBody } = await createSensorFixture(server);
   await insertReadings(server, sensor, readings);
   const sensorIds = [sensor.id, ...otherSensorIds];
-  return (await server.sendAs(user, 'get', `/sensors/sparklines?sensorIds=${sensorIds}`)).body;
+  return getBody(`/sensors/sparklines?sensorIds=${sensorIds}`);
 }
 
 describe('GET /sensors/sparklines', () => {
@@ -23,8 +22,8 @@ describe('GET /sensors/sparklines', () => {
     const { items } = await requestSparklines(readings);
 
     expect(items[0].points).toEqual([
-      { start: toIsoTime('09:00'), min: 3, max: 15 },
-      { start: toIsoTime('11:30'), min: 5, max: 5 },
+      { start: formatIsoTime('09:00'), min: 3, max: 15 },
+      { start: formatIsoTime('11:30'), min: 5, max: 5 },
     ]);
   });
 

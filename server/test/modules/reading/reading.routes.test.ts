@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createOrganisation, createSensor, createUser } from '../../support/factories.js';
+import { createSensorFixture } from '../../support/sensorFixture.js';
 import { insertReadings } from '../../support/storedRecords.js';
 import { useTestServer } from '../../support/testServer.js';
 
@@ -7,9 +7,7 @@ const server = useTestServer();
 
 /** Lists from five readings, of 1 °C at 01:00 to 5 °C at 05:00. */
 async function listReadings(query: string) {
-  const organisation = await createOrganisation(server);
-  const sensor = await createSensor(server, organisation);
-  const user = await createUser(server, organisation);
+  const { sensor, getBody } = await createSensorFixture(server);
   const readings = [1, 2, 3, 4, 5].map(hour => ({
     at: `2027-01-10T0${hour}:00:00Z`,
     temperature: hour,
@@ -17,7 +15,7 @@ async function listReadings(query: string) {
     battery: 80,
   }));
   await insertReadings(server, sensor, readings);
-  return (await server.sendAs(user, 'get', `/sensors/${sensor.id}/readings?${query}`)).body;
+  return getBody(`/sensors/${sensor.id}/readings?${query}`);
 }
 
 describe('GET /sensors/{id}/readings', () => {

@@ -3,36 +3,27 @@ import { describe, expect, it } from 'vitest';
 import type { Alert } from '../../../src/modules/alert/alert.entity.js';
 import { AlertAction } from '../../../src/modules/alert/alertAction.entity.js';
 import { AlertEvent } from '../../../src/modules/alert/alertEvent.entity.js';
-import { createOrganisation, createSensor, createUser } from '../../support/factories.js';
+import { createSensor, createUser } from '../../support/factories.js';
 import { postReadings } from '../../support/postReadings.js';
+import { createSensorFixture } from '../../support/sensorFixture.js';
 import { insertAlert } from '../../support/storedRecords.js';
 import { useTestServer } from '../../support/testServer.js';
+import { parseDate } from '../../support/timeOfDay.js';
 
 const server = useTestServer();
 
-function toTime(time: string) {
-  return new Date(`2027-01-10T${time}:00Z`);
-}
-
 async function createFixture() {
-  const organisation = await createOrganisation(server);
-  const sensor = await createSensor(server, organisation);
-  const user = await createUser(server, organisation);
-  return {
-    organisation,
-    sensor,
-    user,
-    addAlert: (values: Partial<Alert> = {}) => insertAlert(server, sensor, values),
-    getBody: async (path: string) => (await server.sendAs(user, 'get', path)).body,
-  };
+  const fixture = await createSensorFixture(server);
+  const addAlert = (values: Partial<Alert> = {}) => insertAlert(server, fixture.sensor, values);
+  return { ...fixture, addAlert };
 }
 
 describe('GET /alerts', () => {
   it('pages the alerts newest first', async () => {
     const { addAlert, getBody } = await createFixture();
-    await addAlert({ startedAt: toTime('09:00') });
-    const oldest = await addAlert({ startedAt: toTime('08:00') });
-    await addAlert({ startedAt: toTime('10:00') });
+    await addAlert({ startedAt: parseDate('09:00') });
+    const oldest = await addAlert({ startedAt: parseDate('08:00') });
+    await addAlert({ startedAt: parseDate('10:00') });
 
     const body = await getBody('/alerts?page=2&pageSize=2');
 
@@ -62,10 +53,13 @@ describe('GET /alerts', () => {
 
   it('keeps the alerts that overlap the period', async () => {
     const { addAlert, getBody } = await createFixture();
-    await addAlert({ startedAt: toTime('06:00'), endedAt: toTime('08:59') });
-    const ongoing = await addAlert({ startedAt: toTime('07:00'), endedAt: null });
-    const endingInside = await addAlert({ startedAt: toTime('08:00'), endedAt: toTime('09:30') });
-    await addAlert({ startedAt: toTime('10:01'), endedAt: toTime('11:00') });
+    await addAlert({ startedAt: parseDate('06:00'), endedAt: parseDate('08:59') });
+    const ongoing = await addAlert({ startedAt: parseDate('07:00'), endedAt: null });
+    const endingInside = await addAlert({
+      startedAt: parseDate('08:00'),
+      endedAt: parseDate('09:30'),
+    });
+    await addAlert({ startedAt: parseDate('10:01'), endedAt: parseDate('11:00') });
 
     const { items } = await getBody('/alerts?from=2027-01-10T09:00:00Z&to=2027-01-10T10:00:00Z');
 
@@ -84,7 +78,7 @@ describe('GET /alerts', () => {
 describe('GET /alerts/{id}', () => {
   it("gives the sensor's location and current state", async () => {
     const { sensor, addAlert, getBody } = await createFixture();
-    const alert = await addAlert({ startedAt: toTime('08:00'), endedAt: toTime('09:00') });
+    const alert = await addAlert({ startedAt: parseDate('08:00'), endedAt: parseDate('09:00') });
     await postReadings(server, sensor, [{ temperature: 7.5 }]);
 
     expect((await getBody(`/alerts/${alert.id}`)).sensor).toMatchObject({
@@ -110,10 +104,10 @@ describe('GET /alerts/{id}', () => {
   it('orders the notes by the time they were written', async () => {
     const { user, addAlert, getBody } = await createFixture();
     const alert = await addAlert();
-    const common = { alertId: alert.id, userId: user.id, receivedAt: toTime('12:00') };
+    const common = { alertId: alert.id, userId: user.id, receivedAt: parseDate('12:00') };
     await server.manager.insert(AlertAction, [
-      { ...common, id: randomUUID(), note: 'Stock checked', createdAt: toTime('11:00') },
-      { ...common, id: randomUUID(), note: 'Door closed', createdAt: toTime('10:00') },
+      { ...common, id: randomUUID(), note: 'Stock checked', createdAt: parseDate('11:00') },
+      { ...common, id: randomUUID(), note: 'Door closed', createdAt: parseDate('10:00') },
     ]);
 
     expect((await getBody(`/alerts/${alert.id}`)).actions).toMatchObject([
@@ -125,7 +119,7 @@ describe('GET /alerts/{id}', () => {
   it('lists the events', async () => {
     const { addAlert, getBody } = await createFixture();
     const alert = await addAlert();
-    const event = { type: 'managers_emailed', at: toTime('11:00') } as const;
+    const event = { type: 'managers_emailed', at: parseDate('11:00') } as const;
     await server.manager.insert(AlertEvent, { ...event, alertId: alert.id });
 
     expect((await getBody(`/alerts/${alert.id}`)).events).toEqual([
@@ -139,11 +133,11 @@ describe('GET /alerts/{id}', () => {
     const mute = {
       id: randomUUID(),
       kind: 'alarms',
-      from: toTime('12:00'),
-      until: toTime('13:00'),
+      from: parseDate('12:00'),
+      until: parseDate('13:00'),
     };
     await server.sendAs(user, 'post', '/mutes', mute);
-    const alert = await addAlert({ raisedAt: toTime('12:30') });
+    const alert = await addAlert({ raisedAt: parseDate('12:30') });
 
     const responses = await Promise.all(
       [user, colleague].map(reader => server.sendAs(reader, 'get', `/alerts/${alert.id}`))

@@ -1,26 +1,23 @@
 import { describe, expect, it } from 'vitest';
 import { retireSensor } from '../../../src/modules/alertEngine/retireSensor.js';
 import { createDevice } from '../../support/delivery.js';
-import { createOrganisation, createSensor, createUser } from '../../support/factories.js';
+import { createSensor, createUser } from '../../support/factories.js';
 import { postReadings } from '../../support/postReadings.js';
+import { createSensorFixture } from '../../support/sensorFixture.js';
 import { TEST_START_TIME } from '../../support/testClock.js';
 import { useTestServer } from '../../support/testServer.js';
 
 const server = useTestServer();
 
-async function createFixture() {
-  const organisation = await createOrganisation(server);
-  const sensor = await createSensor(server, organisation);
-  const user = await createUser(server, organisation);
-  const getBody = async (path: string) => (await server.sendAs(user, 'get', path)).body;
-  const retire = () =>
-    server.manager.transaction(manager => retireSensor(manager, sensor.id, server.clock.now()));
-  return { organisation, sensor, user, getBody, retire };
+function retireTestSensor(sensor: { id: string }) {
+  return server.manager.transaction(manager =>
+    retireSensor(manager, sensor.id, server.clock.now())
+  );
 }
 
 describe('GET /sensors/status', () => {
   it("gives a sensor's newest reading with its limits and the end of its subscription", async () => {
-    const { sensor, getBody } = await createFixture();
+    const { sensor, getBody } = await createSensorFixture(server);
     await postReadings(server, sensor, [
       { temperature: 4.6, humidity: 52, battery: 88, signal: 3 },
     ]);
@@ -45,7 +42,7 @@ describe('GET /sensors/status', () => {
   });
 
   it('gives the room, site and customer of the sensors', async () => {
-    const { organisation, getBody } = await createFixture();
+    const { organisation, getBody } = await createSensorFixture(server);
     const { customer, site, room } = organisation;
 
     expect(await getBody('/sensors/status')).toMatchObject({
@@ -56,13 +53,13 @@ describe('GET /sensors/status', () => {
   });
 
   it("gives the server's time", async () => {
-    const { getBody } = await createFixture();
+    const { getBody } = await createSensorFixture(server);
 
     expect((await getBody('/sensors/status')).serverTime).toBe(TEST_START_TIME.toISOString());
   });
 
   it('gives offline with null values for a sensor that has never reported', async () => {
-    const { getBody } = await createFixture();
+    const { getBody } = await createSensorFixture(server);
 
     const { items } = await getBody('/sensors/status');
 
@@ -74,7 +71,7 @@ describe('GET /sensors/status', () => {
     { time: '12:30:00.001', state: 'offline' },
     { time: '12:31:00.000', state: 'offline' },
   ])('gives $state at $time for a last reading of 12:00', async ({ time, state }) => {
-    const { sensor, getBody } = await createFixture();
+    const { sensor, getBody } = await createSensorFixture(server);
     await postReadings(server, sensor, [{ temperature: 5 }]);
     server.clock.setTime(`2027-01-10T${time}Z`);
 
@@ -82,7 +79,7 @@ describe('GET /sensors/status', () => {
   });
 
   it('gives the broken limit and the start of the excursion as stateCause', async () => {
-    const { sensor, getBody } = await createFixture();
+    const { sensor, getBody } = await createSensorFixture(server);
     await postReadings(server, sensor, [{ temperature: 9 }]);
     server.clock.advanceMinutes(5);
     await postReadings(server, sensor, [{ temperature: 10 }]);
@@ -98,8 +95,8 @@ describe('GET /sensors/status', () => {
   });
 
   it('leaves out a retired sensor', async () => {
-    const { getBody, retire } = await createFixture();
-    await retire();
+    const { sensor, getBody } = await createSensorFixture(server);
+    await retireTestSensor(sensor);
 
     expect((await getBody('/sensors/status')).items).toEqual([]);
   });
@@ -107,9 +104,9 @@ describe('GET /sensors/status', () => {
 
 describe('GET /sensors/retired', () => {
   it('lists only the retired sensors', async () => {
-    const { organisation, sensor, getBody, retire } = await createFixture();
+    const { organisation, sensor, getBody } = await createSensorFixture(server);
     await createSensor(server, organisation);
-    await retire();
+    await retireTestSensor(sensor);
 
     const { items } = await getBody('/sensors/retired');
 
@@ -121,7 +118,7 @@ describe('GET /sensors/retired', () => {
 
 describe('GET /sensors/{id}', () => {
   it('gives the IMEI, room, site and customer', async () => {
-    const { organisation, sensor, getBody } = await createFixture();
+    const { organisation, sensor, getBody } = await createSensorFixture(server);
 
     expect(await getBody(`/sensors/${sensor.id}`)).toMatchObject({
       imei: sensor.imei,
@@ -132,20 +129,20 @@ describe('GET /sensors/{id}', () => {
   });
 
   it('tells a manager that an alarm would reach nobody', async () => {
-    const { sensor, getBody } = await createFixture();
+    const { sensor, getBody } = await createSensorFixture(server);
 
     expect((await getBody(`/sensors/${sensor.id}`)).hasAlarmRecipient).toBe(false);
   });
 
   it('tells a manager that an alarm would reach a registered phone', async () => {
-    const { sensor, user, getBody } = await createFixture();
+    const { sensor, user, getBody } = await createSensorFixture(server);
     await createDevice(server, user);
 
     expect((await getBody(`/sensors/${sensor.id}`)).hasAlarmRecipient).toBe(true);
   });
 
   it('gives an operator null for hasAlarmRecipient', async () => {
-    const { organisation, sensor } = await createFixture();
+    const { organisation, sensor } = await createSensorFixture(server);
     const scopeRoomIds = [organisation.room.id];
     const operator = await createUser(server, organisation, { role: 'operator', scopeRoomIds });
 
