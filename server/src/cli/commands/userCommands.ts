@@ -40,7 +40,7 @@ const subject: Subject<User> = {
     .string()
     .pipe(z.union([recordIdSchema, emailSchema], 'Must be an id or an e-mail address'))
     .describe('id or e-mail address'),
-  exampleReference: 'operator@example.com',
+  exampleReference: 'warehouse@example.com',
   async getByReference(manager, reference) {
     if (!reference.includes('@')) return getRecord(manager, USER, 'user', reference);
     const user = await manager.findOneBy(User, { email: reference });
@@ -86,7 +86,7 @@ export const userCommands: CommandGroup = {
       verb: 'create',
       summary: 'Create a user, who can sign in after "user invite" or with --password-stdin',
       example:
-        '--email operator@example.com --display-name "Warehouse operator" --role operator --customer-id $CUSTOMER_ID --site-id $SITE_ID',
+        '--email warehouse@example.com --display-name "Warehouse operator" --role operator --customer-id $CUSTOMER_ID --site-id $SITE_ID',
       schema: userFieldsSchema.partial({ customerId: true }).extend({
         locale: userFieldsSchema.shape.locale.default('en'),
         ...scopeShape,
