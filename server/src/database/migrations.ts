@@ -4,6 +4,7 @@ import { CreateDeliveryTables1799569709203 } from './migrations/1799569709203-Cr
 import { AddAlertEngine1799569760946 } from './migrations/1799569760946-AddAlertEngine.js';
 import { AddAlertListIndex1799570629763 } from './migrations/1799570629763-AddAlertListIndex.js';
 import { AddOfflineAfterHistory1799572000000 } from './migrations/1799572000000-AddOfflineAfterHistory.js';
+import { TuneAutovacuum1799572700000 } from './migrations/1799572700000-TuneAutovacuum.js';
 
 export const migrations = [
   CreateSchema1799569014558,
@@ -12,4 +13,5 @@ export const migrations = [
   AddAlertEngine1799569760946,
   AddAlertListIndex1799570629763,
   AddOfflineAfterHistory1799572000000,
+  TuneAutovacuum1799572700000,
 ];
