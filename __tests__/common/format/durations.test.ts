@@ -14,6 +14,10 @@ describe('formatDuration', () => {
     expect(formatDuration('en', durationMs)).toBe(expected);
   });
 
+  it('uses the nominative dual for an Arabic duration that stands alone', () => {
+    expect(formatDuration('ar', 2 * HOUR_MS + 2 * MINUTE_MS, 'nominative')).toBe('ساعتان ودقيقتان');
+  });
+
   it('uses the Arabic dual and plural', () => {
     expect(formatDuration('ar', 2 * HOUR_MS + 5 * MINUTE_MS)).toBe('ساعتين و5 دقائق');
   });

@@ -7,6 +7,7 @@ const lastReadingAt = new Date(2027, 0, 10, 12, 5).toISOString();
 describe('the wording of an alert', () => {
   it.each([
     ['Too warm: 8.3 °C, above 8 °C', {}],
+    ['Too warm: 8.04 °C, above 8 °C', { value: 8.04 }],
     ['Too cold: −0.4 °C, below 2 °C', { direction: 'below', value: -0.4, threshold: 2 }],
     ['Close to the upper limit: 7.5 °C, close to 8 °C', { severity: 'warning', value: 7.5 }],
     ['Too humid: humidity 72%, above 60%', { metric: 'humidity', value: 72, threshold: 60 }],

@@ -40,7 +40,7 @@ export function createAuthenticatedApiClient(
     return pendingRefresh;
   }
 
-  async function send(request: PlainRequest): Promise<unknown> {
+  async function sendWithRefresh(request: PlainRequest): Promise<unknown> {
     const accessToken = getAccessToken();
     try {
       return await sendHttpRequest(transport, request, accessToken);
@@ -53,5 +53,5 @@ export function createAuthenticatedApiClient(
     }
   }
 
-  return createTypedClient(send);
+  return createTypedClient(sendWithRefresh);
 }

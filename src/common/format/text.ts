@@ -12,14 +12,17 @@ export function isolateLeftToRight(language: Language, text: string): string {
     : text;
 }
 
+/** Gives a name or a note its own direction, whatever the direction of the text around it. */
+export function isolateText(text: string): string {
+  return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
 /** Joins the non-empty parts with a middle dot: "Central Warehouse · Cold room". */
 export function joinWithDots(parts: readonly (string | null | undefined | false)[]): string {
   const texts = parts.filter((part): part is string => Boolean(part));
   // Unless each part is isolated, a number attaches itself to a neighbour in the other script.
   const hasMixedScripts = new Set(texts.map(detectScript)).size > 1;
-  return texts
-    .map(text => (hasMixedScripts ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE : text))
-    .join(' · ');
+  return (hasMixedScripts ? texts.map(isolateText) : texts).join(' · ');
 }
 
 /** Ignores case, Arabic diacritics, and the letter variants that people type interchangeably. */

@@ -1,7 +1,7 @@
 import { formatRecentTime, type DateInput } from '~/common/format/dates';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
-import { formatMetricLimit, formatMetricValue } from '~/features/History/formatMetric';
+import { formatExactValue, formatMetricLimit } from '~/features/History/formatMetric';
 
 import type { Alert } from './Alert';
 import { getAlertCondition } from './alertCondition';
@@ -20,7 +20,7 @@ export function formatAlertTitle(language: Language, alert: Alert): string {
 /** A value in the unit of the alert's metric. The battery, like the humidity, is a percentage. */
 export function formatAlertValue(language: Language, alert: Alert, value: number | null): string {
   const unit = alert.metric === 'temperature' ? 'temperature' : 'humidity';
-  return formatMetricValue(language, unit, value);
+  return formatExactValue(language, unit, value);
 }
 
 export function formatAlertLimit(language: Language, alert: Alert, limit: number): string {

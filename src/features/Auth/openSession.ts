@@ -15,7 +15,7 @@ interface SessionListeners {
 export interface SessionHandle {
   /** Bound to this session, so a late retry is never sent as the next user. */
   api: ApiClient;
-  update(changes: Partial<Session>): Promise<void>;
+  updateSession(changes: Partial<Session>): Promise<void>;
   /** Stops storing refreshed tokens, and returns the latest session. */
   close(): Session;
 }
@@ -30,14 +30,14 @@ export function openSession(
   let session = initialSession;
   let isClosed = false;
 
-  async function update(changes: Partial<Session>): Promise<void> {
+  async function updateSession(changes: Partial<Session>): Promise<void> {
     session = { ...session, ...changes };
     if (!isClosed) await writeStoredSession(tokenStorage, { session, isSignOutPending: false });
   }
 
   async function refreshTokens(): Promise<void> {
     try {
-      await update(await refreshSession(publicApi, session.refreshToken));
+      await updateSession(await refreshSession(publicApi, session.refreshToken));
       onRefreshed(session.user);
     } catch (caught) {
       const error = toApiError(caught);
@@ -52,7 +52,7 @@ export function openSession(
       getAccessToken: () => session.accessToken,
       refreshTokens,
     }),
-    update,
+    updateSession,
     close: () => {
       isClosed = true;
       return session;

@@ -53,7 +53,9 @@ export function* runSession(
     yield* takeEvery(sessionActions, function* (action) {
       yield* put(action);
     });
-    yield* takeEvery(pushTokenObtained, action => handle.update({ deviceToken: action.payload }));
+    yield* takeEvery(pushTokenObtained, action =>
+      handle.updateSession({ deviceToken: action.payload })
+    );
     for (const saga of userSagas) yield* fork(runWithRestart, saga);
   });
 

@@ -6,7 +6,11 @@ export type Bucket = ApiSchema<'Bucket'>;
 
 export type LimitPeriod = ApiSchema<'LimitPeriod'>;
 
-export type Metric = 'temperature' | 'humidity';
+export const METRICS = ['temperature', 'humidity'] as const;
+export type Metric = (typeof METRICS)[number];
+
+/** The server's limit for one history, and so for a chart and a report. */
+export const MAX_PERIOD_DAYS = 366;
 
 /** Epoch milliseconds. */
 export interface Period {

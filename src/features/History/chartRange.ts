@@ -1,18 +1,15 @@
 import { DAY_MS } from '~/common/constants/time';
 
-import type { Period } from './History';
+import { MAX_PERIOD_DAYS, type Period } from './History';
 import type { Resolution } from './historyApi';
 
-export const RANGE_PRESET_DURATIONS_MS = { day: DAY_MS, week: 7 * DAY_MS, month: 30 * DAY_MS };
+const RANGE_PRESET_DURATIONS_MS = { day: DAY_MS, week: 7 * DAY_MS, month: 30 * DAY_MS };
 
 export type RangePreset = keyof typeof RANGE_PRESET_DURATIONS_MS;
 
 export type ChartRange = { kind: RangePreset } | { kind: 'custom'; period: Period };
 
 export type RangeKind = ChartRange['kind'];
-
-/** The server's limit for one history. */
-export const MAX_PERIOD_DAYS = 366;
 
 /** A preset ends at `serverNow`. A custom period is cut there, since the future is not a gap. */
 export function getRangePeriod(range: ChartRange, serverNow: number): Period {

@@ -44,7 +44,7 @@ function splitAtGaps(points: ChartPoint[], gaps: Period[]): ChartPoint[][] {
 }
 
 /** Keeps the first and last point, and the lowest and highest one of each `columnMs`. */
-export function downsamplePoints(points: ChartPoint[], columnMs: number): ChartPoint[] {
+function downsamplePoints(points: ChartPoint[], columnMs: number): ChartPoint[] {
   const columns = groupBy(points, ({ time }) => Math.floor(time / columnMs));
   const extremes = [...columns.values()].flatMap(column =>
     orderExtremes(

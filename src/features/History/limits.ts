@@ -32,6 +32,10 @@ export function getLimitSpans(history: History, metric: Metric): LimitSpan[] {
   return spans;
 }
 
+export function hasLimits(spans: readonly LimitSpan[]): boolean {
+  return spans.some(({ min, max }) => min !== null || max !== null);
+}
+
 /** The first limits also apply to earlier times. */
 export function findLimitsAt(spans: readonly LimitSpan[], time: number): Limits {
   return spans.findLast(span => span.from <= time) ?? spans[0] ?? { min: null, max: null };

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '~/common/constants/time';
 import { formatDateTime } from '~/common/format/dates';
-import { joinWithDots } from '~/common/format/text';
+import { isolateText, joinWithDots } from '~/common/format/text';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 
 import type { Alert } from '../Alert/Alert';
 import { buildAlertTimeline, type TimelineEntry } from '../Alert/alertTimeline';
 import { formatTimelineEntry } from '../Alert/describeAlert';
-import { getTranslator, isolateText } from './reportFormat';
+import { getTranslator } from './reportFormat';
 
 export interface AlertRecordEntry {
   at: string;

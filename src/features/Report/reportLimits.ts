@@ -1,10 +1,9 @@
 import { DAY_MS, HOUR_MS } from '~/common/constants/time';
+import { MAX_PERIOD_DAYS } from '~/features/History/History';
 
 import type { Period } from '../History/History';
 import type { Resolution } from '../History/historyApi';
 import type { ReportOptions } from './Report';
-
-export const MAX_PERIOD_DAYS = 366;
 
 export const MAX_SENSOR_COUNT = 50;
 

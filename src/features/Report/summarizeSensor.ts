@@ -2,6 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { groupBy } from '~/common/groupBy';
+import { countFractionDigits, MIN_FRACTION_DIGITS } from '~/features/History/formatMetric';
+import { hasLimits } from '~/features/History/limits';
 
 import type { Alert } from '../Alert/Alert';
 import { parsePeriod, type Bucket, type Metric, type Period } from '../History/History';
@@ -106,18 +108,12 @@ function summarizeDays(buckets: Bucket[], period: Period, limitSpans: LimitSpans
   return days;
 }
 
-function getFractionDigits(buckets: Bucket[], metric: Metric, minimum: number): number {
-  const countDigits = (value?: number | null): number => String(value).split('.')[1]?.length ?? 0;
-  const digitCount = buckets.reduce(
+function getFractionDigits(buckets: Bucket[], metric: Metric): number {
+  return buckets.reduce(
     (count, { [metric]: statistics }) =>
-      Math.max(count, countDigits(statistics?.min), countDigits(statistics?.max)),
-    minimum
+      Math.max(count, countFractionDigits(statistics?.min), countFractionDigits(statistics?.max)),
+    MIN_FRACTION_DIGITS[metric]
   );
-  return Math.min(digitCount, 2);
-}
-
-export function hasLimits(limitSpans: LimitSpan[]): boolean {
-  return limitSpans.some(({ min, max }) => min !== null || max !== null);
 }
 
 export function hasExcursion(summary: MetricSummary): boolean {
@@ -158,8 +154,8 @@ export function summarizeSensor(data: SensorData): SensorSummary {
     meanKineticTemperature: getMeanKineticTemperature(history.items),
     hasHumidity: total.humidity.count > 0 || hasLimits(limitSpans.humidity),
     fractionDigits: {
-      temperature: getFractionDigits(history.items, 'temperature', 1),
-      humidity: getFractionDigits(history.items, 'humidity', 0),
+      temperature: getFractionDigits(history.items, 'temperature'),
+      humidity: getFractionDigits(history.items, 'humidity'),
     },
     days: summarizeDays(history.items, period, limitSpans),
     hasData: total.temperature.count > 0 || total.temperature.durationMs > 0,

@@ -10,7 +10,7 @@ export interface DashboardFilters {
   query: string;
 }
 
-export const NO_FILTERS: DashboardFilters = {
+const NO_FILTERS: DashboardFilters = {
   state: null,
   customerId: null,
   siteId: null,

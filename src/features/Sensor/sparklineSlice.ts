@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Sparkline } from './sparkline';
 
 /** Bounds the memory and the cache entry, however far the user scrolls. */
-export const MAX_STORED_SPARKLINE_COUNT = 100;
+const MAX_STORED_SPARKLINE_COUNT = 100;
 
 export type SparklinesBySensorId = Record<string, Sparkline>;
 

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 export type SubscriptionStatus = 'active' | 'expiring_soon' | 'expired';
 
-export const EXPIRING_SOON_DAYS = 30;
+const EXPIRING_SOON_DAYS = 30;
 
 /** Both dates are yyyy-MM-dd. The result is 0 on the last day and negative after it. */
 export function getRemainingDays(endDate: string, today: string): number {

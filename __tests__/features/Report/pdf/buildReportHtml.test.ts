@@ -113,6 +113,12 @@ it('does not claim "No data in period" when it only lacks a cache', async () => 
   expect(text).not.toContain('No data in period');
 });
 
+it('says in the verdict and in the alert log of an offline report that alerts may be missing', async () => {
+  const summary = createSensorSummary(period, { alerts: [createAlert()] });
+  const text = await buildText(summary, { isFromCache: true });
+  expect(text.match(/Only the alerts saved on this phone are included/g)).toHaveLength(2);
+});
+
 it('has a line for the date and a signature', async () => {
   expect(await buildText(createSensorSummary(period))).toContain('Reviewed by Date Signature');
 });

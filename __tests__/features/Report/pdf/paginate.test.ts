@@ -1,13 +1,13 @@
 import type { Block } from '~/features/Report/pdf/blocks';
 import { createHtml } from '~/features/Report/pdf/html';
-import { paginate } from '~/features/Report/pdf/paginate';
+import { paginateBlocks } from '~/features/Report/pdf/paginate';
 
 function createBlock(name: string, overrides: Partial<Block> = {}): Block {
   return { height: 10, html: createHtml`${name}`, ...overrides };
 }
 
 function listPages(blocks: Block[]): string[] {
-  return paginate(blocks, 30).map(page => page.map(({ html }) => html.markup).join(''));
+  return paginateBlocks(blocks, 30).map(page => page.map(({ html }) => html.markup).join(''));
 }
 
 const [a, b, c] = [createBlock('a'), createBlock('b'), createBlock('c')];

@@ -7,7 +7,6 @@ export const arReport: ArabicTranslation<typeof enReport> = {
     sensors: 'الحساسات',
     chooseSensors: 'اختر الحساسات',
     moreSensors: '{{names}} وغيرها ({{moreCount}})',
-    retired: 'أُخرج من الخدمة في {{date}}',
     period: 'الفترة',
     includeChart: 'تضمين الرسم البياني',
     includeAlerts: 'تضمين التنبيهات',
@@ -16,8 +15,6 @@ export const arReport: ArabicTranslation<typeof enReport> = {
     hourlyHint: 'إذا زادت الفترة على 7 أيام، فسيعرض الجدول متوسط كل ساعة وأدنى قراءة فيها وأعلاها.',
     offlineTitle: 'لا يوجد اتصال',
     offlineMessage: 'سيقتصر التقرير على القراءات المحفوظة على هذا الهاتف: 24 ساعة لكل حساس عرضته.',
-    noSensorsTitle: 'لا توجد حساسات مخصصة لك.',
-    noSensorsMessage: 'اطلب من المسؤول منحك صلاحية الوصول إلى موقع أو غرفة.',
   },
   presets: { day: '24 ساعة', week: 'آخر 7 أيام', lastMonth: 'الشهر الماضي', custom: 'مخصصة' },
   validation: {

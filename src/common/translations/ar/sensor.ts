@@ -6,7 +6,6 @@ export const arSensor: ArabicTranslation<typeof enSensor> = {
     normal: 'ضمن الحدود',
     neverReported: 'لا قراءات بعد',
     silentFor: 'لم تصل أي قراءة منذ {{duration}}',
-    retired: 'أُخرج من الخدمة في {{date}}',
     withDuration: '{{breach}} منذ {{duration}}',
     temperature: {
       above: 'فوق {{limit}}',
@@ -23,9 +22,6 @@ export const arSensor: ArabicTranslation<typeof enSensor> = {
   subscription: { expired: 'الاشتراك منتهٍ', expiring_soon: 'الاشتراك ينتهي قريبًا' },
   title: 'الحساس',
   limits: 'الحدود',
-  atLeast: '{{limit}} على الأقل',
-  atMost: '{{limit}} على الأكثر',
-  notSet: 'غير محددة',
   createReport: 'إنشاء تقرير',
   noRecipient: 'لن يصل الإنذار إلى أحد',
   noRecipientHint: 'لا يوجد هاتف مسجّل وغير مكتوم لدى أيٍّ ممن لهم صلاحية الوصول إلى هذا الحساس.',

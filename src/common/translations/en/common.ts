@@ -30,6 +30,14 @@ export const enCommon = {
   doneWithSelection: 'Done ({{selectedCount}})',
   sensorCount_one: '{{count}} sensor',
   sensorCount_other: '{{count}} sensors',
+  roomCount_one: '{{count}} room',
+  roomCount_other: '{{count}} rooms',
+  siteCount_one: '{{count}} site',
+  siteCount_other: '{{count}} sites',
+  customerCount_one: '{{count}} customer',
+  customerCount_other: '{{count}} customers',
+  retiredOn: 'Retired on {{date}}',
+  limits: { atLeast: 'At least {{limit}}', atMost: 'At most {{limit}}', notSet: 'Not set' },
   state: { danger: 'Danger', caution: 'Caution', offline: 'Not reporting', normal: 'Normal' },
   metric: {
     temperature: 'Temperature',
@@ -51,5 +59,6 @@ export const enCommon = {
     hours_other: '{{count}} h',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+    nominativeDual: { minutes: '2 min', hours: '2 h', days: '2 days' },
   },
 } as const;

@@ -1,11 +1,5 @@
 export const enOverview = {
   title: 'Overview',
-  customerCount_one: '{{count}} customer',
-  customerCount_other: '{{count}} customers',
-  siteCount_one: '{{count}} site',
-  siteCount_other: '{{count}} sites',
-  roomCount_one: '{{count}} room',
-  roomCount_other: '{{count}} rooms',
   stateCount: '{{state}}: {{sensorCount}}',
   customers: {
     search: 'Search customers',

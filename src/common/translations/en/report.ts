@@ -4,7 +4,6 @@ export const enReport = {
     sensors: 'Sensors',
     chooseSensors: 'Choose sensors',
     moreSensors: '{{names}} and {{moreCount}} more',
-    retired: 'Retired on {{date}}',
     period: 'Period',
     includeChart: 'Include chart',
     includeAlerts: 'Include alerts',
@@ -14,8 +13,6 @@ export const enReport = {
     offlineTitle: 'You are offline',
     offlineMessage:
       'The report will use only the readings saved on this phone: 24 hours for each sensor you have viewed.',
-    noSensorsTitle: 'No sensors assigned to you.',
-    noSensorsMessage: 'Ask your administrator for access to a site or room.',
   },
   presets: { day: '24 h', week: 'Last 7 days', lastMonth: 'Last month', custom: 'Custom' },
   validation: {

@@ -3,7 +3,6 @@ export const enSensor = {
     normal: 'Within limits',
     neverReported: 'No readings yet',
     silentFor: 'No reading for {{duration}}',
-    retired: 'Retired on {{date}}',
     withDuration: '{{breach}} for {{duration}}',
     temperature: {
       above: 'Above {{limit}}',
@@ -20,9 +19,6 @@ export const enSensor = {
   subscription: { expired: 'Subscription expired', expiring_soon: 'Subscription expiring soon' },
   title: 'Sensor',
   limits: 'Limits',
-  atLeast: 'At least {{limit}}',
-  atMost: 'At most {{limit}}',
-  notSet: 'Not set',
   createReport: 'Create report',
   noRecipient: 'An alarm would reach nobody',
   noRecipientHint: 'No one with access to this sensor has a registered phone with alarms on.',

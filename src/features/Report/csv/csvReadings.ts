@@ -1,5 +1,6 @@
 import { formatDatePattern } from '~/common/format/dates';
 import type { Language } from '~/common/translations/languages';
+import { METRICS } from '~/features/History/History';
 
 import { generateReadingRows } from '../readingRows';
 import type { ReportContext } from '../Report';
@@ -9,7 +10,6 @@ import { hasExcursion, type PeriodSummary, type SensorSummary } from '../summari
 import { convertToMinutes, formatCsvTime, roundToHundredths, type CsvRow } from './csvCells';
 import { formatMetricLabel } from './csvSummary';
 
-const METRICS = ['temperature', 'humidity'] as const;
 const STATISTICS = ['mean', 'min', 'max'] as const;
 
 function getStatisticLabels(language: Language): string[] {

@@ -128,7 +128,7 @@ export function* generateGapRows(language: Language, sensors: SensorSummary[]): 
 }
 
 export function* generateAlertRows(
-  { language, includeAlerts }: ReportContext,
+  { language, includeAlerts, isFromCache }: ReportContext,
   sensors: SensorSummary[]
 ): Generator<CsvRow> {
   const t = getTranslator(language);
@@ -149,6 +149,7 @@ export function* generateAlertRows(
     'history',
   ] as const;
   yield [t('alerts.title')];
+  if (isFromCache) yield [t('alerts.onlySaved')];
   yield [t('facts.sensor'), ...labelKeys.map(key => t(`alerts.${key}`))];
   for (const { sensor, alerts } of sensors) {
     for (const alert of alerts) {

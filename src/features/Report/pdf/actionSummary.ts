@@ -1,5 +1,5 @@
 import { formatDateTime } from '~/common/format/dates';
-import { joinWithDots } from '~/common/format/text';
+import { isolateText, joinWithDots } from '~/common/format/text';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 
@@ -7,7 +7,7 @@ import type { Alert } from '../../Alert/Alert';
 import { formatAlertTitle } from '../../Alert/describeAlert';
 import { getAlertDurationMs, getAlertRecord } from '../alertRecord';
 import type { ReportContext } from '../Report';
-import { getTranslator, isolateText } from '../reportFormat';
+import { getTranslator } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
 import { createPeak, formatAlertDuration } from './alertLog';
 import { createHeading, createParagraph, generateTable, type Block, type Cell } from './blocks';

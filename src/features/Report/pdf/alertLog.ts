@@ -1,6 +1,6 @@
 import { formatDateTime } from '~/common/format/dates';
 import { MISSING_VALUE } from '~/common/format/numbers';
-import { joinWithDots } from '~/common/format/text';
+import { isolateText, joinWithDots } from '~/common/format/text';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 
@@ -8,7 +8,7 @@ import { needsNote, type Alert } from '../../Alert/Alert';
 import { formatAlertLimit, formatAlertTitle } from '../../Alert/describeAlert';
 import { getAlertDurationMs, getAlertRecord, type AlertRecordEntry } from '../alertRecord';
 import type { ReportContext } from '../Report';
-import { formatReportDuration, getTranslator, isolateText } from '../reportFormat';
+import { formatReportDuration, getTranslator } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
 import {
   createHeading,
@@ -101,7 +101,7 @@ export function* generateAlertLog(
 ): Generator<Block> {
   const { language, isFromCache } = context;
   const t = getTranslator(language);
-  yield createHeading(t('alerts.title'));
+  yield createHeading(t('alerts.title'), isFromCache ? t('alerts.onlySaved') : undefined);
   if (alerts.length === 0) {
     yield createText(t(isFromCache ? 'alerts.noneSaved' : 'alerts.none'));
     return;

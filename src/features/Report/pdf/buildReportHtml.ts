@@ -9,7 +9,7 @@ import type { SensorSummary } from '../summarizeSensor';
 import type { Block } from './blocks';
 import { createHtml } from './html';
 import { createPageHeader, getBodyHeight, renderPage, type Page } from './pageFrame';
-import { paginate } from './paginate';
+import { paginateBlocks } from './paginate';
 import { generateReadingsTable } from './readingsTable';
 import { generateOverview, generateSensorSection } from './sections';
 import { createStylesheet } from './stylesheet';
@@ -23,7 +23,7 @@ async function layOutSection(
   const header = createPageHeader(context, summary);
   const bodyHeight = getBodyHeight(context, header);
   const blocks = await collectInSlices(generateBlocks(bodyHeight));
-  return paginate(blocks, bodyHeight).map(pageBlocks => ({ header, blocks: pageBlocks }));
+  return paginateBlocks(blocks, bodyHeight).map(pageBlocks => ({ header, blocks: pageBlocks }));
 }
 
 async function layOutOverview(

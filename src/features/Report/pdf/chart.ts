@@ -1,12 +1,13 @@
 import { CONTENT_WIDTH } from '~/common/constants/print';
 import { formatNumber } from '~/common/format/numbers';
+import { isolateText } from '~/common/format/text';
 import type { Language } from '~/common/translations/languages';
 
 import { createScale, getValueAxis, type Interval, type ValueTick } from '../../History/chartAxes';
 import { buildChartSeries, type ChartPoint, type ChartSeries } from '../../History/chartSeries';
 import type { Metric, Period } from '../../History/History';
 import { findLimitsAt, getBreach, type LimitSpan } from '../../History/limits';
-import { formatMetricName, getTranslator, isolateText, METRIC_UNITS } from '../reportFormat';
+import { formatMetricName, getTranslator, METRIC_UNITS } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
 import type { Block } from './blocks';
 import { getCalendarTicks } from './chartTimeTicks';

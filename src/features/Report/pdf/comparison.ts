@@ -1,7 +1,8 @@
-import { joinWithDots } from '~/common/format/text';
+import { isolateText, joinWithDots } from '~/common/format/text';
 import type { Language } from '~/common/translations/languages';
+import { formatLimits } from '~/features/History/formatMetric';
 
-import { formatLimits, formatShare, getTranslator, isolateText } from '../reportFormat';
+import { formatShare, getTranslator } from '../reportFormat';
 import { hasExcursion, type SensorSummary } from '../summarizeSensor';
 import { createHeading, createParagraph, generateTable, type Block, type Cell } from './blocks';
 import { createDurationCell, createValueCell } from './values';

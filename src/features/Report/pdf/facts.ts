@@ -1,19 +1,19 @@
 import { formatDate, formatDateTime } from '~/common/format/dates';
-import { isolateLeftToRight } from '~/common/format/text';
+import { isolateLeftToRight, isolateText } from '~/common/format/text';
+import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
+import { formatLimits } from '~/features/History/formatMetric';
 
 import type { LimitPeriod, Metric } from '../../History/History';
 import { getMetricLimits } from '../../History/limits';
 import type { ReportContext } from '../Report';
 import {
-  formatLimits,
   formatMetricName,
   formatPeriod,
   formatReportDuration,
   formatTimeZone,
   getMetrics,
   getTranslator,
-  isolateText,
 } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
 import {
@@ -44,7 +44,8 @@ export function createLocationFacts(language: Language, sensors: SensorSummary[]
       const namesById = new Map(sensors.map(({ [level]: { id, name } }) => [id, name]));
       const [name = ''] = namesById.values();
       const count = namesById.size;
-      const value = count === 1 ? isolateText(name) : t(`facts.${level}Count`, { count });
+      const value =
+        count === 1 ? isolateText(name) : i18n.t(`${level}Count`, { lng: language, count });
       return createFact(t(`facts.${level}`), value);
     })
   );
@@ -62,7 +63,7 @@ export function createSensorFacts(language: Language, summary: SensorSummary): B
     createFact(
       t('facts.sensor'),
       isolateText(sensor.name),
-      retiredAt && t('facts.retired', { date: formatDate(language, retiredAt) })
+      retiredAt && i18n.t('retiredOn', { lng: language, date: formatDate(language, retiredAt) })
     ),
     createFact(t('facts.imei'), sensor.imei, isolateText(sensor.model)),
     [

@@ -1,10 +1,10 @@
 import { PAGE_MARGIN, PAGE_SIZE } from '~/common/constants/print';
 import { formatDateTime } from '~/common/format/dates';
-import { joinWithDots } from '~/common/format/text';
+import { isolateText, joinWithDots } from '~/common/format/text';
 import { i18n } from '~/common/translations/i18n';
 
 import type { ReportContext } from '../Report';
-import { formatCacheCoverage, formatPeriod, getTranslator, isolateText } from '../reportFormat';
+import { formatCacheCoverage, formatPeriod, getTranslator } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
 import {
   addSpaceAbove,

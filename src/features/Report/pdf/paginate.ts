@@ -12,7 +12,7 @@ function groupBlocks(blocks: Block[]): Block[][] {
 }
 
 /** Distributes `blocks` over pages whose bodies are `bodyHeight` high. No page is empty. */
-export function paginate(blocks: Block[], bodyHeight: number): Block[][] {
+export function paginateBlocks(blocks: Block[], bodyHeight: number): Block[][] {
   const pages: Block[][] = [];
   let page: Block[] = [];
   let usedHeight = Infinity;

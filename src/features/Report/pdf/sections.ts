@@ -1,7 +1,8 @@
+import { isolateText } from '~/common/format/text';
 import type { Language } from '~/common/translations/languages';
 
 import type { ReportContext } from '../Report';
-import { getMetrics, getTranslator, isolateText } from '../reportFormat';
+import { getMetrics, getTranslator } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
 import { createActionSummary } from './actionSummary';
 import { generateAlertLog } from './alertLog';

@@ -2,6 +2,8 @@ import { CONTENT_WIDTH } from '~/common/constants/print';
 import { formatDateTime } from '~/common/format/dates';
 import { joinWithDots } from '~/common/format/text';
 import type { Language } from '~/common/translations/languages';
+import { formatMetricValue } from '~/features/History/formatMetric';
+import { hasLimits } from '~/features/History/limits';
 
 import type { Metric } from '../../History/History';
 import type { ReportContext } from '../Report';
@@ -10,9 +12,8 @@ import {
   formatReportDuration,
   formatShare,
   getTranslator,
-  METRIC_FORMATTERS,
 } from '../reportFormat';
-import { hasLimits, type Breach, type SensorSummary } from '../summarizeSensor';
+import type { Breach, SensorSummary } from '../summarizeSensor';
 import {
   createHeading,
   createParagraph,
@@ -32,7 +33,6 @@ export const SPLIT_BAR_HEIGHT = 10;
 function createValues(language: Language, summary: SensorSummary, metric: Metric): Block {
   const t = getTranslator(language);
   const statistics = summary[metric];
-  const { formatValue } = METRIC_FORMATTERS[metric];
 
   const createValue = (
     label: string,
@@ -45,7 +45,12 @@ function createValues(language: Language, summary: SensorSummary, metric: Metric
     createParagraph('caption', detail),
   ];
   const createExtreme = (key: 'min' | 'max', at: string | null, breach: Breach): Paragraph[] => {
-    const text = formatValue(language, statistics[key], summary.fractionDigits[metric]);
+    const text = formatMetricValue(
+      language,
+      metric,
+      statistics[key],
+      summary.fractionDigits[metric]
+    );
     return createValue(
       t(`statistics.${key}`),
       text,
@@ -54,13 +59,13 @@ function createValues(language: Language, summary: SensorSummary, metric: Metric
     );
   };
 
-  const mkt = formatValue(language, summary.meanKineticTemperature, 1);
+  const mkt = formatMetricValue(language, metric, summary.meanKineticTemperature, 1);
   return createRow('facts', COLUMNS, [
     createExtreme('min', statistics.minAt, statistics.minBreach),
     createExtreme('max', statistics.maxAt, statistics.maxBreach),
     createValue(
       t('statistics.mean'),
-      formatValue(language, statistics.mean, 1),
+      formatMetricValue(language, metric, statistics.mean, 1),
       `${t('statistics.readingCount')}: ${statistics.count}`
     ),
     metric === 'temperature'

@@ -44,7 +44,7 @@ export function estimateLineCount(text: string, fontSize: number, lineWidth: num
   let lineCount = 1;
   let usedWidth = 0;
 
-  function append(width: number): void {
+  function appendWidth(width: number): void {
     if (usedWidth > 0 && usedWidth + width > lineWidth) {
       lineCount += 1;
       usedWidth = 0;
@@ -54,10 +54,10 @@ export function estimateLineCount(text: string, fontSize: number, lineWidth: num
 
   for (const word of text.split(/[ \t\r\n]+/)) {
     const wordWidth = estimateTextWidth(word, fontSize);
-    append(wordWidth);
+    appendWidth(wordWidth);
     if (wordWidth > lineWidth) {
       usedWidth = 0;
-      for (const character of word) append(estimateTextWidth(character, fontSize));
+      for (const character of word) appendWidth(estimateTextWidth(character, fontSize));
     }
     usedWidth += spaceWidth;
   }

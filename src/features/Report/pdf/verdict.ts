@@ -1,17 +1,13 @@
 import { formatTemperature } from '~/common/format/numbers';
 import type { Language } from '~/common/translations/languages';
+import { formatMetricValue } from '~/features/History/formatMetric';
+import { hasLimits } from '~/features/History/limits';
 
 import { needsNote } from '../../Alert/Alert';
 import type { Metric } from '../../History/History';
 import type { ReportContext } from '../Report';
-import {
-  formatReportDuration,
-  formatShare,
-  getMetrics,
-  getTranslator,
-  METRIC_FORMATTERS,
-} from '../reportFormat';
-import { hasLimits, type SensorSummary, type Verdict } from '../summarizeSensor';
+import { formatReportDuration, formatShare, getMetrics, getTranslator } from '../reportFormat';
+import type { SensorSummary, Verdict } from '../summarizeSensor';
 import { addSpaceAbove, createParagraph, createText, type Block } from './blocks';
 
 function describeExcursions(language: Language, summary: SensorSummary, metric: Metric): string[] {
@@ -25,11 +21,10 @@ function describeExcursions(language: Language, summary: SensorSummary, metric: 
   return sides
     .filter(({ durationMs, peak }) => durationMs > 0 || peak !== null)
     .map(({ breach, durationMs, peak }) => {
-      const duration = formatReportDuration(language, Math.max(durationMs, 1));
+      const duration = formatReportDuration(language, Math.max(durationMs, 1), 'genitive');
       const sentence = t(`verdict.${metric}_${breach}`, { duration });
       if (peak === null) return sentence;
-      const { formatValue } = METRIC_FORMATTERS[metric];
-      const value = formatValue(language, peak, summary.fractionDigits[metric]);
+      const value = formatMetricValue(language, metric, peak, summary.fractionDigits[metric]);
       return `${sentence} ${t(`verdict.peak_${breach}`, { value })}`;
     });
 }
@@ -39,12 +34,12 @@ function describeMissingData(language: Language, summary: SensorSummary): string
   const { temperature, humidity, limitSpans, period } = summary;
   const sentences: string[] = [];
   if (temperature.durationMissingMs > 0) {
-    const duration = formatReportDuration(language, temperature.durationMissingMs);
+    const duration = formatReportDuration(language, temperature.durationMissingMs, 'genitive');
     const share = formatShare(language, temperature.durationMissingMs, period);
     sentences.push(t('verdict.temperatureMissing', { duration, share }));
   }
   if (hasLimits(limitSpans.humidity) && humidity.durationMs < temperature.durationMs) {
-    const duration = formatReportDuration(language, humidity.durationMissingMs);
+    const duration = formatReportDuration(language, humidity.durationMissingMs, 'genitive');
     sentences.push(t('verdict.humidityMissing', { duration }));
   }
   return sentences;
@@ -63,13 +58,14 @@ function describeAlerts(context: ReportContext, sensors: SensorSummary[]): strin
   if (!context.includeAlerts) return [t('verdict.alertsOmitted')];
   const alerts = sensors.flatMap(sensor => sensor.alerts);
   const alertCount = alerts.filter(({ severity }) => severity === 'critical').length;
-  if (alertCount === 0) return [];
+  const caveats = context.isFromCache ? [t('alerts.onlySaved')] : [];
+  if (alertCount === 0) return caveats;
   const unnotedCount = alerts.filter(needsNote).length;
   const noteStatus =
     unnotedCount > 0
       ? t('verdict.unnoted', { unnotedCount })
       : t('verdict.allNoted', { count: alertCount });
-  return [`${t('verdict.criticalAlerts', { count: alertCount })} ${noteStatus}`];
+  return [`${t('verdict.criticalAlerts', { count: alertCount })} ${noteStatus}`, ...caveats];
 }
 
 function createVerdictBox(verdict: Verdict, title: string, sentences: string[]): Block {

@@ -3,7 +3,7 @@ import type { AlertPushData } from '~/common/services/PushGateway';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 import { getAlertCondition } from '~/features/Alert/alertCondition';
-import { formatMetricLimit, formatMetricValue } from '~/features/History/formatMetric';
+import { formatExactValue, formatMetricLimit } from '~/features/History/formatMetric';
 import { getAlertIcon } from '~/ui/components/alert/alertAppearance';
 import type { IconComponent } from '~/ui/presentation/Icon';
 
@@ -31,7 +31,7 @@ export function describeRing(language: Language, ring: AlertPushData): RingDescr
       endedAt && condition !== 'batteryLow'
         ? t(`ringing.ended.${condition}`)
         : t(`alert:condition.${condition}`),
-    value: value === null ? null : formatMetricValue(language, metric, value),
+    value: value === null ? null : formatExactValue(language, metric, value),
     limit:
       threshold === null || direction === null
         ? null

@@ -8,7 +8,7 @@ import { formatPercent } from '~/common/format/numbers';
 import { formatMetricValue } from '~/features/History/formatMetric';
 import { getGapDurationMs } from '~/features/History/gaps';
 import type { History, Metric } from '~/features/History/History';
-import { getLimitSpans } from '~/features/History/limits';
+import { getLimitSpans, hasLimits } from '~/features/History/limits';
 import { getInRangePercent, getMean, sumBuckets } from '~/features/History/statistics';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Card } from '~/ui/presentation/Card';
@@ -39,9 +39,6 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
   const { t } = useTranslation(['sensor', 'common']);
   const language = useLanguage();
   const statistics = sumBuckets(history.items, metric);
-  const hasLimits = getLimitSpans(history, metric).some(
-    ({ min, max }) => min !== null || max !== null
-  );
   const inRangePercent = getInRangePercent(statistics, getGapDurationMs(history, metric));
   const findings = getChartFindings(language, history, metric);
   const formatValue = (value: number | null): string => formatMetricValue(language, metric, value);
@@ -52,7 +49,7 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
         <Text variant="label" role="heading">
           {t(`common:metric.${metric}`)}
         </Text>
-        {hasLimits && (
+        {hasLimits(getLimitSpans(history, metric)) && (
           <Text variant="caption" color="textSecondary">
             {t('chart.inRange', {
               percent: formatPercent(language, inRangePercent),

@@ -10,14 +10,14 @@ import { useRequest } from '~/ui/hooks/useRequest';
 import { OverviewLevel } from './OverviewLevel';
 
 export function CustomerLevel(): ReactElement {
-  const { t } = useTranslation(['overview', 'common']);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const request = useRequest(overviewSlice);
   const customers = request.data ?? [];
   const sensorCount = customers.reduce((sum, { deviceCount }) => sum + deviceCount, 0);
   const subtitle = joinWithDots([
     t('customerCount', { count: customers.length }),
-    t('common:sensorCount', { count: sensorCount }),
+    t('sensorCount', { count: sensorCount }),
   ]);
 
   return (

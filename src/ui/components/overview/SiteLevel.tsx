@@ -10,7 +10,7 @@ import { useRequest } from '~/ui/hooks/useRequest';
 import { OverviewLevel } from './OverviewLevel';
 
 export function SiteLevel({ customerId }: { customerId: string }): ReactElement {
-  const { t } = useTranslation(['overview', 'common']);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const request = useRequest(overviewSlice);
   const customer = request.data?.find(({ id }) => id === customerId);
@@ -24,7 +24,7 @@ export function SiteLevel({ customerId }: { customerId: string }): ReactElement 
         customer &&
         joinWithDots([
           t('siteCount', { count: customer.siteCount }),
-          t('common:sensorCount', { count: customer.deviceCount }),
+          t('sensorCount', { count: customer.deviceCount }),
         ])
       }
       items={customer?.sites.map(site => ({

@@ -31,7 +31,7 @@ export function GenerationControls({ onGenerate }: { onGenerate: () => void }): 
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const generation = useAppSelector(selectGeneration);
-  const dismiss = (): void => void dispatch(generationDismissed());
+  const dismissGeneration = (): void => void dispatch(generationDismissed());
 
   useEffect(() => {
     if (generation.status !== 'completed') return;
@@ -41,7 +41,7 @@ export function GenerationControls({ onGenerate }: { onGenerate: () => void }): 
   }, [generation, isFocused, navigation, dispatch]);
 
   if (generation.status === 'running') {
-    return <GenerationProgressCard progress={generation.progress} onCancel={dismiss} />;
+    return <GenerationProgressCard progress={generation.progress} onCancel={dismissGeneration} />;
   }
 
   if (generation.status === 'failed') {
@@ -80,7 +80,7 @@ export function GenerationControls({ onGenerate }: { onGenerate: () => void }): 
           })}
           confirmLabel={t('tooLarge.confirm')}
           onConfirm={() => dispatch(reportRequested({ ...generation.options, isDailyOnly: true }))}
-          onCancel={dismiss}
+          onCancel={dismissGeneration}
         />
       )}
     </>

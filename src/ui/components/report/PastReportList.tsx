@@ -31,8 +31,8 @@ function ListPlaceholder(): ReactElement {
   const dispatch = useAppDispatch();
   const { items, failure } = useAppSelector(selectPastReports);
   if (failure === 'unreadable') {
-    const reload = (): void => void dispatch(pastReportsRequested());
-    return <ErrorState message={t('past.unreadable')} onRetry={reload} />;
+    const reloadReports = (): void => void dispatch(pastReportsRequested());
+    return <ErrorState message={t('past.unreadable')} onRetry={reloadReports} />;
   }
   if (!items) return <Skeleton heights={[68]} />;
   return (

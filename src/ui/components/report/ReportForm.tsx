@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectIsOnline } from '~/features/Connectivity/connectivitySlice';
+import { MAX_PERIOD_DAYS } from '~/features/History/History';
 import type { ReportSensor } from '~/features/Report/Report';
 import { getFormPeriod } from '~/features/Report/reportForm';
-import { MAX_PERIOD_DAYS, MAX_SENSOR_COUNT } from '~/features/Report/reportLimits';
+import { MAX_SENSOR_COUNT } from '~/features/Report/reportLimits';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { Banner } from '~/ui/presentation/Banner';
 import { Card } from '~/ui/presentation/Card';

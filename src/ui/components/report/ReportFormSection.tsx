@@ -24,7 +24,7 @@ export function ReportFormSection({
 }: {
   prefilledSensorId?: string;
 }): ReactElement {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation('dashboard');
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const { data: fleet, error, isLoading } = useAppSelector(selectFleetRequest);
@@ -41,11 +41,5 @@ export function ReportFormSection({
   if (sensors.length > 0) {
     return <ReportForm sensors={sensors} prefilledSensorId={prefilledSensorId} />;
   }
-  return (
-    <EmptyState
-      icon={Thermometer}
-      title={t('form.noSensorsTitle')}
-      message={t('form.noSensorsMessage')}
-    />
-  );
+  return <EmptyState icon={Thermometer} title={t('noSensors')} message={t('noSensorsHint')} />;
 }

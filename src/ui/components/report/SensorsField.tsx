@@ -34,7 +34,7 @@ export function SensorsField({
       id: sensor.sensorId,
       label: sensor.name,
       description: retiredAt
-        ? t('form.retired', { date: formatDate(language, retiredAt) })
+        ? t('common:retiredOn', { date: formatDate(language, retiredAt) })
         : undefined,
       group: joinWithDots([hasSeveralCustomers && customer.name, site.name, room.name]),
     }));

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_PERIOD_DAYS, validateCustomPeriod } from '~/features/History/chartRange';
-import type { Period } from '~/features/History/History';
+import { validateCustomPeriod } from '~/features/History/chartRange';
+import { MAX_PERIOD_DAYS, type Period } from '~/features/History/History';
 import { useServerNow } from '~/ui/hooks/useServerNow';
 import { BottomSheet } from '~/ui/presentation/BottomSheet';
 import { Button } from '~/ui/presentation/Button';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatError } from '~/common/format/errors';
-import type { Metric } from '~/features/History/History';
+import { METRICS } from '~/features/History/History';
 import {
   rangeChanged,
   selectSensorHistory,
@@ -21,8 +21,6 @@ import { Skeleton } from '~/ui/presentation/Skeleton';
 import { ChartCard } from '../chart/ChartCard';
 import { RequestBanner } from '../RequestBanner';
 import { RangeSelector } from './RangeSelector';
-
-const METRICS: Metric[] = ['temperature', 'humidity'];
 
 const SKELETON_HEIGHTS = [310];
 

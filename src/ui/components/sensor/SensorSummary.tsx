@@ -65,7 +65,7 @@ export function SensorSummary({ sensor, detail }: SensorView): ReactElement {
         </Row>
         <Text color="textSecondary">
           {detail?.retiredAt
-            ? t('status.retired', { date: formatDate(language, detail.retiredAt) })
+            ? t('common:retiredOn', { date: formatDate(language, detail.retiredAt) })
             : describeState(language, sensor, state, now)}
         </Text>
         <SubscriptionWarning status={getSubscriptionStatus(sensor.subscriptionEndDate, today)} />
