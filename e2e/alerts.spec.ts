@@ -6,11 +6,11 @@ import { expect, test } from './support/test';
 const NOTE = 'Door fixed';
 const NOTE_URL = '**/alerts/*/actions';
 
-function openAlert(page: Page) {
+function openAlert(page: Page): Promise<void> {
   return page.getByRole('button', { name: /^Door side, Critical/ }).click();
 }
 
-async function saveNote(page: Page, note: string) {
+async function saveNote(page: Page, note: string): Promise<void> {
   await page.getByRole('textbox', { name: 'What did you do?' }).fill(note);
   await page.getByRole('button', { name: 'Save note' }).click();
 }

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressByRole } from './pressByRole';
 import { renderApp } from './renderApp';
 import type { LaunchOptions, TestApp } from './startStore';
 
@@ -13,13 +14,9 @@ export async function renderFilledForm(options: LaunchOptions = {}): Promise<Tes
   return app;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 /** Generates a report of 24 h, and waits for its preview. */
 export async function generateReport(): Promise<void> {
-  fireEvent.press(screen.getByRole('radio', { name: '24 h' }));
-  await pressButton('Generate');
+  await pressByRole('radio', '24 h');
+  await pressByRole('button', 'Generate');
   await screen.findByRole('button', { name: 'Print' });
 }

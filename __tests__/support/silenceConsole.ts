@@ -1,8 +1,7 @@
-/** Replaces a console method for each test of the enclosing block, where logging is expected. */
+const spies: jest.SpyInstance[] = [];
+afterEach(() => spies.splice(0).forEach(spy => spy.mockRestore()));
+
+/** Replaces a console method until the end of the current test, where logging is expected. */
 export function silenceConsole(method: 'warn' | 'error'): void {
-  let spy: jest.SpyInstance;
-  beforeEach(() => {
-    spy = jest.spyOn(console, method).mockImplementation();
-  });
-  afterEach(() => spy.mockRestore());
+  spies.push(jest.spyOn(console, method).mockImplementation());
 }

@@ -59,14 +59,14 @@ function createFridge(period: Period, alerts: Alert[], detail?: SensorDetail): S
   return createSensorSummary(period, { readings, alerts, detail });
 }
 
-export function createFridgeSample(language: Language, dayCount: number): ReportSample {
+function createFridgeSample(language: Language, dayCount: number): ReportSample {
   const period = createPeriod(dayCount);
   const alert = createExcursionAlert(period.from + 820 * MINUTE_MS, [NOTES[language]]);
   return [createReportContext(period, { language }), [createFridge(period, [alert])]];
 }
 
 /** Limits of −25 to −15 °C, and one reading of −0.4 °C. */
-export function createFreezerSample(language: Language): ReportSample {
+function createFreezerSample(language: Language): ReportSample {
   const period = createPeriod(1);
   const sensor = { sensorId: 'sensor-3', roomId: 'room-2', name: 'Upper rack' };
   const limits = { tempMin: -25, tempMax: -15, humMin: 35, humMax: 60 };

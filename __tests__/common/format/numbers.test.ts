@@ -6,7 +6,7 @@ import {
   formatTemperatureRange,
 } from '~/common/format/numbers';
 
-const isolate = (text: string): string => `\u2066${text}\u2069`;
+const wrapInIsolate = (text: string): string => `\u2066${text}\u2069`;
 
 describe('formatTemperature', () => {
   it('writes one decimal and keeps the unit on the same line', () => {
@@ -26,7 +26,7 @@ describe('formatTemperature', () => {
   });
 
   it('isolates −0.4 °C as left-to-right in Arabic, in Western digits', () => {
-    expect(formatTemperature('ar', -0.4)).toBe(isolate('−0.4\u00A0°C'));
+    expect(formatTemperature('ar', -0.4)).toBe(wrapInIsolate('−0.4\u00A0°C'));
   });
 });
 
@@ -46,7 +46,7 @@ describe('formatTemperatureRange', () => {
 
   it('isolates each of the limits −25 and −15 in Arabic, the minimum first', () => {
     expect(formatTemperatureRange('ar', -25, -15)).toBe(
-      `${isolate('−25')} إلى ${isolate('−15\u00A0°C')}`
+      `${wrapInIsolate('−25')} إلى ${wrapInIsolate('−15\u00A0°C')}`
     );
   });
 });

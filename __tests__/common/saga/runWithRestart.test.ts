@@ -6,7 +6,7 @@ import { silenceConsole } from '~tests/support/silenceConsole';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-silenceConsole('error');
+beforeEach(() => silenceConsole('error'));
 
 describe('runWithRestart', () => {
   it('restarts a saga whose forked task throws', async () => {

@@ -22,7 +22,7 @@ beforeEach(() => {
   cache = createCacheStorage(storage, 'user-1');
 });
 
-silenceConsole('warn');
+beforeEach(() => silenceConsole('warn'));
 
 describe('cacheStorage', () => {
   it('reads a value after a restart', async () => {

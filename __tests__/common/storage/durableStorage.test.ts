@@ -16,7 +16,7 @@ beforeEach(() => {
   durableStorage = createDurableStorage(storage, 'user-1', cache);
 });
 
-silenceConsole('warn');
+beforeEach(() => silenceConsole('warn'));
 
 describe('durableStorage', () => {
   it('keeps a value when the cache is cleared', async () => {

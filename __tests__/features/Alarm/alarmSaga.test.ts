@@ -2,6 +2,7 @@ import { createAlertPush, createTestPush } from '~dev/api/fixtures/pushes';
 import { mockMuteRoutes } from '~dev/api/handlers/mute';
 import { MockProblem } from '~dev/api/ApiMock';
 import { createTestServices } from '~tests/support/createTestServices';
+import { silenceConsole } from '~tests/support/silenceConsole';
 import { startStore, type TestApp } from '~tests/support/startStore';
 import { createApiError } from '~/common/api/ApiError';
 import { HOUR_MS, MINUTE_MS } from '~/common/constants/time';
@@ -82,7 +83,7 @@ describe('a push in the open app', () => {
 
   it('rings for the next push after the player has failed', async () => {
     const app = await launchApp();
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    silenceConsole('warn');
     jest.spyOn(app.services.alarmPlayer, 'start').mockRejectedValueOnce(new Error('No audio'));
     await deliverPush(app, createAlertPush('critical'));
     await deliverPush(app, createAlertPush('offline'));

@@ -1,6 +1,7 @@
 import { MockProblem } from '~dev/api/ApiMock';
 import { mockAlarmRoutes } from '~dev/api/handlers/alarm';
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
+import { silenceConsole } from '~tests/support/silenceConsole';
 import { startStore, type TestApp } from '~tests/support/startStore';
 import type { ApiSchema } from '~/common/api/ApiClient';
 import { REQUEST_TIMEOUT_MS } from '~/common/api/sendHttpRequest';
@@ -33,7 +34,7 @@ async function returnToApp(): Promise<void> {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceConsole('warn');
   services = createTestServices();
 });
 afterEach(() => jest.useRealTimers());

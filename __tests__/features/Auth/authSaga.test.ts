@@ -61,7 +61,7 @@ function expireAccessToken({ apiMock }: TestServices): void {
   }));
 }
 
-silenceConsole('warn');
+beforeEach(() => silenceConsole('warn'));
 
 describe('launch', () => {
   it('restores the session of an earlier sign-in while offline', async () => {

@@ -2,6 +2,7 @@ import { MockProblem } from '~dev/api/ApiMock';
 import { createAlerts } from '~dev/api/fixtures/alerts';
 import { mockAlertRoutes } from '~dev/api/handlers/alert';
 import { createTestServices } from '~tests/support/createTestServices';
+import { silenceConsole } from '~tests/support/silenceConsole';
 import { startStore, waitForState, type TestApp } from '~tests/support/startStore';
 import { responseSubmitted, selectUnsavedResponse } from '~/features/Alert/alertResponseSlice';
 import { selectUser } from '~/features/Auth/authSlice';
@@ -26,24 +27,27 @@ async function startOffline() {
   return { ...(await startStore({ services })), alerts, getStoredNotes };
 }
 
-async function saveNote({ store }: TestApp, note: string, alertId = ALERT_ID) {
+async function saveNote({ store }: TestApp, note: string, alertId = ALERT_ID): Promise<void> {
   store.dispatch(responseSubmitted({ kind: 'note', alertId, note }));
   await waitForState(store, state => selectUnsavedResponse(state, alertId)?.hasFailed !== false);
 }
 
-async function reconnect({ store, services }: TestApp) {
+async function sendQueue({ store, services }: TestApp): Promise<void> {
   services.networkStatus.setValue(true);
   await waitForState(store, state => selectPendingRequests(state).length === 0);
 }
 
-async function restart(app: TestApp & { stopSagas: () => void }, expectedCount: number) {
+async function restartApp(
+  app: TestApp & { stopSagas: () => void },
+  expectedCount: number
+): Promise<TestApp> {
   app.stopSagas();
   const restartedApp = await startStore({ services: app.services });
   await waitForState(restartedApp.store, state => selectUnsentCount(state) === expectedCount);
   return restartedApp;
 }
 
-function getRefusedId({ store }: TestApp) {
+function getRefusedId({ store }: TestApp): string {
   return selectRefusedRequests(store.getState())[0]?.id ?? '';
 }
 
@@ -57,14 +61,14 @@ describe('offline queue', () => {
   it('sends requests in the order in which they were queued', async () => {
     const app = await startOffline();
     for (const note of ['First', 'Second', 'Third']) await saveNote(app, note);
-    await reconnect(app);
+    await sendQueue(app);
     expect(app.getStoredNotes()).toEqual(['First', 'Second', 'Third']);
   });
 
   it('sends a request that was queued before a restart', async () => {
     const app = await startOffline();
     await saveNote(app, 'Closed the door');
-    await reconnect(await restart(app, 1));
+    await sendQueue(await restartApp(app, 1));
     expect(app.getStoredNotes()).toEqual(['Closed the door']);
   });
 
@@ -79,7 +83,7 @@ describe('offline queue', () => {
 
     networkStatus.setValue(false);
     mockAlertRoutes(apiMock, app.alerts);
-    await reconnect(await restart(app, 1));
+    await sendQueue(await restartApp(app, 1));
 
     expect(app.getStoredNotes()).toEqual(['Closed the door']);
   });
@@ -90,7 +94,7 @@ describe('offline queue', () => {
     app.stopSagas();
     const operatorApp = await startStore({ services: app.services, role: 'operator' });
     await saveNote(operatorApp, 'Written by the operator');
-    await reconnect(operatorApp);
+    await sendQueue(operatorApp);
     expect(app.getStoredNotes()).toEqual(['Written by the operator']);
   });
 
@@ -98,7 +102,7 @@ describe('offline queue', () => {
     const app = await startOffline();
     app.services.apiMock.fail('post', NOTE_ROUTE, new MockProblem(409, 'duplicate_id'));
     await saveNote(app, 'Closed the door');
-    await reconnect(app);
+    await sendQueue(app);
     expect(selectUnsentCount(app.store.getState())).toBe(0);
   });
 
@@ -109,7 +113,7 @@ describe('offline queue', () => {
       throw new MockProblem(503, 'service_unavailable');
     });
     await saveNote(app, 'Closed the door');
-    await reconnect(app);
+    await sendQueue(app);
     expect(app.getStoredNotes()).toEqual(['Closed the door']);
   });
 
@@ -117,15 +121,15 @@ describe('offline queue', () => {
     const app = await startOffline();
     await saveNote(app, 'Out of scope', 'unknown-alert');
     await saveNote(app, 'Closed the door');
-    await reconnect(app);
+    await sendQueue(app);
     expect(app.getStoredNotes()).toEqual(['Closed the door']);
   });
 
   it('keeps a refused request and its text across a restart', async () => {
     const app = await startOffline();
     await saveNote(app, 'Out of scope', 'unknown-alert');
-    await reconnect(app);
-    const { store } = await restart(app, 1);
+    await sendQueue(app);
+    const { store } = await restartApp(app, 1);
     expect(selectRefusedRequests(store.getState())).toMatchObject([
       { refusalCode: 'not_found', request: { body: { note: 'Out of scope' } } },
     ]);
@@ -135,7 +139,7 @@ describe('offline queue', () => {
     const app = await startOffline();
     app.services.apiMock.fail('post', NOTE_ROUTE, new MockProblem(404, 'not_found'));
     await saveNote(app, 'Closed the door');
-    await reconnect(app);
+    await sendQueue(app);
     mockAlertRoutes(app.services.apiMock, app.alerts);
 
     app.store.dispatch(refusedRequestRetried(getRefusedId(app)));
@@ -147,7 +151,7 @@ describe('offline queue', () => {
   it('removes a refused request from disk when the user discards it', async () => {
     const app = await startOffline();
     await saveNote(app, 'Out of scope', 'unknown-alert');
-    await reconnect(app);
+    await sendQueue(app);
 
     app.store.dispatch(refusedRequestDiscarded(getRefusedId(app)));
 
@@ -164,7 +168,7 @@ describe('a full offline queue', () => {
   }
 
   it('refuses one more request', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    silenceConsole('warn');
     const app = await startWithFullQueue();
     await saveNote(app, 'Over the limit');
     expect(selectUnsavedResponse(app.store.getState(), ALERT_ID)?.hasFailed).toBe(true);
@@ -172,7 +176,7 @@ describe('a full offline queue', () => {
 
   it('is sent whole after the app is killed', async () => {
     const app = await startWithFullQueue();
-    await reconnect(await restart(app, MAX_QUEUE_LENGTH));
+    await sendQueue(await restartApp(app, MAX_QUEUE_LENGTH));
     expect(app.getStoredNotes()).toEqual(
       Array.from({ length: MAX_QUEUE_LENGTH }, (_, index) => `Note ${index}`)
     );

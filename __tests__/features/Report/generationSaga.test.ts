@@ -1,6 +1,7 @@
 import { MockProblem } from '~dev/api/ApiMock';
 import { createHistory } from '~dev/api/fixtures/history';
 import { createTestServices } from '~tests/support/createTestServices';
+import { silenceConsole } from '~tests/support/silenceConsole';
 import { startStore, waitForState, type TestApp } from '~tests/support/startStore';
 import { DAY_MS } from '~/common/constants/time';
 import { parsePeriod } from '~/features/History/History';
@@ -99,7 +100,7 @@ it('makes no report when one of its sensors is out of scope', async () => {
 });
 
 it('leaves no files behind when the list of reports cannot be stored', async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
+  silenceConsole('warn');
   const app = await startStore();
   app.services.keyValueStorage.capacity = 0;
 

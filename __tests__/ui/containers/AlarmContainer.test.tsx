@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createAlertPush } from '~dev/api/fixtures/pushes';
 import { MOCK_PASSWORD, USERS } from '~dev/api/fixtures/users';
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 import type { PushData } from '~/common/services/PushGateway';
 import { signInRequested } from '~/features/Auth/authSlice';
@@ -15,10 +16,6 @@ let services: TestServices;
 
 async function deliverPush(data: PushData): Promise<void> {
   await act(() => services.pushGateway.emitMessage(data));
-}
-
-function pressButton(name: string): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 function listStackRouteNames(): string[] | undefined {
@@ -39,7 +36,7 @@ describe('the ringing view', () => {
   it('gives way to the alert when its button is pressed', async () => {
     await renderApp({ services });
     await deliverPush(CRITICAL_PUSH);
-    await pressButton('Stop and open alert');
+    await pressByRole('button', 'Stop and open alert');
     expect(navigationRef.getCurrentRoute()).toMatchObject(ALERT_ROUTE);
     expect(screen.queryByText('Stop and open alert')).toBeNull();
   });
@@ -48,29 +45,29 @@ describe('the ringing view', () => {
     await renderApp({ services, route: { name: 'MuteSettings' } });
     await deliverPush(CRITICAL_PUSH);
     await deliverPush(createAlertPush('offline'));
-    await pressButton('Stop and open alerts (2)');
+    await pressByRole('button', 'Stop and open alerts (2)');
     expect(navigationRef.getCurrentRoute()?.name).toBe('Alerts');
   });
 
   it('adds no screen for the alert that is already shown', async () => {
     await renderApp({ services, route: ALERT_ROUTE });
     await deliverPush(CRITICAL_PUSH);
-    await pressButton('Stop and open alert');
+    await pressByRole('button', 'Stop and open alert');
     expect(listStackRouteNames()).toEqual(['Tabs', 'AlertDetail']);
   });
 
   it('hides a dialog that would cover the opened alert', async () => {
     await renderApp({ services, tab: { name: 'Settings' } });
-    await pressButton('Sign out');
+    await pressByRole('button', 'Sign out');
     await deliverPush(CRITICAL_PUSH);
-    await pressButton('Stop and open alert');
+    await pressByRole('button', 'Stop and open alert');
     expect(screen.queryByText('Cancel', { includeHiddenElements: true })).toBeNull();
   });
 
   it("keeps another alert's screen underneath", async () => {
     await renderApp({ services, route: ALERT_ROUTE });
     await deliverPush(createAlertPush('offline'));
-    await pressButton('Stop and open alert');
+    await pressByRole('button', 'Stop and open alert');
     expect(listStackRouteNames()).toEqual(['Tabs', 'AlertDetail', 'AlertDetail']);
   });
 });

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderWithStore } from '~tests/support/renderApp';
 import { silenceConsole } from '~tests/support/silenceConsole';
 
@@ -7,16 +6,12 @@ function BrokenScreen(): never {
   throw new Error('Render failed');
 }
 
-function pressRestart(): Promise<void> {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name: 'Restart' })));
-}
-
-silenceConsole('error');
+beforeEach(() => silenceConsole('error'));
 
 describe('ErrorBoundary', () => {
   it('offers a restart after a render error', async () => {
     const { services } = await renderWithStore(<BrokenScreen />);
-    await pressRestart();
+    await pressByRole('button', 'Restart');
     expect(services.appLifecycle.restart).toHaveBeenCalled();
   });
 
@@ -26,7 +21,7 @@ describe('ErrorBoundary', () => {
       ['durable:user-manager:notes', '{}'],
       ['cache:user-manager:overview:0', '{}'],
     ]);
-    await pressRestart();
+    await pressByRole('button', 'Restart');
     const keys = await services.keyValueStorage.getAllKeys();
     expect(keys).toContain('durable:user-manager:notes');
     expect(keys).not.toContain('cache:user-manager:overview:0');

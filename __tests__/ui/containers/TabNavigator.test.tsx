@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 
 describe('TabNavigator', () => {
@@ -10,7 +11,7 @@ describe('TabNavigator', () => {
 
   it('selects the pressed tab', async () => {
     await renderApp();
-    await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Settings' })));
+    await pressByRole('tab', 'Settings');
     expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
   });
 

@@ -7,7 +7,9 @@ import { createAlertPush } from '~dev/api/fixtures/pushes';
 import { createFleet, getTimeMinutesAgo } from '~dev/api/fixtures/sensors';
 import { mockAlertRoutes } from '~dev/api/handlers/alert';
 import { createTestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
+import { silenceConsole } from '~tests/support/silenceConsole';
 
 const NOTE_LABEL = 'What did you do?';
 
@@ -17,18 +19,14 @@ function renderAlert(alert = createAlert(), alertId = alert.id) {
   return renderApp({ services, route: { name: 'AlertDetail', params: { alertId } } });
 }
 
-function pressButton(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-async function typeNote(note: string) {
-  await pressButton('Add action note');
+async function typeNote(note: string): Promise<void> {
+  await pressByRole('button', 'Add action note');
   await act(async () => fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), note));
 }
 
-async function saveNote(note: string) {
+async function saveNote(note: string): Promise<void> {
   await typeNote(note);
-  await pressButton('Save note');
+  await pressByRole('button', 'Save note');
 }
 
 describe('AlertDetailScreen', () => {
@@ -67,13 +65,13 @@ describe('AlertDetailScreen', () => {
 
   it('adds an acknowledgement to the history', async () => {
     await renderAlert();
-    await pressButton('Acknowledge');
+    await pressByRole('button', 'Acknowledge');
     expect(screen.getByText('Acknowledged')).toBeOnTheScreen();
   });
 
   it('confirms an acknowledgement with haptic feedback', async () => {
     const { services } = await renderAlert();
-    await pressButton('Acknowledge');
+    await pressByRole('button', 'Acknowledge');
     expect(services.haptics.playFeedback).toHaveBeenCalledWith('success');
   });
 
@@ -86,7 +84,7 @@ describe('AlertDetailScreen', () => {
   it('resolves an alert whose sensor is normal', async () => {
     const alert = createAlert({ sensor: { state: 'normal' } });
     await renderAlert(alert);
-    await pressButton('Resolve');
+    await pressByRole('button', 'Resolve');
     expect(alert.status).toBe('resolved');
   });
 
@@ -104,9 +102,9 @@ describe('AlertDetailScreen', () => {
 
   it('appends one-tap phrases to the note', async () => {
     await renderAlert();
-    await pressButton('Add action note');
-    await pressButton('Closed the door');
-    await pressButton('Moved the stock');
+    await pressByRole('button', 'Add action note');
+    await pressByRole('button', 'Closed the door');
+    await pressByRole('button', 'Moved the stock');
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(
       'Closed the door. Moved the stock.'
     );
@@ -115,8 +113,8 @@ describe('AlertDetailScreen', () => {
   it('keeps the typed text when the editor is closed', async () => {
     await renderAlert();
     await typeNote('Door was ajar');
-    await pressButton('Close');
-    await pressButton('Add action note');
+    await pressByRole('button', 'Close');
+    await pressByRole('button', 'Add action note');
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Door was ajar');
   });
 
@@ -128,7 +126,7 @@ describe('AlertDetailScreen', () => {
   });
 
   it('keeps the text and shows an error when the storage is full', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    silenceConsole('warn');
     const { services } = await renderAlert();
     services.keyValueStorage.capacity = 0;
     await saveNote('Door was ajar');
@@ -140,7 +138,7 @@ describe('AlertDetailScreen', () => {
     const { services } = await renderAlert();
     services.apiMock.fail('post', '/alerts/{id}/actions', new MockProblem(404, 'not_found'));
     await saveNote('Door was ajar');
-    await pressButton('Review');
+    await pressByRole('button', 'Review');
     expect(screen.getByText('Your note was not saved')).toBeOnTheScreen();
     expect(screen.getByText('Door was ajar')).toBeOnTheScreen();
   });

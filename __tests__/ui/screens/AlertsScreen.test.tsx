@@ -5,6 +5,7 @@ import { createAlert, createAlerts } from '~dev/api/fixtures/alerts';
 import { createAlertPush } from '~dev/api/fixtures/pushes';
 import { mockAlertRoutes } from '~dev/api/handlers/alert';
 import { createTestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 
 function renderAlerts(alerts = createAlerts(), services = createTestServices()) {
@@ -25,10 +26,6 @@ async function restartOffline() {
   await renderApp({ services, tab: { name: 'Alerts' } });
 }
 
-function selectFilter(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
 describe('AlertsScreen', () => {
   it('shows the sensor, severity and value of an alert', async () => {
     await renderAlerts();
@@ -43,7 +40,7 @@ describe('AlertsScreen', () => {
 
   it('filters by severity', async () => {
     await renderAlerts();
-    await selectFilter('Offline');
+    await pressByRole('radio', 'Offline');
     expect(screen.getByText('Upper rack')).toBeOnTheScreen();
     expect(screen.queryByText('Door side')).toBeNull();
   });
@@ -51,7 +48,7 @@ describe('AlertsScreen', () => {
   it('filters by status', async () => {
     const resolved = createAlert({ id: 'past', status: 'resolved', sensor: { name: 'Aisle 2' } });
     await renderAlerts([...createAlerts(), resolved]);
-    await selectFilter('Resolved');
+    await pressByRole('radio', 'Resolved');
     expect(screen.getByText('Aisle 2')).toBeOnTheScreen();
     expect(screen.queryByText('Door side')).toBeNull();
   });
@@ -63,14 +60,16 @@ describe('AlertsScreen', () => {
 
   it('tags a resolved critical alert that has no note', async () => {
     await renderAlerts([createAlert({ status: 'resolved' })]);
-    await selectFilter('Resolved');
+    await pressByRole('radio', 'Resolved');
     expect(screen.getByText('Needs a note')).toBeOnTheScreen();
   });
 
   it('requests the next page at the end of the list', async () => {
     const alerts = Array.from({ length: 51 }, (_, index) => createAlert({ id: `alert-${index}` }));
     const { services } = await renderAlerts(alerts);
-    await act(async () => fireEvent(screen.getByRole('heading', { name: /Today|Yesterday/ }), 'endReached'));
+    await act(async () =>
+      fireEvent(screen.getByRole('heading', { name: /Today|Yesterday/ }), 'endReached')
+    );
     expect(services.apiMock.getRequests('get', '/alerts').at(-1)?.query).toEqual({
       status: 'open',
       page: 2,
@@ -98,7 +97,7 @@ describe('AlertsScreen', () => {
   it('loads the list on retry after an error', async () => {
     const { services } = await renderFailingAlerts(new MockProblem(500, 'internal_error'));
     mockAlertRoutes(services.apiMock);
-    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Try again' })));
+    await pressByRole('button', 'Try again');
     expect(screen.getByText('Door side')).toBeOnTheScreen();
   });
 
@@ -110,7 +109,7 @@ describe('AlertsScreen', () => {
 
   it('filters the cached alerts by severity when offline', async () => {
     await restartOffline();
-    await selectFilter('Warning');
+    await pressByRole('radio', 'Warning');
     expect(screen.getByText('Back shelf')).toBeOnTheScreen();
     expect(screen.queryByText('Door side')).toBeNull();
   });

@@ -1,13 +1,15 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { MockProblem } from '~dev/api/ApiMock';
 import { createMuteFixture } from '~dev/api/fixtures/mutes';
 import { createAlertPush } from '~dev/api/fixtures/pushes';
 import { mockMuteRoutes } from '~dev/api/handlers/mute';
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 import { DAY_MS } from '~/common/constants/time';
 import type { Mute } from '~/features/Mute/Mute';
+import { silenceConsole } from '~tests/support/silenceConsole';
 
 let services: TestServices;
 
@@ -15,21 +17,17 @@ async function renderMuteSettings(): Promise<void> {
   await renderApp({ services, route: { name: 'MuteSettings' } });
 }
 
-function pressControl(role: 'switch' | 'button' | 'radio', name: string | RegExp): Promise<void> {
-  return userEvent.press(screen.getByRole(role, { name }));
-}
-
 async function muteAlarms(duration = /Today/): Promise<void> {
-  await pressControl('switch', /Mute alarms/);
-  await pressControl('radio', duration);
-  await pressControl('button', 'Mute alarms');
+  await pressByRole('switch', /Mute alarms/);
+  await pressByRole('radio', duration);
+  await pressByRole('button', 'Mute alarms');
 }
 
 async function chooseCustomEnd(until: Date): Promise<void> {
   services.datePicker.pickDateTime.mockResolvedValue(until);
-  await pressControl('switch', /Mute alarms/);
-  await pressControl('radio', /Custom/);
-  await pressControl('button', /^To/);
+  await pressByRole('switch', /Mute alarms/);
+  await pressByRole('radio', /Custom/);
+  await pressByRole('button', /^To/);
 }
 
 function setOnline(isOnline: boolean): Promise<void> {
@@ -43,7 +41,7 @@ function listSentMutes(): Partial<Mute>[] {
 beforeEach(() => {
   // A Wednesday at 15:00, in the time zone of the test run.
   jest.useFakeTimers({ now: new Date(2027, 0, 13, 15) });
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceConsole('warn');
   services = createTestServices();
 });
 afterEach(() => jest.useRealTimers());
@@ -64,7 +62,7 @@ describe('the list of mutes', () => {
     services.apiMock.fail('get', '/mutes', new MockProblem(500, 'internal_error'));
     await renderMuteSettings();
     mockMuteRoutes(services.apiMock, [createMuteFixture()]);
-    await pressControl('button', 'Try again');
+    await pressByRole('button', 'Try again');
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
@@ -115,7 +113,7 @@ describe('muting', () => {
     const until = new Date(2027, 1, 20, 8, 30);
     await renderMuteSettings();
     await chooseCustomEnd(until);
-    await pressControl('button', 'Mute alarms');
+    await pressByRole('button', 'Mute alarms');
     expect(listSentMutes()).toMatchObject([{ until: until.toISOString() }]);
   });
 
@@ -131,8 +129,8 @@ describe('muting', () => {
 
   it('sends nothing when the sheet is closed', async () => {
     await renderMuteSettings();
-    await pressControl('switch', /Mute alarms/);
-    await pressControl('button', 'Close');
+    await pressByRole('switch', /Mute alarms/);
+    await pressByRole('button', 'Close');
     expect(listSentMutes()).toEqual([]);
   });
 
@@ -182,26 +180,26 @@ describe('cancelling', () => {
     ['button', /Cancel mute/],
     ['switch', /Mute alarms/],
   ] as const)('ends the mute with the %s', async (role, name) => {
-    await pressControl(role, name);
+    await pressByRole(role, name);
     expect(screen.getByText('Nothing is muted')).toBeOnTheScreen();
   });
 
   it('removes the mute even when the list cannot be reloaded', async () => {
     services.apiMock.fail('get', '/mutes', 'network');
-    await pressControl('button', /Cancel mute/);
+    await pressByRole('button', /Cancel mute/);
     expect(screen.getByText('Nothing is muted')).toBeOnTheScreen();
   });
 
   it('says that the phone stays silent while the cancellation is pending', async () => {
     await setOnline(false);
-    await pressControl('button', /Cancel mute/);
+    await pressByRole('button', /Cancel mute/);
     expect(screen.getByText('Cancel pending')).toBeOnTheScreen();
     expect(screen.getByText(/your phone stays silent/)).toBeOnTheScreen();
   });
 
   it('lets the open app ring while the cancellation is pending', async () => {
     await setOnline(false);
-    await pressControl('button', /Cancel mute/);
+    await pressByRole('button', /Cancel mute/);
     await act(() => services.pushGateway.emitMessage(createAlertPush('critical')));
     expect(services.alarmPlayer.isPlaying).toBe(true);
   });

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { TestServices } from '~tests/support/createTestServices';
-import { generateReport, pressButton, renderFilledForm } from '~tests/support/reportActions';
+import { pressByRole } from '~tests/support/pressByRole';
+import { generateReport, renderFilledForm } from '~tests/support/reportActions';
+import { silenceConsole } from '~tests/support/silenceConsole';
 
 let services: TestServices;
 
@@ -20,7 +22,7 @@ it.each([
   ['Share', 'pdf', '<!DOCTYPE html>'],
   ['Share as CSV', 'csv', '"Temperature and humidity report"'],
 ])('"%s" opens the share sheet with the %s file', async (buttonName, format, content) => {
-  await pressButton(buttonName);
+  await pressByRole('button', buttonName);
 
   await waitFor(() =>
     expect(services.sharing.sharedFiles).toMatchObject([
@@ -30,7 +32,7 @@ it.each([
 });
 
 it('prints the PDF', async () => {
-  await pressButton('Print');
+  await pressByRole('button', 'Print');
 
   await waitFor(() =>
     expect(services.printer.printedUris).toEqual([expect.stringMatching(/pdf$/)])
@@ -38,10 +40,10 @@ it('prints the PDF', async () => {
 });
 
 it('says so when printing fails', async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
+  silenceConsole('warn');
   jest.spyOn(services.printer, 'printFile').mockRejectedValue(new Error('No print service'));
 
-  await pressButton('Print');
+  await pressByRole('button', 'Print');
 
   expect(await screen.findByText(/could not be printed/)).toBeOnTheScreen();
 });

@@ -1,12 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { MockProblem } from '~dev/api/ApiMock';
 import { createSensorDetail, createSensorStatus } from '~dev/api/fixtures/sensors';
 import { mockSensorRoutes } from '~dev/api/handlers/sensor';
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
-import { generateReport, pressButton, renderFilledForm } from '~tests/support/reportActions';
+import { generateReport, renderFilledForm } from '~tests/support/reportActions';
 import { DAY_MS } from '~/common/constants/time';
+import { silenceConsole } from '~tests/support/silenceConsole';
 
 let services: TestServices;
 
@@ -20,11 +22,11 @@ const renderScreen = (): Promise<unknown> => renderApp({ services, tab: { name: 
 
 async function pickDate(fieldName: RegExp, daysAgo: number): Promise<void> {
   services.datePicker.pickDateTime.mockResolvedValueOnce(new Date(Date.now() - daysAgo * DAY_MS));
-  await pressButton(fieldName);
+  await pressByRole('button', fieldName);
 }
 
 async function sharePdf(): Promise<string | undefined> {
-  await pressButton('Share');
+  await pressByRole('button', 'Share');
   await act(async () => {});
   return services.sharing.sharedFiles[0]?.text;
 }
@@ -42,7 +44,7 @@ describe('the form', () => {
     await renderScreen();
     mockSensorRoutes(services.apiMock);
 
-    await pressButton('Try again');
+    await pressByRole('button', 'Try again');
 
     expect(await screen.findByRole('button', { name: 'Generate' })).toBeOnTheScreen();
   });
@@ -61,7 +63,7 @@ describe('the form', () => {
     services.apiMock.on('get', '/sensors/retired', () => ({ items: [retired] }));
     await renderScreen();
 
-    await pressButton('Sensors: Choose sensors');
+    await pressByRole('button', 'Sensors: Choose sensors');
 
     expect(await screen.findByText('Retired on 1 Dec 2026')).toBeOnTheScreen();
   });
@@ -69,7 +71,7 @@ describe('the form', () => {
   it('requires a sensor', async () => {
     await renderScreen();
 
-    await pressButton('Generate');
+    await pressByRole('button', 'Generate');
 
     expect(await screen.findByText('Choose at least one sensor.')).toBeOnTheScreen();
   });
@@ -93,7 +95,7 @@ describe('the form', () => {
   it('passes the options to the report', async () => {
     await renderFilledForm({ services });
 
-    fireEvent.press(screen.getByRole('switch', { name: 'Include chart' }));
+    await pressByRole('switch', 'Include chart');
     await generateReport();
 
     expect(await sharePdf()).not.toContain('<svg');
@@ -110,10 +112,10 @@ describe('generating', () => {
   it('shows progress until it is cancelled', async () => {
     services.apiMock.fail('get', '/sensors/{id}/history', 'pending');
     await renderFilledForm({ services });
-    await pressButton('Generate');
+    await pressByRole('button', 'Generate');
     await screen.findByText('Loading readings, sensor 1 of 1');
 
-    await pressButton('Cancel');
+    await pressByRole('button', 'Cancel');
 
     expect(await screen.findByRole('button', { name: 'Generate' })).toBeOnTheScreen();
   });
@@ -122,7 +124,7 @@ describe('generating', () => {
     services.apiMock.fail('get', '/sensors/{id}/history', new MockProblem(404, 'not_found'));
     await renderFilledForm({ services });
 
-    await pressButton('Generate');
+    await pressByRole('button', 'Generate');
 
     expect(await screen.findByRole('alert', { name: 'The report was not made' })).toHaveTextContent(
       /Not available/
@@ -132,9 +134,9 @@ describe('generating', () => {
   it('offers an offline report when the server does not answer', async () => {
     services.apiMock.fail('get', '/sensors/{id}/history', 'timeout');
     await renderFilledForm({ services });
-    await pressButton('Generate');
+    await pressByRole('button', 'Generate');
 
-    await pressButton('Use data saved on this phone');
+    await pressByRole('button', 'Use data saved on this phone');
 
     expect(await sharePdf()).toContain('Made offline');
   });
@@ -143,10 +145,10 @@ describe('generating', () => {
     const page = { items: [], page: 1, pageSize: 1, totalCount: 40_320 };
     services.apiMock.on('get', '/sensors/{id}/readings', () => page);
     await renderFilledForm({ services });
-    await pressButton('Generate');
+    await pressByRole('button', 'Generate');
     await screen.findByText(/up to 40,320 rows, and a report holds 30,000/);
 
-    await pressButton('Use daily rows only');
+    await pressByRole('button', 'Use daily rows only');
 
     expect(await sharePdf()).toContain('This report has daily rows only.');
   });
@@ -179,28 +181,28 @@ describe('past reports', () => {
   it('opens a report after a restart', async () => {
     await renderWithPastReport();
 
-    await pressButton(/1 sensor · \d+\sKB$/);
+    await pressByRole('button', /1 sensor · \d+\sKB$/);
 
     expect(await sharePdf()).toContain('Temperature and humidity report');
   });
 
   it('deletes a report and its files after asking', async () => {
     await renderWithPastReport();
-    await pressButton('Delete report: Door side');
+    await pressByRole('button', 'Delete report: Door side');
 
-    await pressButton('Delete');
+    await pressByRole('button', 'Delete');
 
     expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
     expect(services.files.textByUri.size).toBe(0);
   });
 
   it('says so when a report cannot be deleted', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    silenceConsole('warn');
     await renderWithPastReport();
     jest.spyOn(services.files, 'removeDirectory').mockRejectedValue(new Error('EACCES'));
-    await pressButton('Delete report: Door side');
+    await pressByRole('button', 'Delete report: Door side');
 
-    await pressButton('Delete');
+    await pressByRole('button', 'Delete');
 
     expect(await screen.findByText(/could not be deleted/)).toBeOnTheScreen();
   });

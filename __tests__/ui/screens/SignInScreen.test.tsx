@@ -3,12 +3,13 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { MockProblem } from '~dev/api/ApiMock';
 import { DISABLED_EMAIL, MOCK_PASSWORD, USERS } from '~dev/api/fixtures/users';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 
 async function submitCredentials(email: string, password: string): Promise<void> {
   await act(async () => fireEvent.changeText(screen.getByLabelText('E-mail'), email));
   await act(async () => fireEvent.changeText(screen.getByLabelText('Password'), password));
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
+  await pressByRole('button', 'Sign in');
 }
 
 describe('SignInScreen', () => {
@@ -95,7 +96,7 @@ describe('SignInScreen', () => {
 
   it('switches to Arabic with the language pill', async () => {
     await renderApp({ role: null });
-    fireEvent.press(screen.getByRole('button', { name: 'العربية' }));
+    await pressByRole('button', 'العربية');
     expect(await screen.findByRole('button', { name: 'تسجيل الدخول' })).toBeOnTheScreen();
   });
 });

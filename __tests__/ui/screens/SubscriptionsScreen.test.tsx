@@ -5,6 +5,7 @@ import { MockProblem } from '~dev/api/ApiMock';
 import { createSubscription } from '~dev/api/fixtures/subscriptions';
 import { mockSubscriptionRoutes } from '~dev/api/handlers/subscription';
 import { createTestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 
 const tab = { name: 'Subscriptions' } as const;
@@ -42,14 +43,14 @@ describe('SubscriptionsScreen', () => {
 
   it('filters by status', async () => {
     await renderSubscriptions({ Lapsed: -2, Soon: 5, Current: 100 });
-    fireEvent.press(screen.getByRole('radio', { name: 'Expired' }));
+    await pressByRole('radio', 'Expired');
     expect(getPlanNames()).toEqual(['Lapsed']);
   });
 
   it('offers to show all when no subscription has the filtered status', async () => {
     await renderSubscriptions({ Current: 100 });
-    fireEvent.press(screen.getByRole('radio', { name: 'Expired' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Show all' }));
+    await pressByRole('radio', 'Expired');
+    await pressByRole('button', 'Show all');
     expect(getPlanNames()).toEqual(['Current']);
   });
 
@@ -70,7 +71,7 @@ describe('SubscriptionsScreen', () => {
     services.apiMock.fail('get', '/subscriptions', new MockProblem(500, 'internal_error'));
     await renderApp({ tab, services });
     mockSubscriptionRoutes(services.apiMock);
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressByRole('button', 'Try again');
     expect(await screen.findByText('Premium')).toBeOnTheScreen();
   });
 
@@ -100,7 +101,7 @@ describe('SubscriptionsScreen', () => {
 
   it('opens the detail of a subscription', async () => {
     await renderApp({ tab });
-    fireEvent.press(screen.getByRole('button', { name: /^Standard/ }));
+    await pressByRole('button', /^Standard/);
     expect(await screen.findByRole('heading', { name: 'Covered sensors' })).toBeOnTheScreen();
   });
 

@@ -1,8 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderWithStore } from '~tests/support/renderApp';
 import { AlarmProblemBanner } from '~/ui/components/alarm/AlarmProblemBanner';
+import { silenceConsole } from '~tests/support/silenceConsole';
 
 let services: TestServices;
 
@@ -11,7 +13,7 @@ async function renderBanner(): Promise<void> {
 }
 
 beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  silenceConsole('warn');
   services = createTestServices();
 });
 
@@ -33,7 +35,7 @@ describe('AlarmProblemBanner', () => {
   it('opens the system settings', async () => {
     services.pushGateway.permission = 'denied';
     await renderBanner();
-    await userEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+    await pressByRole('button', 'Turn on');
     expect(services.pushGateway.settingsOpenCount).toBe(1);
   });
 
@@ -58,7 +60,7 @@ describe('AlarmProblemBanner', () => {
     services.pushGateway.token = null;
     await renderBanner();
     services.pushGateway.token = 'token';
-    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressByRole('button', 'Try again');
     expect(screen.queryByRole('alert')).toBeNull();
   });
 });

@@ -1,18 +1,16 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { MockProblem } from '~dev/api/ApiMock';
 import { createTestPush } from '~dev/api/fixtures/pushes';
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
+import { silenceConsole } from '~tests/support/silenceConsole';
 
 let services: TestServices;
 
 async function renderSettings(): Promise<void> {
   await renderApp({ services, tab: { name: 'Settings' } });
-}
-
-function pressButton(name: string | RegExp): Promise<void> {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 beforeEach(() => {
@@ -32,21 +30,21 @@ describe('the Alarms section of Settings', () => {
 
   it('opens the system settings from the permission row', async () => {
     await renderSettings();
-    await pressButton(/Notification permission/);
+    await pressByRole('button', /Notification permission/);
     expect(services.pushGateway.settingsOpenCount).toBe(1);
   });
 
   it('plays the sound test until "Stop" is pressed', async () => {
     await renderSettings();
-    await pressButton(/Test the alarm sound/);
+    await pressByRole('button', /Test the alarm sound/);
     expect(services.alarmPlayer.isPlaying).toBe(true);
-    await pressButton('Stop');
+    await pressByRole('button', 'Stop');
     expect(services.alarmPlayer.isPlaying).toBe(false);
   });
 
   it('requests a test alarm for this device', async () => {
     await renderSettings();
-    await pressButton(/Send a test alarm/);
+    await pressByRole('button', /Send a test alarm/);
     expect(services.apiMock.getRequests('post', '/devices/test-alarm')).toMatchObject([
       { body: { deviceToken: 'fake-push-token' } },
     ]);
@@ -54,22 +52,22 @@ describe('the Alarms section of Settings', () => {
 
   it('tells the user to lock the phone until the test alarm arrives', async () => {
     await renderSettings();
-    await pressButton(/Send a test alarm/);
+    await pressByRole('button', /Send a test alarm/);
     expect(screen.getByText(/Lock your phone now/)).toBeOnTheScreen();
     await act(() => services.pushGateway.emitMessage(createTestPush()));
-    await pressButton('Stop');
+    await pressByRole('button', 'Stop');
     expect(screen.queryByText(/Lock your phone now/)).toBeNull();
   });
 
   it('shows why the server refused a test alarm', async () => {
     services.apiMock.fail('post', '/devices/test-alarm', new MockProblem(429, 'rate_limited'));
     await renderSettings();
-    await pressButton(/Send a test alarm/);
+    await pressByRole('button', /Send a test alarm/);
     expect(screen.getByRole('alert')).toHaveTextContent(/Too many attempts/);
   });
 
   it('says why no test alarm can be sent to an unregistered device', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    silenceConsole('warn');
     services.pushGateway.token = null;
     await renderSettings();
     expect(screen.getByText(/Available once this phone is set up/)).toBeOnTheScreen();

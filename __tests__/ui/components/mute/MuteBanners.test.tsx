@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createMuteFixture } from '~dev/api/fixtures/mutes';
 import { mockMuteRoutes } from '~dev/api/handlers/mute';
 import { createTestServices } from '~tests/support/createTestServices';
+import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 import type { TestApp } from '~tests/support/startStore';
 import { MINUTE_MS } from '~/common/constants/time';
@@ -48,7 +49,7 @@ describe("the Dashboard's mute banner", () => {
 
   it('opens Mute Settings', async () => {
     await renderDashboard([createMuteFixture()]);
-    await userEvent.press(screen.getByRole('button', { name: 'Change' }));
+    await pressByRole('button', 'Change');
     expect(screen.getByRole('switch', { name: /Mute alarms/ })).toBeChecked();
   });
 });
