@@ -7,6 +7,20 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
 
+// Node has these and Hermes does not, so code that needs one must fail here too.
+for (const name of [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // React Navigation uses a deprecated API, and ends its transitions on timers outside `act`.
