@@ -8,14 +8,14 @@ const UNTRANSLATED_TERM = /Frostline|English|\S+@\S+|\b[A-Z][A-Z\d-]*\b/g;
 /** The defects of the visible screen that can be measured, one message each. */
 export function findLayoutDefects(page: Page): Promise<string[]> {
   return page.evaluate(minTargetSize => {
-    const root = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
+    const root = Array.from(document.querySelectorAll('[aria-modal=true]')).at(-1) ?? document.body;
     const isExposed = (element: Element): boolean =>
       element.checkVisibility({ visibilityProperty: true }) &&
       !element.closest('[aria-hidden=true], noscript');
     const defects: string[] = [];
 
     const controls = root.querySelectorAll<HTMLElement>('button, input, textarea, [tabindex="0"]');
-    for (const control of [...controls].filter(isExposed)) {
+    for (const control of Array.from(controls).filter(isExposed)) {
       const name = control.ariaLabel ?? control.innerText;
       const { width, height } = control.getBoundingClientRect();
       // A modal's focus traps are focusable and have no size.
@@ -52,7 +52,10 @@ export function findLayoutDefects(page: Page): Promise<string[]> {
 /** Latin words in the page's text and accessibility labels. */
 export async function findLatinWords(page: Page): Promise<string[]> {
   const text = await page.evaluate(() => {
-    const labels = [...document.querySelectorAll('[aria-label]')].map(({ ariaLabel }) => ariaLabel);
+    const labels = Array.from(
+      document.querySelectorAll('[aria-label]'),
+      ({ ariaLabel }) => ariaLabel
+    );
     return [document.body.innerText, ...labels].join('\n');
   });
   return [...new Set(text.replace(UNTRANSLATED_TERM, '').match(/[A-Za-z]{2,}/g))];

@@ -38,3 +38,11 @@ export const TINTS = {
 } as const;
 
 export type Tone = keyof typeof TINTS;
+
+export const TONE_BORDERS: Record<Tone, string> = {
+  accent: 'rgba(60, 203, 255, 0.35)',
+  normal: 'rgba(74, 222, 155, 0.4)',
+  caution: 'rgba(255, 201, 64, 0.5)',
+  danger: COLORS.dangerFilled,
+  offline: COLORS.borderStrong,
+};

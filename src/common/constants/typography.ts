@@ -28,6 +28,8 @@ export const TEXT_VARIANTS = {
   label: { fontSize: 16, lineHeight: 22, weight: 'medium', maxScale: 2 },
   body: { fontSize: 15, lineHeight: 21, weight: 'regular', maxScale: 2 },
   control: { fontSize: 14, lineHeight: 20, weight: 'medium', maxScale: 2 },
+  /** For headers and footers, which do not scroll and must leave room for the content. */
+  barCaption: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 1.3 },
   caption: { fontSize: 12.5, lineHeight: 17, weight: 'regular', maxScale: 2 },
   micro: { fontSize: 11, lineHeight: 14, weight: 'medium', maxScale: 1.3 },
 } as const satisfies Record<string, TextVariantStyle>;

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { isUnavailableError } from '~/common/api/ApiError';
+import { SPACING } from '~/common/constants/sizes';
 import { formatError } from '~/common/format/errors';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
@@ -14,6 +15,8 @@ import { Skeleton } from '~/ui/presentation/Skeleton';
 interface RequestContentProps<Data> {
   request: ScreenRequest<Data>;
   skeletonHeights: readonly number[];
+  /** Shown above the loading and error states. */
+  header?: ReactNode;
   children: (data: Data) => ReactElement;
 }
 
@@ -21,6 +24,7 @@ interface RequestContentProps<Data> {
 export function RequestContent<Data>({
   request: { data, error, isRefreshing, refresh },
   skeletonHeights,
+  header,
   children,
 }: RequestContentProps<Data>): ReactElement {
   const language = useLanguage();
@@ -29,6 +33,7 @@ export function RequestContent<Data>({
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
+      {header}
       {!error && <Skeleton heights={skeletonHeights} />}
       {error && isUnavailableError(error) && <NotAvailableState onBack={navigation.goBack} />}
       {error && !isUnavailableError(error) && (
@@ -42,4 +47,6 @@ export function RequestContent<Data>({
   );
 }
 
-const styles = StyleSheet.create({ content: { ...LIST_CONTENT_STYLE, flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.sm },
+});

@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,12 +36,15 @@ export function RequestList<Item extends { id: string }>({
 }: RequestListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { query, setQuery, matches } = useSearch(items, search.getTexts);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const noMatchesState = (
     <EmptyState icon={SearchX} title={t('noMatches')} message={t('noMatchesHint')} />
   );
 
   return (
     <FlashList
+      ref={listRef}
       data={matches}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}

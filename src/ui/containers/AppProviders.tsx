@@ -13,6 +13,7 @@ import { useDirection } from '~/ui/hooks/useDirection';
 import { ServicesContext } from '~/ui/hooks/useServices';
 
 import { ErrorBoundary } from './ErrorBoundary';
+import { ReducedMotionProvider } from './ReducedMotionProvider';
 
 interface AppProvidersProps {
   services: Services;
@@ -31,7 +32,9 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
         <ServicesContext value={services}>
           <StoreProvider store={store}>
             <I18nextProvider i18n={i18n}>
-              <ErrorBoundary>{children}</ErrorBoundary>
+              <ReducedMotionProvider>
+                <ErrorBoundary>{children}</ErrorBoundary>
+              </ReducedMotionProvider>
             </I18nextProvider>
           </StoreProvider>
         </ServicesContext>

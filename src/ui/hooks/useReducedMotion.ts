@@ -1,16 +1,7 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { createContext, useContext } from 'react';
+
+export const ReducedMotionContext = createContext(false);
 
 export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
-
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
-      if (isEnabled) setIsReduced(true);
-    });
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
-    return () => subscription.remove();
-  }, []);
-
-  return isReduced;
+  return useContext(ReducedMotionContext);
 }

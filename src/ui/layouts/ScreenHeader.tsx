@@ -37,7 +37,7 @@ export function ScreenHeader({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="barCaption" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}
@@ -48,7 +48,12 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
-  texts: { paddingEnd: SPACING.md },
+  header: {
+    minHeight: 60,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  texts: { paddingEnd: SPACING.xs },
   textsWithoutBack: { paddingStart: SPACING.md },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { COLORS, TINTS, type Tone } from '~/common/constants/colors';
+import { COLORS, TONE_BORDERS, type Tone } from '~/common/constants/colors';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '~/common/constants/sizes';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 
 import { Column } from './Column';
 import { Icon, type IconComponent } from './Icon';
@@ -11,7 +12,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
-  /** "danger" is solid red; the other tones are tinted. */
+  /** "danger" is solid red; the other tones are outlined. */
   tone: Tone;
   icon: IconComponent;
   title: string;
@@ -21,38 +22,47 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
   const isFilled = tone === 'danger';
+  const isStacked = useIsLargeText();
+  const actionButton = action && (
+    <Touchable onPress={action.onPress} style={[styles.action, !isStacked && styles.inlineAction]}>
+      <Text variant="control" weight="bold" color={isFilled ? 'text' : 'accent'}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <Row
       gap="md"
-      style={[styles.banner, { backgroundColor: isFilled ? COLORS.dangerFilled : TINTS[tone] }]}
+      style={[styles.banner, isFilled && styles.filled, { borderColor: TONE_BORDERS[tone] }]}
     >
       <Icon icon={icon} color={isFilled ? 'text' : tone} />
-      <Column flex={1} accessible role="alert" aria-live="polite" style={styles.texts}>
-        <Text variant="control">{title}</Text>
-        {message ? (
-          <Text variant="caption" color={isFilled ? 'text' : 'textSecondary'}>
-            {message}
-          </Text>
-        ) : null}
+      <Column flex={1}>
+        <Column accessible role="alert" aria-live="polite" style={styles.texts}>
+          <Text variant="control">{title}</Text>
+          {message ? (
+            <Text variant="caption" color={isFilled ? 'text' : 'textSecondary'}>
+              {message}
+            </Text>
+          ) : null}
+        </Column>
+        {isStacked && actionButton}
       </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="control" weight="bold" color={isFilled ? 'text' : 'accent'} align="end">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isStacked && actionButton}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: SPACING.md, borderRadius: RADIUS.md },
-  texts: { paddingVertical: SPACING.sm },
-  action: {
+  banner: {
     minHeight: MIN_TOUCH_TARGET,
-    minWidth: MIN_TOUCH_TARGET,
-    maxWidth: '40%',
-    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    backgroundColor: COLORS.surface,
   },
+  filled: { backgroundColor: COLORS.dangerFilled },
+  texts: { paddingVertical: SPACING.sm },
+  action: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  inlineAction: { maxWidth: '40%', alignItems: 'flex-end' },
 });

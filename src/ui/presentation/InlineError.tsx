@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Row';
@@ -12,8 +12,11 @@ interface InlineErrorProps {
 }
 
 export function InlineError({ message, icon = CircleAlert }: InlineErrorProps): ReactElement {
+  // iOS has no live regions.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
   return (
-    <Row gap="sm" accessible role="alert" aria-live="polite">
+    <Row gap="sm" accessible role="alert">
       <Icon icon={icon} size="sm" color="danger" />
       <Text variant="control" weight="regular" color="danger" style={styles.message}>
         {message}

@@ -7,6 +7,7 @@ import { SPACING } from '~/common/constants/sizes';
 
 import { Column } from './Column';
 import { Icon, type IconComponent } from './Icon';
+import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -40,19 +41,22 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon icon={icon} color={iconColor} />}
-      <Column flex={1} gap="xxs">
-        <Text color={titleColor}>{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      {/* A value that does not fit beside the title wraps below it. */}
+      <Row flex={1} wrap justify="space-between" style={styles.texts}>
+        <Column gap="xxs" style={styles.shrink}>
+          <Text color={titleColor}>{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {value ? (
+          <Text color="textSecondary" style={styles.shrink}>
+            {value}
           </Text>
         ) : null}
-      </Column>
-      {value ? (
-        <Text color="textSecondary" align="end" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      </Row>
       {trailing}
     </>
   );
@@ -76,5 +80,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  value: { maxWidth: '60%' },
+  texts: { columnGap: SPACING.md },
+  shrink: { flexShrink: 1 },
 });

@@ -1,34 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
 
+import { ChoiceRow, type ChoiceRole } from './ChoiceRow';
 import { EmptyState } from './EmptyState';
-import { Icon } from './Icon';
-import { LIST_ROW_HEIGHT, ListRow } from './ListRow';
+import { LIST_ROW_HEIGHT } from './ListRow';
 import { buildPickerRows, type PickerOption, type PickerRow } from './pickerRows';
 import { Row } from './Row';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
-
-const INDICATORS = {
-  radio: { checked: CircleDot, unchecked: Circle },
-  checkbox: { checked: SquareCheck, unchecked: Square },
-};
 
 const MIN_VISIBLE_ROW_COUNT = 5;
 const MAX_VISIBLE_ROW_COUNT = 10;
 
 interface PickerListProps {
   options: readonly PickerOption[];
-  role: keyof typeof INDICATORS;
+  role: ChoiceRole;
   selectedIds: ReadonlySet<string>;
   onPressOption: (id: string) => void;
   renderGroupAction?: (optionIds: string[], title: string) => ReactNode;
@@ -63,20 +54,13 @@ export function PickerList({
       );
     }
     const { id, label, description } = item.option;
-    const isSelected = selectedIds.has(id);
     return (
-      <ListRow
+      <ChoiceRow
         role={role}
-        aria-checked={isSelected}
         title={label}
         subtitle={description}
+        isSelected={selectedIds.has(id)}
         onPress={() => onPressOption(id)}
-        trailing={
-          <Icon
-            icon={INDICATORS[role][isSelected ? 'checked' : 'unchecked']}
-            color={isSelected ? 'accent' : 'offline'}
-          />
-        }
       />
     );
   }

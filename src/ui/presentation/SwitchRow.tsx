@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { COLORS } from '~/common/constants/colors';
-import { DISABLED_OPACITY, RADIUS, SPACING } from '~/common/constants/sizes';
 
 import type { IconComponent } from './Icon';
 import { ListRow } from './ListRow';
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface SwitchRowProps {
   title: string;
@@ -16,7 +13,7 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
-/** The whole row is the switch. It is drawn here because the native one mirrors only on launch. */
+/** The whole row is the switch. */
 export function SwitchRow({
   value,
   onValueChange,
@@ -29,24 +26,8 @@ export function SwitchRow({
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onValueChange(!value)}
-      trailing={
-        <View style={[styles.track, value && styles.trackOn, isDisabled && styles.disabled]}>
-          <View style={styles.thumb} />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={value} isDisabled={isDisabled} />}
       {...rowProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    width: 46,
-    padding: SPACING.xxs,
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.borderStrong,
-  },
-  trackOn: { alignItems: 'flex-end', backgroundColor: COLORS.accent },
-  thumb: { width: 24, height: 24, borderRadius: RADIUS.pill, backgroundColor: COLORS.text },
-  disabled: { opacity: DISABLED_OPACITY },
-});

@@ -9,6 +9,7 @@ import { AlertListView } from '~/ui/components/alert/AlertListView';
 import { MuteSettingsButton } from '~/ui/components/MuteSettingsButton';
 import { RequestContent } from '~/ui/components/RequestContent';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 import { useRequest } from '~/ui/hooks/useRequest';
 import { TabScreenLayout } from '~/ui/layouts/TabScreenLayout';
 
@@ -21,16 +22,30 @@ export function AlertsScreen(): ReactElement {
     data: list.updatedAt === null ? null : list,
     updatedAt: list.updatedAt,
   };
+  // With large text, fixed filters would take half of the screen.
+  const isLargeText = useIsLargeText();
+  const scrollingFilters = isLargeText && <AlertFilters />;
 
   return (
     <TabScreenLayout
       title={t('title')}
       actions={<MuteSettingsButton />}
-      toolbar={<AlertFilters />}
+      toolbar={!isLargeText && <AlertFilters />}
       isScrollable={false}
     >
-      <RequestContent request={request} skeletonHeights={[96, 96, 96, 96]}>
-        {() => <AlertListView key={firstPageId} request={request} list={list} />}
+      <RequestContent
+        request={request}
+        skeletonHeights={[96, 96, 96, 96]}
+        header={scrollingFilters}
+      >
+        {() => (
+          <AlertListView
+            key={firstPageId}
+            request={request}
+            list={list}
+            header={scrollingFilters}
+          />
+        )}
       </RequestContent>
     </TabScreenLayout>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '~/common/constants/sizes';
 import { formatRecentTime } from '~/common/format/dates';
 import { formatDuration } from '~/common/format/durations';
 import type { Alert } from '~/features/Alert/Alert';
@@ -17,6 +18,7 @@ import { Badge } from '~/ui/presentation/Badge';
 import { Card } from '~/ui/presentation/Card';
 import { Row } from '~/ui/presentation/Row';
 import { Stat } from '~/ui/presentation/Stat';
+import { StatGrid } from '~/ui/presentation/StatGrid';
 import { Tag } from '~/ui/presentation/Tag';
 import { Text } from '~/ui/presentation/Text';
 
@@ -49,7 +51,7 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
           isFilled={severity === 'critical'}
         />
       </Row>
-      <Row wrap gap="sm" justify="space-between" align="flex-start">
+      <StatGrid>
         <Stat
           label={t('detail.started')}
           value={formatRecentTime(language, alert.startedAt, now)}
@@ -60,18 +62,16 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
             value={formatRecentTime(language, lastReadingAt, now)}
           />
         )}
+        {threshold !== null && <Stat label={t('detail.value')} value={formatValue(alert.value)} />}
         {threshold !== null && (
-          <>
-            <Stat label={t('detail.value')} value={formatValue(alert.value)} />
-            <Stat label={t('detail.limit')} value={formatAlertLimit(language, alert, threshold)} />
-          </>
+          <Stat label={t('detail.limit')} value={formatAlertLimit(language, alert, threshold)} />
         )}
         {alert.peakValue !== alert.value && (
           <Stat label={t('detail.peak')} value={formatValue(alert.peakValue)} />
         )}
         {alert.status !== 'resolved' && <Stat label={t('detail.now')} value={currentCondition} />}
-      </Row>
-      <Row wrap gap="sm">
+      </StatGrid>
+      <Row wrap style={styles.tags}>
         {isOngoing && (
           <Tag
             icon={Timer}
@@ -88,4 +88,7 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ title: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  tags: { columnGap: SPACING.md, rowGap: SPACING.xs },
+});

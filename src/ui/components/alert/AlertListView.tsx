@@ -1,11 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
 import { formatDay } from '~/common/format/dates';
+import type { Alert } from '~/features/Alert/Alert';
 import type { AlertList } from '~/features/Alert/alertSelectors';
 import { nextAlertPageRequested, nextAlertPageRetried } from '~/features/Alert/alertSlice';
 import { RefusedActionsBanner } from '~/ui/components/offlineQueue/RefusedActionsBanner';
@@ -27,17 +29,21 @@ import { NoAlertsState } from './NoAlertsState';
 interface AlertListViewProps {
   request: ScreenRequest<unknown>;
   list: AlertList;
+  header: ReactNode;
 }
 
-export function AlertListView({ request, list }: AlertListViewProps): ReactElement {
+export function AlertListView({ request, list, header }: AlertListViewProps): ReactElement {
   const { t } = useTranslation('alert');
   const language = useLanguage();
   const now = useServerNow();
   const dispatch = useAppDispatch();
   const { alerts, nextPageState } = list;
+  const listRef = useRef<FlashListRef<Alert>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       data={alerts}
       keyExtractor={alert => alert.id}
       renderItem={({ item: alert, index }) => {
@@ -55,7 +61,8 @@ export function AlertListView({ request, list }: AlertListViewProps): ReactEleme
         );
       }}
       ListHeaderComponent={
-        <Column gap="md" style={styles.header}>
+        <Column gap="sm" style={styles.header}>
+          {header}
           <RefusedActionsBanner />
           <RequestBanner request={request} />
         </Column>

@@ -46,7 +46,7 @@ export function AlertResponseButtons({ alert }: { alert: Alert }): ReactElement 
         />
       </Row>
       {!canResolve && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="barCaption" color="textSecondary" align="center">
           {t('detail.resolveUnavailable')}
         </Text>
       )}

@@ -1,7 +1,9 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '~/common/constants/sizes';
 import {
   noteEditorClosed,
   responseSubmitted,
@@ -17,6 +19,7 @@ import {
 } from '~/features/Alert/noteForm';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useErrorHaptics } from '~/ui/hooks/useErrorHaptics';
 import { BottomSheet } from '~/ui/presentation/BottomSheet';
 import { Button } from '~/ui/presentation/Button';
 import { Chip } from '~/ui/presentation/Chip';
@@ -37,6 +40,7 @@ export function NoteSheet({ alertId }: { alertId: string }): ReactElement {
     },
   });
   const { value: note, touched, error } = form.getFieldMeta('note');
+  useErrorHaptics(touched && error);
   const lengths = { length: note.length, minLength: MIN_NOTE_LENGTH, maxLength: MAX_NOTE_LENGTH };
 
   return (
@@ -63,7 +67,7 @@ export function NoteSheet({ alertId }: { alertId: string }): ReactElement {
         error={touched && error ? t(`note.${error as NoteValidationKey}`, lengths) : undefined}
         onChangeText={form.handleChange('note')}
       />
-      <Row wrap gap="sm">
+      <Row wrap style={styles.phrases}>
         {Object.values(t('note.phrases', { returnObjects: true })).map(phrase => (
           <Chip
             key={phrase}
@@ -75,3 +79,5 @@ export function NoteSheet({ alertId }: { alertId: string }): ReactElement {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ phrases: { columnGap: SPACING.sm } });

@@ -1,7 +1,5 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,9 +21,9 @@ import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { BottomSheet } from '~/ui/presentation/BottomSheet';
 import { Button } from '~/ui/presentation/Button';
+import { ChoiceRow } from '~/ui/presentation/ChoiceRow';
 import { Column } from '~/ui/presentation/Column';
 import { InlineError } from '~/ui/presentation/InlineError';
-import { ListRow } from '~/ui/presentation/ListRow';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
 
@@ -81,15 +79,12 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
       </Text>
       <Column role="radiogroup" accessibilityLabel={t('durationLabel')}>
         {CHOICES.map(option => (
-          <ListRow
+          <ChoiceRow
             key={option}
             role="radio"
-            aria-checked={option === choice}
-            icon={option === choice ? CircleCheck : Circle}
-            iconColor={option === choice ? 'accent' : 'textSecondary'}
             title={t(`durations.${option}`)}
-            value={describeChoice(option)}
-            trailing={null}
+            subtitle={describeChoice(option)}
+            isSelected={option === choice}
             onPress={() => setChoice(option)}
           />
         ))}

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import type { FileFormat } from '~/common/services/Sharing';
 import type { ReportFile } from '~/features/Report/Report';
 import { getReportPath } from '~/features/Report/reportFiles';
+import { useErrorHaptics } from '~/ui/hooks/useErrorHaptics';
 import { useServices } from '~/ui/hooks/useServices';
 import { Button } from '~/ui/presentation/Button';
 import { Column } from '~/ui/presentation/Column';
@@ -21,6 +22,7 @@ export function ReportActions({ report }: { report: ReportFile }): ReactElement 
   const { files, printer, sharing } = useServices();
   const [pendingAction, setPendingAction] = useState<ReportAction | null>(null);
   const [failedAction, setFailedAction] = useState<ReportAction | null>(null);
+  useErrorHaptics(failedAction);
 
   async function runAction(action: ReportAction): Promise<void> {
     setPendingAction(action);

@@ -1,0 +1,39 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '~/common/constants/sizes';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
+
+import { Row } from './Row';
+
+const MAX_SINGLE_LINE_COUNT = 4;
+
+/** Spreads its `Stat` children over one line, or aligns them in columns when they would not fit. */
+export function StatGrid({ children }: { children: ReactNode }): ReactElement {
+  const stats = Children.toArray(children);
+  const isLargeText = useIsLargeText();
+  const isSingleLine = !isLargeText && stats.length <= MAX_SINGLE_LINE_COUNT;
+
+  if (isSingleLine) {
+    return (
+      <Row wrap gap="md" align="flex-start" justify="space-between">
+        {stats}
+      </Row>
+    );
+  }
+  return (
+    <Row wrap align="flex-start" style={styles.grid}>
+      {stats.map((stat, index) => (
+        <View key={index} style={[styles.cell, isLargeText && styles.wideCell]}>
+          {stat}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { rowGap: SPACING.md },
+  cell: { minWidth: '33%', maxWidth: '100%', paddingEnd: SPACING.sm },
+  wideCell: { minWidth: '49%' },
+});
