@@ -12,7 +12,11 @@ const LATEST_TIME = new Date('2200-01-01T00:00:00Z');
 
 /** A time in a request: ISO 8601 with an offset. */
 export const timeInputSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({
+    offset: true,
+    error:
+      'Must be an ISO 8601 time with an offset, such as 2027-01-10T11:30:00Z. In a URL, write + as %2B',
+  })
   .transform(text => new Date(text))
   .refine(time => time >= EARLIEST_TIME && time < LATEST_TIME, 'Year must be 2000 to 2199');
 

@@ -50,6 +50,12 @@ describe('GET /sensors/{id}/readings', () => {
     });
   });
 
+  it('names the cause when the + of an offset is not percent-encoded', async () => {
+    const { errors } = await listReadings('from=2027-01-10T04:00:00+02:00');
+
+    expect(errors).toEqual([{ field: 'from', message: expect.stringContaining('write + as %2B') }]);
+  });
+
   it('refuses a period that ends before it starts', async () => {
     expect(await listReadings('from=2027-01-10T04:00:00Z&to=2027-01-10T02:00:00Z')).toMatchObject({
       code: 'invalid_request',
