@@ -1,10 +1,9 @@
 import { beforeAll, expect } from 'vitest';
-import { hashPassword } from '../../src/modules/auth/password.js';
 import { RateLimit } from '../../src/modules/auth/rateLimit.entity.js';
 import { User } from '../../src/modules/user/user.entity.js';
 import { ROUTE_REQUESTS, type RequestInput } from '../scope/routeRequests.js';
 import { createMuteBody, createTargets, type Target } from '../scope/scopeFixture.js';
-import { PASSWORD } from '../support/accounts.js';
+import { PASSWORD_HASH } from '../support/accounts.js';
 import { checkOffline } from '../support/checkOffline.js';
 import { createDevice } from '../support/delivery.js';
 import type { TestServer } from '../support/testServer.js';
@@ -52,8 +51,11 @@ export function useApiFixture(server: TestServer) {
   beforeAll(async () => {
     target = (await createTargets(server)).ownRoom;
     const id = target.device.userId;
-    const passwordHash = await hashPassword(PASSWORD);
-    await server.manager.update(User, id, { role: 'manager', scopeRoomIds: [], passwordHash });
+    await server.manager.update(User, id, {
+      role: 'manager',
+      scopeRoomIds: [],
+      passwordHash: PASSWORD_HASH,
+    });
     user = await server.manager.findOneByOrFail(User, { id });
     await checkOffline(server);
   });

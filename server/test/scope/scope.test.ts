@@ -83,6 +83,7 @@ describe.each(CALLERS)('$title', ({ getValues, hiddenTargetNames }) => {
     expectedStatus: number
   ) {
     const rowsBefore = await findRowsWith(server, identifiers);
+    expect(rowsBefore).not.toHaveLength(0);
 
     const { status, revealedText } = await sendRequest(contract, user, target);
 

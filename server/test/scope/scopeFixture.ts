@@ -73,7 +73,7 @@ export async function findRowsWith({ manager }: TestServer, identifiers: string[
   );
   const allRows = tables.map(({ name }) => `SELECT source::text AS text FROM ${name} AS source`);
   return manager.query(
-    `SELECT text FROM (${allRows.join(' UNION ALL ')}) AS all_rows WHERE text ~ $1 ORDER BY text`,
-    [identifiers.join('|')]
+    `SELECT text FROM (${allRows.join(' UNION ALL ')}) AS all_rows WHERE text LIKE ANY ($1) ORDER BY text`,
+    [identifiers.map(identifier => `%${identifier}%`)]
   );
 }

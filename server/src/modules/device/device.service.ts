@@ -13,13 +13,13 @@ const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
 /** Each alert queues a push for each device, inside the transaction that stores the reading. */
 export const MAX_DEVICES_PER_USER = 100;
 
-const DELETE_OLDEST_DEVICES = `
+const DELETE_OLDEST_DEVICES_SQL = `
   DELETE FROM device WHERE token IN (
     SELECT token FROM device WHERE user_id = $1
     ORDER BY registered_at DESC OFFSET ${MAX_DEVICES_PER_USER}
   )`;
 
-/** At the limit the oldest registration goes, since a refusal would silence the phone in use. */
+/** At the limit it deletes the oldest registration: an error would silence the phone in use. */
 export async function registerDevice(
   { clock, dataSource }: ServerContext,
   userId: string,
@@ -27,7 +27,7 @@ export async function registerDevice(
 ): Promise<void> {
   const device = { ...registration, userId, registeredAt: clock.now() };
   await dataSource.manager.upsert(Device, device, ['token']);
-  await dataSource.query(DELETE_OLDEST_DEVICES, [userId]);
+  await dataSource.query(DELETE_OLDEST_DEVICES_SQL, [userId]);
 }
 
 /** Throws not_found for an unknown token and for another user's alike. */

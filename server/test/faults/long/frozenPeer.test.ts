@@ -6,7 +6,7 @@ import { createScenario } from '../support/scenario.js';
 import { NORMAL_TEMPERATURE, WARM_TEMPERATURE } from '../support/testSensor.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const WAITING_BACKENDS_QUERY = `
+const WAITING_BACKENDS_SQL = `
   SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 describe('a peer that stops without closing its connections', () => {
@@ -20,9 +20,7 @@ describe('a peer that stops without closing its connections', () => {
     const releaseLocks = await scenario.holdLocks('LOCK TABLE reading IN SHARE MODE');
     const reading = { at: scenario.getTime(), temperature: WARM_TEMPERATURE };
     for (const sensor of sensors) void sensor.upload(frozen, [reading]);
-    await waitUntil(
-      async () => (await scenario.dataSource.query(WAITING_BACKENDS_QUERY)).length > 0
-    );
+    await waitUntil(async () => (await scenario.dataSource.query(WAITING_BACKENDS_SQL)).length > 0);
     frozen.child.kill('SIGSTOP');
     await releaseLocks();
 

@@ -11,7 +11,7 @@ import { waitUntil } from '../support/waitUntil.js';
 const ADMISSION_DELAY_MS = 1000;
 
 /** Stops the writers as a slow database would. A reply under this lock has not waited for them. */
-const BLOCK_WRITERS = 'LOCK TABLE reading IN SHARE MODE';
+const BLOCK_WRITERS_SQL = 'LOCK TABLE reading IN SHARE MODE';
 
 /** Each sensor uploads the same full backlog `uploadCount` times at once. */
 function startFlood(
@@ -28,7 +28,10 @@ function startFlood(
   const uploads = sensors.flatMap(sensor =>
     Array.from({ length: uploadCount }, () => sensor.upload(server, backlog))
   );
-  return { finished: Promise.all(uploads), listReplies: () => sensors.flatMap(s => s.replies) };
+  return {
+    finished: Promise.all(uploads),
+    listReplies: () => sensors.flatMap(sensor => sensor.replies),
+  };
 }
 
 /** Blocks the writers, floods the server, and expects a refusal of all beyond `capacity`. */
@@ -43,7 +46,7 @@ async function assertFloodRefusal(options: {
   const server = await scenario.startServer();
   const floodSensors = await scenario.createSensors(sensorCount);
   const otherSensors = await scenario.createSensors(8);
-  const releaseLocks = await scenario.holdLocks(BLOCK_WRITERS);
+  const releaseLocks = await scenario.holdLocks(BLOCK_WRITERS_SQL);
 
   const flood = startFlood(scenario, server, floodSensors, uploadCount);
   await waitUntil(() => flood.listReplies().length >= sensorCount * uploadCount - capacity);

@@ -48,11 +48,13 @@ export async function startLoad(scenario: Scenario) {
 
     /** Resolves once every sensor has had a further excursion confirmed. */
     async waitForCycle() {
-      const goals = sensors.map(sensor => ({
+      const targets = sensors.map(sensor => ({
         sensor,
         readingCount: sensor.confirmedReadings.size + CYCLE.length,
       }));
-      await waitUntil(() => goals.every(g => g.sensor.confirmedReadings.size >= g.readingCount));
+      await waitUntil(() =>
+        targets.every(({ sensor, readingCount }) => sensor.confirmedReadings.size >= readingCount)
+      );
     },
 
     async stop() {

@@ -40,22 +40,22 @@ export async function startPostgresCluster() {
     runFile(name, parameters, { ...UNPRIVILEGED_ACCOUNT, cwd: directory, env });
 
   let isRunning = false;
-  async function start() {
+  async function startCluster() {
     const settings = `-h 127.0.0.1 -p ${port} -k ${directory}`;
     await runProgram('pg_ctl', 'start', '--log=postgres.log', `--options=${settings}`);
     isRunning = true;
   }
 
   /** After `immediate`, as after a crash, the next start recovers from the write-ahead log. */
-  async function stop(mode: 'fast' | 'immediate') {
+  async function stopCluster(mode: 'fast' | 'immediate') {
     if (isRunning) await runProgram('pg_ctl', 'stop', `--mode=${mode}`);
     isRunning = false;
   }
 
   await runProgram('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync');
-  await start();
-  onTestFinished(() => stop('immediate'));
+  await startCluster();
+  onTestFinished(() => stopCluster('immediate'));
   const databaseUrl = `postgres://postgres@127.0.0.1:${port}/postgres`;
   await migrateDatabase(databaseUrl);
-  return { databaseUrl, start, stop };
+  return { databaseUrl, start: startCluster, stop: stopCluster };
 }

@@ -8,7 +8,7 @@ import { useTestServer } from '../../support/testServer.js';
 
 const server = useTestServer();
 
-function waitUntil(assertion: () => unknown) {
+function waitForAssertion(assertion: () => unknown) {
   return vi.waitFor(assertion, { timeout: 45_000, interval: 50 });
 }
 
@@ -36,7 +36,7 @@ describe('running workers', () => {
     const scenario = await createAlarmScenario(server);
     await scenario.raiseAlert();
     await startWorkers();
-    await waitUntil(() => expect(scenario.getPushes()).toHaveLength(1));
+    await waitForAssertion(() => expect(scenario.getPushes()).toHaveLength(1));
   });
 
   it('send to other phones while one push hangs', async () => {
@@ -46,11 +46,11 @@ describe('running workers', () => {
     const sender = createBlockingSender(blocked.device.token);
     await startWorkers(sender);
     onTestFinished(sender.release);
-    await waitUntil(() => expect(getPushes(server, sameBatchDevice)).toHaveLength(1));
+    await waitForAssertion(() => expect(getPushes(server, sameBatchDevice)).toHaveLength(1));
 
     const later = await createAlarmScenario(server);
     await later.raiseAlert();
-    await waitUntil(async () =>
+    await waitForAssertion(async () =>
       expect(await later.findAttempts()).toMatchObject([{ status: 'sent' }])
     );
     expect(blocked.getPushes()).toEqual([]);
@@ -61,7 +61,7 @@ describe('running workers', () => {
     await scenario.raiseAlert();
     const sender = createBlockingSender(scenario.device.token);
     const runningServer = await startWorkers(sender);
-    await waitUntil(() => expect(sender.send).toHaveBeenCalled());
+    await waitForAssertion(() => expect(sender.send).toHaveBeenCalled());
     const stopped = runningServer.stopBackgroundLoops();
     sender.release();
     await stopped;
@@ -78,7 +78,7 @@ describe('running workers', () => {
     await server.manager.query(`UPDATE pgboss.job SET started_on = started_on - interval '30 s'`);
 
     await startWorkers();
-    await waitUntil(() => expect(scenario.getPushes()).toHaveLength(1));
+    await waitForAssertion(() => expect(scenario.getPushes()).toHaveLength(1));
   });
 
   it('of two servers send each push, reminder and e-mail once', async () => {
@@ -87,7 +87,9 @@ describe('running workers', () => {
     server.clock.advanceMinutes(30);
     const runningServers = await Promise.all([startWorkers(), startWorkers()]);
     const getMails = () => server.sentMails.filter(mail => mail.to === scenario.user.email);
-    await waitUntil(() => expect([scenario.getPushes().length, getMails().length]).toEqual([2, 1]));
+    await waitForAssertion(() =>
+      expect([scenario.getPushes().length, getMails().length]).toEqual([2, 1])
+    );
 
     await Promise.all(runningServers.map(runningServer => runningServer.stopBackgroundLoops()));
     await scenario.deliverJobs();
