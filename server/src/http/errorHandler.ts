@@ -2,7 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Logger } from 'pino';
 import { isConnectionError } from '../database/isConnectionError.js';
-import { PROBLEM_STATUSES, ProblemError, type Problem } from './problem.js';
+import { createFieldProblem, PROBLEM_STATUSES, ProblemError, type Problem } from './problem.js';
 
 const DATABASE_RETRY_AFTER_SECONDS = 5;
 
@@ -22,7 +22,7 @@ function convertClientError(error: ClientError): ProblemError {
   const code = error.status === 413 ? 'payload_too_large' : 'invalid_request';
   const field = error instanceof URIError ? 'path' : 'body';
   const message = error.limit ? `Must have at most ${error.limit} bytes` : error.message;
-  return new ProblemError(code, `${field}: ${message}`, { errors: [{ field, message }] });
+  return createFieldProblem([{ field, message }], code);
 }
 
 function convertToProblemError(error: unknown, request: Request, logger: Logger): ProblemError {

@@ -40,3 +40,11 @@ export class ProblemError extends Error {
     super(detail);
   }
 }
+
+export function createFieldProblem(
+  errors: NonNullable<Problem['errors']>,
+  code: ProblemCode = 'invalid_request'
+): ProblemError {
+  const detail = errors.map(({ field, message }) => `${field}: ${message}`).join('; ');
+  return new ProblemError(code, detail, { errors });
+}

@@ -4,7 +4,7 @@ import type { ServerContext } from '../context.js';
 import { authenticateUser } from '../modules/auth/authenticateUser.js';
 import type { User } from '../modules/user/user.entity.js';
 import type { RouteContract } from './contract.js';
-import { ProblemError } from './problem.js';
+import { createFieldProblem } from './problem.js';
 
 type Output<Schema, Default = undefined> = Schema extends z.ZodType ? z.output<Schema> : Default;
 
@@ -37,8 +37,16 @@ function parseInput(location: string, schema: z.ZodType | undefined, value: unkn
     field: path.join('.') || location,
     message,
   }));
-  const detail = errors.map(({ field, message }) => `${field}: ${message}`).join('; ');
-  throw new ProblemError('invalid_request', detail, { errors });
+  throw createFieldProblem(errors);
+}
+
+function parseBody(schema: z.ZodType | undefined, body: unknown): unknown {
+  // express.json leaves the body of any other content type undefined.
+  if (schema && body === undefined) {
+    const message = 'Must be JSON, with the header Content-Type: application/json';
+    throw createFieldProblem([{ field: 'body', message }]);
+  }
+  return parseInput('body', schema, body);
 }
 
 function createRequestHandler(context: ServerContext, route: Route): RequestHandler {
@@ -51,7 +59,7 @@ function createRequestHandler(context: ServerContext, route: Route): RequestHand
     const result = await route.handle({
       params: parseInput('path', contract.params, request.params),
       query: parseInput('query', contract.query, contract.query && request.query),
-      body: parseInput('body', contract.body, request.body),
+      body: parseBody(contract.body, request.body),
       user,
       request,
     });

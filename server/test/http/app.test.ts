@@ -12,6 +12,12 @@ describe('HTTP errors', () => {
     expect(response.body).toMatchObject({ status: 404, code: 'not_found' });
   });
 
+  it('names the missing content type', async () => {
+    const response = await server.createClient().post('/auth/login').type('form').send('{}');
+
+    expect(response.body.detail).toContain('Content-Type: application/json');
+  });
+
   it('answers malformed JSON with an invalid_request problem', async () => {
     const response = await server.createClient().post('/auth/login').type('json').send('{"email"');
 
