@@ -24,6 +24,12 @@ body {
   text-align: left !important;
 }
 
+/* A phone takes the direction of an empty field from its placeholder. */
+[dir='rtl'] :placeholder-shown {
+  direction: rtl;
+  unicode-bidi: normal;
+}
+
 /* The stand-in for a system notification. */
 .notification {
   position: fixed;

@@ -16,7 +16,7 @@ type Role = Parameters<Page['getByRole']>[0];
 const PUSH_PATH = /^\/dev\/pushes/;
 const DEMO_PASSWORD = 'frostline-demo';
 /** Longer than the app's debounces, such as the one before it requests sparklines. */
-const IDLE_MS = 150;
+const IDLE_MS = 250;
 
 /** Operates the preview in either language, by translation key. */
 export class AppDriver {

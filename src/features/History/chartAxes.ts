@@ -18,7 +18,7 @@ export interface ValueAxis {
 
 /** Both are fractions of the axis length. */
 const DOMAIN_MARGIN = 0.12;
-const MIN_TICK_DISTANCE = 0.1;
+const MIN_TICK_DISTANCE = 0.11;
 
 /** Returns the linear function that maps `domain` to `range`. */
 export function createScale(domain: Interval, range: Interval): (value: number) => number {

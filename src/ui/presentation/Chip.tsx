@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: 34,
     minWidth: MIN_TOUCH_TARGET,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm + SPACING.xxs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: COLORS.borderStrong,

@@ -37,4 +37,4 @@ export function ChipGroup<Value>({
   );
 }
 
-const styles = StyleSheet.create({ group: { columnGap: SPACING.sm } });
+const styles = StyleSheet.create({ group: { columnGap: SPACING.xs + SPACING.xxs } });

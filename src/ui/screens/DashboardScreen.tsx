@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '~/common/constants/sizes';
 import { formatRecentTime } from '~/common/format/dates';
 import { joinWithDots } from '~/common/format/text';
 import { selectStateCounts } from '~/features/Sensor/dashboardSelectors';
@@ -18,6 +19,7 @@ import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useManualRefresh } from '~/ui/hooks/useManualRefresh';
 import { useServerNow } from '~/ui/hooks/useServerNow';
 import { TabScreenLayout } from '~/ui/layouts/TabScreenLayout';
+import { Button } from '~/ui/presentation/Button';
 import { IconButton } from '~/ui/presentation/IconButton';
 
 export function DashboardScreen(): ReactElement {
@@ -57,16 +59,22 @@ export function DashboardScreen(): ReactElement {
       title={t('title')}
       subtitle={subtitle ?? undefined}
       actions={
-        <>
-          {request.data && (
-            <IconButton
-              icon={isSearching ? X : Search}
-              label={t(isSearching ? 'closeSearch' : 'searchSensors')}
-              onPress={toggleSearch}
-            />
-          )}
-          <MuteSettingsButton />
-        </>
+        isSearching ? (
+          <Button
+            variant="text"
+            label={t('common:actions.close')}
+            accessibilityLabel={t('closeSearch')}
+            onPress={toggleSearch}
+            style={styles.closeSearch}
+          />
+        ) : (
+          <>
+            {request.data && (
+              <IconButton icon={Search} label={t('searchSensors')} onPress={toggleSearch} />
+            )}
+            <MuteSettingsButton />
+          </>
+        )
       }
       toolbar={isSearching && <SensorSearch />}
       isScrollable={false}
@@ -75,3 +83,5 @@ export function DashboardScreen(): ReactElement {
     </TabScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ closeSearch: { marginEnd: SPACING.md } });

@@ -12,6 +12,7 @@ import { ringStarted } from '~/features/Alarm/alarmSlice';
 import { selectDevice, testAlarmRequested } from '~/features/Alarm/deviceSlice';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useErrorHaptics } from '~/ui/hooks/useErrorHaptics';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useServices } from '~/ui/hooks/useServices';
 import { Badge } from '~/ui/presentation/Badge';
@@ -53,6 +54,7 @@ export function AlarmSettingsSection(): ReactElement {
   const dispatch = useAppDispatch();
   const { pushGateway } = useServices();
   const { permission, testAlarmError } = useAppSelector(selectDevice);
+  useErrorHaptics(testAlarmError);
 
   return (
     <Column gap="sm">

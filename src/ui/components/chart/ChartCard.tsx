@@ -16,6 +16,7 @@ import { Column } from '~/ui/presentation/Column';
 import { Divider } from '~/ui/presentation/Divider';
 import { Row } from '~/ui/presentation/Row';
 import { Stat } from '~/ui/presentation/Stat';
+import { StatGrid } from '~/ui/presentation/StatGrid';
 import { Tag } from '~/ui/presentation/Tag';
 import { Text } from '~/ui/presentation/Text';
 
@@ -58,11 +59,11 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
         )}
       </Row>
       <HistoryChart {...props} />
-      <Row wrap gap="md" justify="space-between">
+      <StatGrid>
         <Stat label={t('chart.min')} value={formatValue(statistics.min)} />
         <Stat label={t('chart.average')} value={formatValue(getMean(statistics))} />
         <Stat label={t('chart.max')} value={formatValue(statistics.max)} />
-      </Row>
+      </StatGrid>
       {findings.length > 0 && (
         <>
           <Divider />

@@ -14,7 +14,7 @@ import { ErrorState } from '~/ui/presentation/ErrorState';
 import { Skeleton } from '~/ui/presentation/Skeleton';
 
 import { AlarmProblemBanner } from '../alarm/AlarmProblemBanner';
-import { MuteBanners } from '../mute/MuteBanners';
+import { MuteBanner } from '../mute/MuteBanner';
 import { RefusedActionsBanner } from '../offlineQueue/RefusedActionsBanner';
 import { RequestBanner } from '../RequestBanner';
 import { OverviewRow } from './OverviewRow';
@@ -30,7 +30,7 @@ export function DashboardContent({ request }: { request: ScreenRequest<Fleet> })
   const banners = (
     <>
       <AlarmProblemBanner />
-      <MuteBanners />
+      <MuteBanner />
       <RefusedActionsBanner />
       <RequestBanner request={request} />
     </>

@@ -93,13 +93,15 @@ export const LocationFilters = memo(function LocationFilters({
           onSelect={id => dispatch(customerFilterChanged(id))}
         />
       )}
-      <PickerChip
-        title={t('site')}
-        allLabel={t('allSites')}
-        selected={site}
-        options={siteOptions}
-        onSelect={id => dispatch(siteFilterChanged(id))}
-      />
+      {fleet.sites.length > 1 && (
+        <PickerChip
+          title={t('site')}
+          allLabel={t('allSites')}
+          selected={site}
+          options={siteOptions}
+          onSelect={id => dispatch(siteFilterChanged(id))}
+        />
+      )}
     </Row>
   );
 });

@@ -9,6 +9,7 @@ import { selectDashboardFilters, stateFilterToggled } from '~/features/Sensor/da
 import type { SensorState } from '~/features/Sensor/Sensor';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 import { Icon } from '~/ui/presentation/Icon';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
@@ -32,6 +33,7 @@ export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
   const counts = useAppSelector(selectStateCounts);
   const selectedState = useAppSelector(root => selectDashboardFilters(root).state);
   const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isLargeText = useIsLargeText();
   const gap = isCompact ? 'xs' : 'sm';
 
   function renderTile(state: SensorState): ReactElement {
@@ -47,6 +49,7 @@ export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
         style={[
           styles.tile,
           isCompact && styles.compactTile,
+          isLargeText && styles.halfTile,
           isSelected && { borderColor: COLORS[state], backgroundColor: TINTS[state] },
         ]}
       >
@@ -66,7 +69,12 @@ export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
   return (
     <Row wrap gap={gap} align="stretch">
       {TILE_PAIRS.map(states => (
-        <Row key={states.join()} gap={gap} align="stretch" style={styles.pair}>
+        <Row
+          key={states.join()}
+          gap={gap}
+          align="stretch"
+          style={[styles.pair, isLargeText && styles.fullPair]}
+        >
           {states.map(renderTile)}
         </Row>
       ))}
@@ -76,6 +84,8 @@ export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
 
 const styles = StyleSheet.create({
   pair: { flexGrow: 1, maxWidth: '100%' },
+  fullPair: { width: '100%' },
+  halfTile: { flexBasis: 0 },
   tile: {
     flexGrow: 1,
     flexShrink: 1,

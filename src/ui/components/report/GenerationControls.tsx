@@ -13,6 +13,7 @@ import {
 import { MAX_TABLE_ROW_COUNT } from '~/features/Report/reportLimits';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useErrorHaptics } from '~/ui/hooks/useErrorHaptics';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Banner } from '~/ui/presentation/Banner';
 import { Button } from '~/ui/presentation/Button';
@@ -32,6 +33,7 @@ export function GenerationControls({ onGenerate }: { onGenerate: () => void }): 
   const isFocused = useIsFocused();
   const generation = useAppSelector(selectGeneration);
   const dismissGeneration = (): void => void dispatch(generationDismissed());
+  useErrorHaptics(generation.status === 'failed');
 
   useEffect(() => {
     if (generation.status !== 'completed') return;

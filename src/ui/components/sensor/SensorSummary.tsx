@@ -18,6 +18,7 @@ import { Card } from '~/ui/presentation/Card';
 import { Column } from '~/ui/presentation/Column';
 import { Row } from '~/ui/presentation/Row';
 import { Stat } from '~/ui/presentation/Stat';
+import { StatGrid } from '~/ui/presentation/StatGrid';
 import { Text } from '~/ui/presentation/Text';
 
 import { StateBadge } from '../StateBadge';
@@ -71,7 +72,7 @@ export function SensorSummary({ sensor, detail }: SensorView): ReactElement {
         <SubscriptionWarning status={getSubscriptionStatus(sensor.subscriptionEndDate, today)} />
       </Column>
       <Card>
-        <Row wrap gap="md" align="flex-start" justify="space-between">
+        <StatGrid>
           <Stat
             label={t('common:metric.humidity')}
             value={formatPercent(language, sensor.humidity)}
@@ -94,7 +95,7 @@ export function SensorSummary({ sensor, detail }: SensorView): ReactElement {
             label={t('limits')}
             value={formatTemperatureRange(language, sensor.tempMin, sensor.tempMax)}
           />
-        </Row>
+        </StatGrid>
       </Card>
     </>
   );

@@ -14,8 +14,8 @@ import { useRequest } from '~/ui/hooks/useRequest';
 import { useServerNow } from '~/ui/hooks/useServerNow';
 import { Banner } from '~/ui/presentation/Banner';
 
-/** One banner for each kind that is muted now. */
-export function MuteBanners(): ReactElement[] {
+/** One banner for all that is muted now, so that the sensors stay in view on a small phone. */
+export function MuteBanner(): ReactElement | null {
   const { t } = useTranslation('mute');
   const language = useLanguage();
   const navigation = useNavigation();
@@ -24,16 +24,22 @@ export function MuteBanners(): ReactElement[] {
   // Another phone of the same user can add or cancel a mute.
   useRequest(serverMutesSlice);
 
-  return MUTE_KINDS.flatMap(kind => listStartedMutes(mutes, kind, now).slice(0, 1)).map(
-    ({ kind, until, syncStatus }) => (
-      <Banner
-        key={kind}
-        tone={kind === 'alarms' ? 'caution' : 'offline'}
-        icon={VolumeX}
-        title={t(`kinds.${kind}.mutedUntil`, { time: formatRecentTime(language, until, now) })}
-        message={syncStatus === 'synced' ? undefined : t(`notes.${syncStatus}`)}
-        action={{ label: t('change'), onPress: () => navigation.navigate('MuteSettings') }}
-      />
-    )
+  const startedMutes = MUTE_KINDS.flatMap(kind => listStartedMutes(mutes, kind, now).slice(0, 1));
+  const [title, ...otherPeriods] = startedMutes.map(({ kind, until }) =>
+    t(`kinds.${kind}.mutedUntil`, { time: formatRecentTime(language, until, now) })
+  );
+  if (!title) return null;
+  const syncNotes = startedMutes.flatMap(({ syncStatus }) =>
+    syncStatus === 'synced' ? [] : t(`notes.${syncStatus}`)
+  );
+
+  return (
+    <Banner
+      tone={startedMutes.some(({ kind }) => kind === 'alarms') ? 'caution' : 'offline'}
+      icon={VolumeX}
+      title={title}
+      message={[...otherPeriods, ...new Set(syncNotes)].join('\n')}
+      action={{ label: t('change'), onPress: () => navigation.navigate('MuteSettings') }}
+    />
   );
 }
