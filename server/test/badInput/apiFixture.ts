@@ -72,9 +72,9 @@ export function useApiFixture(server: TestServer) {
 
   return {
     /** The fields of a request that succeeds. */
-    async createValidFields({ operationId }: Operation): Promise<RequestFields> {
+    async createValidFields({ operationId, path }: Operation): Promise<RequestFields> {
       // A 429 would keep the request from its service.
-      await server.manager.deleteAll(RateLimit);
+      if (path.startsWith('/auth/')) await server.manager.deleteAll(RateLimit);
       const { id, query, body = {} } = await createInput(operationId);
       return {
         path: id ? { id } : {},

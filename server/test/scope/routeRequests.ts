@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createSession } from '../../src/modules/auth/session.service.js';
 import type { User } from '../../src/modules/user/user.entity.js';
-import { PASSWORD, postSignIn } from '../support/accounts.js';
+import { PASSWORD } from '../support/accounts.js';
 import { createDevice } from '../support/delivery.js';
 import type { TestServer } from '../support/testServer.js';
 import { createMuteBody, type Target } from './scopeFixture.js';
@@ -20,8 +21,8 @@ interface RouteRequest {
   createInput(target: Target, user: User, server: TestServer): RequestInput | Promise<RequestInput>;
 }
 
-async function getRefreshToken(server: TestServer, user: User): Promise<string> {
-  return (await postSignIn(server, user.email)).body.refreshToken;
+function createRefreshToken({ manager, clock }: TestServer, user: User): Promise<string> {
+  return createSession(manager, user.id, clock.now());
 }
 
 const UNTARGETED: RouteRequest = { createInput: () => ({}) };
@@ -97,12 +98,12 @@ export const ROUTE_REQUESTS: Record<string, RouteRequest> = {
   signIn: { createInput: (_target, { email }) => ({ body: { email, password: PASSWORD } }) },
   refreshSession: {
     createInput: async (_target, user, server) => ({
-      body: { refreshToken: await getRefreshToken(server, user) },
+      body: { refreshToken: await createRefreshToken(server, user) },
     }),
   },
   signOut: {
     createInput: async ({ device }, user, server) => ({
-      body: { refreshToken: await getRefreshToken(server, user), deviceToken: device.token },
+      body: { refreshToken: await createRefreshToken(server, user), deviceToken: device.token },
     }),
   },
   requestPasswordReset: { createInput: (_target, { email }) => ({ body: { email } }) },

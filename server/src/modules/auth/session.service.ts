@@ -33,6 +33,22 @@ async function createSessionReply(
   return { accessToken, refreshToken, user: serializeUser(user) };
 }
 
+/** Returns the first refresh token of the new session. */
+export async function createSession(
+  manager: EntityManager,
+  userId: string,
+  now: Date
+): Promise<string> {
+  const purgeBefore = new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
+  await manager.delete(Session, { userId, expiresAt: LessThan(purgeBefore) });
+
+  const id = randomUUID();
+  const refreshToken = generateRefreshToken(id);
+  const tokenHash = hashSecretToken(refreshToken);
+  await manager.insert(Session, { id, userId, tokenHash, expiresAt: getExpiryTime(now) });
+  return refreshToken;
+}
+
 export async function signIn(
   context: ServerContext,
   email: string,
@@ -45,18 +61,7 @@ export async function signIn(
     throw new ProblemError('invalid_credentials', 'The e-mail address or the password is wrong.');
   }
   assertUserEnabled(user);
-
-  const now = context.clock.now();
-  const id = randomUUID();
-  const refreshToken = generateRefreshToken(id);
-  const purgeBefore = new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
-  await manager.delete(Session, { userId: user.id, expiresAt: LessThan(purgeBefore) });
-  await manager.insert(Session, {
-    id,
-    userId: user.id,
-    tokenHash: hashSecretToken(refreshToken),
-    expiresAt: getExpiryTime(now),
-  });
+  const refreshToken = await createSession(manager, user.id, context.clock.now());
   return createSessionReply(context, user, refreshToken);
 }
 
