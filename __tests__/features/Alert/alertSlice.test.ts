@@ -1,3 +1,4 @@
+import { createApiError } from '~/common/api/ApiError';
 import { createAlert } from '~dev/api/fixtures/alerts';
 import type { Alert } from '~/features/Alert/Alert';
 import { alertDetailSlice, alertSlice } from '~/features/Alert/alertSlice';
@@ -24,5 +25,14 @@ describe('alertSlice', () => {
       { data: createAlert({ peakValue: 12 }), updatedAt: 1 }
     );
     expect(alert?.peakValue).toBe(12);
+  });
+
+  it('drops the copy of an alert that has left the scope', () => {
+    const id = 'alert-critical';
+    const actions = [
+      alertDetailSlice.received({ id, data: createAlert(), updatedAt: 1 }),
+      alertDetailSlice.failed({ id, error: createApiError('not_found', 404, 'No such alert') }),
+    ];
+    expect(actions.reduce(alertSlice.reducer, alertSlice.getInitialState()).copiesById).toEqual({});
   });
 });

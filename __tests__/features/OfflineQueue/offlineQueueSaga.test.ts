@@ -1,3 +1,4 @@
+import type { RootState } from '~/store/rootReducer';
 import { MockProblem } from '~dev/api/ApiMock';
 import { createAlerts } from '~dev/api/fixtures/alerts';
 import { mockAlertRoutes } from '~dev/api/handlers/alert';
@@ -11,12 +12,15 @@ import {
   refusedRequestRetried,
   selectPendingRequests,
   selectRefusedRequests,
-  selectUnsentCount,
 } from '~/features/OfflineQueue/offlineQueueSlice';
 import { MAX_QUEUE_LENGTH } from '~/features/OfflineQueue/queueStorage';
 
 const ALERT_ID = 'alert-critical';
 const NOTE_ROUTE = '/alerts/{id}/actions';
+
+function countQueueItems({ offlineQueue }: RootState): number {
+  return offlineQueue.items.length;
+}
 
 async function startOffline() {
   const services = createTestServices();
@@ -43,7 +47,7 @@ async function restartApp(
 ): Promise<TestApp> {
   app.stopSagas();
   const restartedApp = await startStore({ services: app.services });
-  await waitForState(restartedApp.store, state => selectUnsentCount(state) === expectedCount);
+  await waitForState(restartedApp.store, state => countQueueItems(state) === expectedCount);
   return restartedApp;
 }
 
@@ -103,7 +107,7 @@ describe('offline queue', () => {
     app.services.apiMock.fail('post', NOTE_ROUTE, new MockProblem(409, 'duplicate_id'));
     await saveNote(app, 'Closed the door');
     await sendQueue(app);
-    expect(selectUnsentCount(app.store.getState())).toBe(0);
+    expect(countQueueItems(app.store.getState())).toBe(0);
   });
 
   it('sends a request again after a server error', async () => {
@@ -144,7 +148,7 @@ describe('offline queue', () => {
 
     app.store.dispatch(refusedRequestRetried(getRefusedId(app)));
 
-    await waitForState(app.store, state => selectUnsentCount(state) === 0);
+    await waitForState(app.store, state => countQueueItems(state) === 0);
     expect(app.getStoredNotes()).toEqual(['Closed the door']);
   });
 
@@ -155,7 +159,7 @@ describe('offline queue', () => {
 
     app.store.dispatch(refusedRequestDiscarded(getRefusedId(app)));
 
-    await waitForState(app.store, state => selectUnsentCount(state) === 0);
+    await waitForState(app.store, state => countQueueItems(state) === 0);
     expect([...app.services.keyValueStorage.items.values()].join()).not.toContain('Out of scope');
   });
 });

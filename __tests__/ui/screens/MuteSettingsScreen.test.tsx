@@ -41,7 +41,6 @@ function listSentMutes(): Partial<Mute>[] {
 beforeEach(() => {
   // A Wednesday at 15:00, in the time zone of the test run.
   jest.useFakeTimers({ now: new Date(2027, 0, 13, 15) });
-  silenceConsole('warn');
   services = createTestServices();
 });
 afterEach(() => jest.useRealTimers());
@@ -135,6 +134,7 @@ describe('muting', () => {
   });
 
   it('shows an error when the storage is full', async () => {
+    silenceConsole('warn');
     await renderMuteSettings();
     services.keyValueStorage.capacity = 0;
     await muteAlarms();

@@ -11,7 +11,7 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 
-import { toApiError } from '~/common/api/ApiError';
+import { isConnectionError, toApiError } from '~/common/api/ApiError';
 import { REQUEST_TIMEOUT_MS } from '~/common/api/sendHttpRequest';
 import { MINUTE_MS, SECOND_MS } from '~/common/constants/time';
 import { getDeviceTimeZone } from '~/common/format/dates';
@@ -86,7 +86,7 @@ function* attemptRegistration(): SagaGenerator<boolean> {
     yield* writeCache(REGISTERED_TOKEN, token);
     return true;
   } catch (error) {
-    console.warn('Registering the device failed', error);
+    if (!isConnectionError(toApiError(error))) console.warn('Registering the device failed', error);
     // A phone that is merely offline keeps its earlier registration, and needs no red banner.
     const registeredToken = yield* select(selectRegisteredToken);
     const isStillRegistered = token

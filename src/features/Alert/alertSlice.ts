@@ -1,5 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isUnavailableError } from '~/common/api/ApiError';
 import { createRequestSlice } from '~/common/api/createRequestSlice';
 import type { TimestampedData } from '~/common/api/RequestState';
 import type { History } from '~/features/History/History';
@@ -61,7 +62,10 @@ export const alertSlice = createSlice({
       )
       .addCase(alertDetailSlice.received, (state, { payload }) =>
         storeReceivedCopy(state, payload.data, payload.updatedAt)
-      );
+      )
+      .addCase(alertDetailSlice.failed, (state, { payload: { id, error } }) => {
+        if (isUnavailableError(error)) delete state.copiesById[id];
+      });
   },
   selectors: {
     selectAlertFilter: state => state.filter,

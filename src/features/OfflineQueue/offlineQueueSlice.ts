@@ -28,7 +28,6 @@ export const offlineQueueSlice = createSlice({
     selectRefusedRequests: createSelector(selectItems, items =>
       items.filter(item => item.refusalCode !== null)
     ),
-    selectUnsentCount: state => state.items.length,
   },
 });
 
@@ -41,5 +40,4 @@ export const refusedRequestRetried = createAction<string>('offlineQueue/refusedR
 export const refusedRequestDiscarded = createAction<string>('offlineQueue/refusedRequestDiscarded');
 
 export const { queueChanged } = offlineQueueSlice.actions;
-export const { selectPendingRequests, selectRefusedRequests, selectUnsentCount } =
-  offlineQueueSlice.selectors;
+export const { selectPendingRequests, selectRefusedRequests } = offlineQueueSlice.selectors;

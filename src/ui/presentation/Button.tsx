@@ -20,7 +20,6 @@ const VARIANTS = {
   secondary: { background: 'transparent', border: 'accent', content: 'accent' },
   danger: { background: 'dangerFilled', border: 'dangerFilled', content: 'text' },
   dangerOutline: { background: 'transparent', border: 'borderDanger', content: 'danger' },
-  inverse: { background: 'text', border: 'text', content: 'dangerFilled' },
   text: { background: 'transparent', border: 'transparent', content: 'accent' },
 } as const satisfies Record<string, Record<'background' | 'border' | 'content', ColorName>>;
 
@@ -32,8 +31,6 @@ export interface ButtonProps {
   /** Shows progress and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Disables the button and says why underneath it. */
-  disabledReason?: string;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -44,8 +41,7 @@ export function Button({
   variant = 'primary',
   icon,
   isLoading = false,
-  disabledReason,
-  isDisabled = disabledReason !== undefined,
+  isDisabled = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
@@ -53,13 +49,12 @@ export function Button({
   const isTextOnly = variant === 'text';
 
   return (
-    <Column gap="sm" style={style}>
+    <Column style={style}>
       <Touchable
         onPress={onPress}
         disabled={isDisabled || isLoading}
         aria-busy={isLoading}
         accessibilityLabel={accessibilityLabel}
-        accessibilityHint={disabledReason}
         style={[
           styles.button,
           isTextOnly && styles.textOnly,
@@ -79,11 +74,6 @@ export function Button({
           {label}
         </Text>
       </Touchable>
-      {disabledReason !== undefined && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {disabledReason}
-        </Text>
-      )}
     </Column>
   );
 }

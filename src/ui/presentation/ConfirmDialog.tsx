@@ -15,7 +15,6 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
   onConfirm: () => void;
@@ -27,7 +26,6 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel,
   isDestructive = false,
   isLoading,
   onConfirm,
@@ -50,7 +48,7 @@ export function ConfirmDialog({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel ?? t('actions.cancel')} variant="text" onPress={onCancel} />
+          <Button label={t('actions.cancel')} variant="text" onPress={onCancel} />
         </Column>
       </Column>
     </Overlay>

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { isUnavailableError } from '~/common/api/ApiError';
 import { alertsOpened } from '~/features/Alarm/alarmSlice';
 import type { Alert } from '~/features/Alert/Alert';
 import { selectAlertsById } from '~/features/Alert/alertSelectors';
@@ -21,6 +20,5 @@ export function useAlert(alertId: string): ScreenRequest<Alert> {
     dispatch(alertsOpened([alertId]));
   }, [alertId, dispatch]);
 
-  if (request.error && isUnavailableError(request.error)) return request;
   return { ...request, data: alert, updatedAt };
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectAuthStatus, signOutRequested } from '~/features/Auth/authSlice';
-import { selectUnsentCount } from '~/features/OfflineQueue/offlineQueueSlice';
+import { selectPendingRequests } from '~/features/OfflineQueue/offlineQueueSlice';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { Button } from '~/ui/presentation/Button';
@@ -13,7 +13,7 @@ export function SignOutButton(): ReactElement {
   const dispatch = useAppDispatch();
   const isSigningOut = useAppSelector(selectAuthStatus) === 'signingOut';
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentCount = useAppSelector(selectUnsentCount);
+  const unsentCount = useAppSelector(selectPendingRequests).length;
   const unsentNotice =
     unsentCount > 0 ? `\n\n${t('signOut.unsentActions', { count: unsentCount })}` : '';
 
