@@ -23,7 +23,7 @@ export const arSubscription: ArabicTranslation<typeof enSubscription> = {
   daysLeft_many: 'بقي {{count}} يومًا',
   daysLeft_other: 'بقي {{count}} يوم',
   daysAgo_zero: 'اليوم',
-  daysAgo_one: 'قبل يوم',
+  daysAgo_one: 'قبل يوم واحد',
   daysAgo_two: 'قبل يومين',
   daysAgo_few: 'قبل {{count}} أيام',
   daysAgo_many: 'قبل {{count}} يومًا',
