@@ -62,7 +62,7 @@ describe('the list of mutes', () => {
     await renderMuteSettings();
     mockMuteRoutes(services.apiMock, [createMuteFixture()]);
     await pressByRole('button', 'Try again');
-    expect(screen.getByText('Active')).toBeOnTheScreen();
+    expect(screen.getByText('Muted')).toBeOnTheScreen();
   });
 
   it('shows the cached mutes after an offline launch', async () => {
@@ -71,7 +71,7 @@ describe('the list of mutes', () => {
     screen.unmount();
     services.networkStatus.setValue(false);
     await renderMuteSettings();
-    expect(screen.getByText('Active')).toBeOnTheScreen();
+    expect(screen.getByText('Muted')).toBeOnTheScreen();
     expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
   });
 
@@ -105,7 +105,7 @@ describe('muting', () => {
   it('lists the new mute as active', async () => {
     await renderMuteSettings();
     await muteAlarms();
-    expect(screen.getByText('Active')).toBeOnTheScreen();
+    expect(screen.getByText('Muted')).toBeOnTheScreen();
   });
 
   it('sends a custom period', async () => {
@@ -166,7 +166,7 @@ describe('muting offline', () => {
 
   it('activates the mute on reconnection', async () => {
     await setOnline(true);
-    expect(screen.getByText('Active')).toBeOnTheScreen();
+    expect(screen.getByText('Muted')).toBeOnTheScreen();
   });
 });
 

@@ -30,7 +30,7 @@ export function Chip({
     <Touchable style={styles.target} {...touchableProps}>
       <Row gap="xs" justify="center" style={[styles.pill, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size="sm" color={color} />}
-        <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="control" color={color} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size="sm" color={color} />}
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     minHeight: 34,
     minWidth: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.sm + SPACING.xxs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.xl,
     borderWidth: 1,
     borderColor: COLORS.borderStrong,
   },

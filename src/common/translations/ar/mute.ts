@@ -33,7 +33,7 @@ export const arMute: ArabicTranslation<typeof enMute> = {
   },
   listTitle: 'فترات الكتم',
   statuses: {
-    active: 'سارٍ',
+    active: 'مكتومة',
     scheduled: 'مجدول',
     pending: 'بانتظار الإرسال',
     cancelPending: 'بانتظار الإلغاء',

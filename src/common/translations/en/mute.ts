@@ -31,7 +31,7 @@ export const enMute = {
   },
   listTitle: 'Your mutes',
   statuses: {
-    active: 'Active',
+    active: 'Muted',
     scheduled: 'Scheduled',
     pending: 'Pending',
     cancelPending: 'Cancel pending',

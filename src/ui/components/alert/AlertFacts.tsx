@@ -32,6 +32,7 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
   const tags = useAlertTags(alert);
   const { severity, metric, sensor, threshold, lastReadingAt } = alert;
   const isOngoing = alert.endedAt === null;
+  const isDanger = severity === 'critical' && isOngoing;
   const formatValue = (value: number | null): string => formatAlertValue(language, alert, value);
   const currentCondition =
     metric === 'connectivity' || sensor.state === 'offline'
@@ -39,7 +40,7 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
       : formatValue(sensor[metric]);
 
   return (
-    <Card isDanger={severity === 'critical' && isOngoing} gap="md">
+    <Card isDanger={isDanger} gap="md">
       <Row wrap gap="sm" justify="space-between">
         <Text variant="headline" role="heading" style={styles.title}>
           {formatAlertTitle(language, alert)}
@@ -48,7 +49,7 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
           label={t(`severity.${severity}`)}
           tone={SEVERITY_TONES[severity]}
           icon={getAlertIcon(alert)}
-          isFilled={severity === 'critical'}
+          isFilled={isDanger}
         />
       </Row>
       <StatGrid>
