@@ -1,5 +1,5 @@
-import type { RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import { createApp } from './app.js';
 import { BackgroundTasks } from './backgroundTasks.js';
 import type { Config } from './config.js';
@@ -22,7 +22,7 @@ export interface RunningServer {
 export async function startServer(
   config: Config,
   services: ServerServices,
-  createListener: (context: ServerContext) => RequestListener = createApp
+  createListener: (context: ServerContext) => Express = createApp
 ): Promise<RunningServer> {
   const dataSource = await connectMigratedDatabase(config.DATABASE_URL, SERVER_POOL_OPTIONS);
   const alarmDataSource = await connectDatabase(config.DATABASE_URL, SERVER_POOL_OPTIONS);

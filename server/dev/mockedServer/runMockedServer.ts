@@ -1,4 +1,4 @@
-import type { RequestListener } from 'node:http';
+import type { Express } from 'express';
 import { parseSettings, productionConfigSchema } from '../../src/config.js';
 import type { ServerContext } from '../../src/context.js';
 import { createLogger } from '../../src/logger.js';
@@ -19,7 +19,7 @@ export interface LaunchOptions {
  * pointed at the mocks. It sends its port to the parent, and receives new clock offsets from it.
  */
 export async function runMockedServer(
-  createListener?: (context: ServerContext) => RequestListener
+  createListener?: (context: ServerContext) => Express
 ): Promise<void> {
   const options: LaunchOptions = JSON.parse(process.argv[2] ?? '');
   let { clockOffsetMs } = options;

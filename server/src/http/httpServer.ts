@@ -1,6 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
+import type { Express } from 'express';
 import { SECOND_MS } from '../clock.js';
+import { installMessageClasses } from './installMessageClasses.js';
 
 const HEADERS_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -10,20 +12,20 @@ const REQUEST_TIMEOUT_MS = 180 * SECOND_MS;
 /** Above the idle timeout of common proxies (up to 120 s), so that the proxy closes first. */
 const KEEP_ALIVE_TIMEOUT_MS = 125 * SECOND_MS;
 
+/** Node's default of 511 resets connections when a fleet reconnects at once. */
+const CONNECTION_BACKLOG = 4096;
+
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const DRAIN_POLL_INTERVAL_MS = 50;
 
-export async function startHttpServer(
-  listener: RequestListener,
-  host: string,
-  port: number
-): Promise<Server> {
+export async function startHttpServer(app: Express, host: string, port: number): Promise<Server> {
   const timeouts = {
     headersTimeout: HEADERS_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
   };
-  const server = createServer(timeouts, listener).listen(port, host);
+  const server = createServer({ ...timeouts, ...installMessageClasses(app) }, app);
+  server.listen(port, host, CONNECTION_BACKLOG);
   await once(server, 'listening');
   return server;
 }
