@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { MINUTE_MS } from '../../clock.js';
 import { roundToHundredths } from '../sensor/sensorState.js';
 import {
@@ -11,6 +11,8 @@ import type { ValidReading } from './upload.js';
 const EARLIEST_TIME = Date.parse('2020-01-01T00:00:00Z');
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 const OPTIONAL_FIELDS = ['humidity', 'battery', 'signal'] as const;
+
+const compiledReadingSchema = z.compile(uploadedReadingSchema);
 
 /** Returns null when the issues concern only optional fields. */
 function getRejectionReason({ issues }: z.ZodError): RejectionReason | null {
@@ -40,7 +42,7 @@ export function parseReading(
   sensorId: string,
   now: number
 ): ValidReading | RejectionReason {
-  const { data, error } = uploadedReadingSchema.safeParse(input);
+  const { data, error } = compiledReadingSchema.safeParse(input);
   if (error) {
     return getRejectionReason(error) ?? parseWithoutInvalidFields(input, error, sensorId, now);
   }
