@@ -7,6 +7,9 @@ import type { LaunchOptions } from './runMockedServer.js';
 
 export const MOCKED_SERVER_JWT_SECRET = 'mocked-server-secret-of-32-or-more-characters';
 
+/** Those of `npm start`. */
+const NODE_FLAGS = ['--enable-source-maps', '--max-old-space-size=1024'];
+
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export interface ServerProcessOptions {
@@ -42,7 +45,7 @@ export class ServerProcess {
     const child = fork(entryPath, [JSON.stringify(launchOptions)], {
       cwd: SERVER_DIRECTORY,
       silent: true,
-      execArgv: [],
+      execArgv: NODE_FLAGS,
       env: {
         ...pushMocks.settings,
         DATABASE_URL: options.databaseUrl,
