@@ -10,7 +10,7 @@ import {
   countReadings,
   extendPeriod,
   findLatestIntervalMs,
-  readReadingBatches,
+  forEachReading,
   type HistoryReading,
 } from './historyReadings.js';
 import { getLimitsAt, listLimitPeriods } from './limitHistory.js';
@@ -62,12 +62,10 @@ async function addReadings(
   }
 
   let reading: HistoryReading | undefined;
-  for await (const batch of readReadingBatches(manager, sensorId, period)) {
-    for (const nextReading of batch) {
-      if (reading) addReading(reading, nextReading.atMs);
-      reading = nextReading;
-    }
-  }
+  await forEachReading(manager, sensorId, period, nextReading => {
+    if (reading) addReading(reading, nextReading.atMs);
+    reading = nextReading;
+  });
   if (reading) addReading(reading, reading.atMs + durationMs);
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { EntityManager } from 'typeorm';
 import { buildEpochExpression } from '../../database/rowFormat.js';
 
@@ -96,18 +97,21 @@ async function readBatch(
   }));
 }
 
-/** Yields the readings of the period, both ends included, oldest first. */
-export async function* readReadingBatches(
+/** Visits the readings of the period, both ends included, oldest first. */
+export async function forEachReading(
   manager: EntityManager,
   sensorId: string,
-  { from, to }: Period
-): AsyncGenerator<HistoryReading[]> {
-  let batchStart = from;
-  while (true) {
-    const batch = await readBatch(manager, sensorId, { from: batchStart, to });
-    yield batch;
-    const lastOfFullBatch = batch[BATCH_SIZE - 1];
-    if (!lastOfFullBatch) return;
-    batchStart = new Date(lastOfFullBatch.atMs + 1);
+  period: Period,
+  visitReading: (reading: HistoryReading) => void
+): Promise<void> {
+  let batch = await readBatch(manager, sensorId, period);
+  while (batch.length === BATCH_SIZE) {
+    const from = new Date((batch.at(-1) as HistoryReading).atMs + 1);
+    // setImmediate lets the query go out first, so that the database works during the visits.
+    [batch] = await Promise.all([
+      readBatch(manager, sensorId, { ...period, from }),
+      setImmediate(batch).then(readings => readings.forEach(visitReading)),
+    ]);
   }
+  batch.forEach(visitReading);
 }
