@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createAlarmScenario } from '../../support/alarmScenario.js';
 import { checkOffline } from '../../support/checkOffline.js';
-import { getPushes } from '../../support/delivery.js';
 import { postReadings } from '../../support/postReadings.js';
 import { insertAlert } from '../../support/storedRecords.js';
 import { TEST_START_TIME } from '../../support/testClock.js';
