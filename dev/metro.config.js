@@ -2,4 +2,11 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.dirname(__dirname)];
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+
+module.exports = config;
