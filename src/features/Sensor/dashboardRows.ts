@@ -2,16 +2,11 @@ import { createSearchMatcher, normalizeSearchText } from '~/common/format/text';
 import { groupBy } from '~/common/groupBy';
 
 import type { DashboardFilters } from './dashboardSlice';
-import type { Customer, LocatedSensor, Room, SensorState, SensorStatus, Site } from './Sensor';
+import type { LocatedSensor, SensorState } from './Sensor';
 
 export interface EvaluatedSensor extends LocatedSensor {
   state: SensorState;
 }
-
-export type DashboardRow =
-  | { type: 'site'; key: string; site: Site; customer: Customer }
-  | { type: 'room'; key: string; room: Room }
-  | { type: 'sensor'; key: string; sensor: SensorStatus; state: SensorState };
 
 export type StateCounts = Record<SensorState, number>;
 
@@ -19,29 +14,31 @@ export type StateCounts = Record<SensorState, number>;
 const STATES_BY_URGENCY: SensorState[] = ['danger', 'offline', 'caution', 'normal'];
 
 // Normalizing thousands of names on each keystroke would delay typing.
-const searchTexts = new WeakMap<object, string>();
+const searchTexts = new WeakMap<LocatedSensor, string>();
 
-function getSearchText(record: { name: string }): string {
-  const searchText = searchTexts.get(record) ?? normalizeSearchText(record.name);
-  searchTexts.set(record, searchText);
+function getSearchText(located: LocatedSensor): string {
+  const cachedText = searchTexts.get(located);
+  if (cachedText !== undefined) return cachedText;
+  const { sensor, room, site, customer } = located;
+  const searchText = normalizeSearchText(
+    `${sensor.name} ${room.name} ${site.name} ${customer.name} ${sensor.imei}`
+  );
+  searchTexts.set(located, searchText);
   return searchText;
 }
 
 /** Applies every filter except the state, whose tiles count the result. */
 export function filterSensors<Located extends LocatedSensor>(
   sensors: Located[],
-  { customerId, siteId, roomId, query }: DashboardFilters
+  { customerId, siteId, roomId, query }: Omit<DashboardFilters, 'state'>
 ): Located[] {
   const matchesQuery = createSearchMatcher(query);
   return sensors.filter(
-    ({ customer, site, room, sensor }) =>
-      (customerId === null || customer.id === customerId) &&
-      (siteId === null || site.id === siteId) &&
-      (roomId === null || room.id === roomId) &&
-      (query === '' ||
-        matchesQuery(
-          `${[sensor, room, site, customer].map(getSearchText).join(' ')} ${sensor.imei}`
-        ))
+    located =>
+      (customerId === null || located.customer.id === customerId) &&
+      (siteId === null || located.site.id === siteId) &&
+      (roomId === null || located.room.id === roomId) &&
+      (query === '' || matchesQuery(getSearchText(located)))
   );
 }
 
@@ -52,20 +49,15 @@ export function countStates(sensors: EvaluatedSensor[]): StateCounts {
 }
 
 /** Groups by site and room. Each level is ordered by its most urgent sensor, then as given. */
-export function buildDashboardRows(sensors: EvaluatedSensor[]): DashboardRow[] {
+export function sortByUrgency(sensors: EvaluatedSensor[]): EvaluatedSensor[] {
   const sensorsByState = groupBy(sensors, ({ state }) => state);
   const urgentFirst = STATES_BY_URGENCY.flatMap(state => sensorsByState.get(state) ?? []);
-  const rows: DashboardRow[] = [];
+  const sorted: EvaluatedSensor[] = [];
 
-  for (const [site, siteSensors] of groupBy(urgentFirst, ({ site }) => site)) {
-    const [{ customer }] = siteSensors;
-    rows.push({ type: 'site', key: site.id, site, customer });
-    for (const [room, roomSensors] of groupBy(siteSensors, ({ room }) => room)) {
-      rows.push({ type: 'room', key: room.id, room });
-      for (const { sensor, state } of roomSensors) {
-        rows.push({ type: 'sensor', key: sensor.sensorId, sensor, state });
-      }
+  for (const siteSensors of groupBy(urgentFirst, ({ site }) => site).values()) {
+    for (const roomSensors of groupBy(siteSensors, ({ room }) => room).values()) {
+      sorted.push(...roomSensors);
     }
   }
-  return rows;
+  return sorted;
 }

@@ -1,13 +1,13 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
 import { MINUTE_MS } from '~/common/constants/time';
-import type { DashboardRow } from '~/features/Sensor/dashboardRows';
+import type { EvaluatedSensor } from '~/features/Sensor/dashboardRows';
 import { selectDashboardRows } from '~/features/Sensor/dashboardSelectors';
 import { filtersCleared, selectDashboardFilters } from '~/features/Sensor/dashboardSlice';
 import type { Fleet } from '~/features/Sensor/Sensor';
@@ -29,6 +29,9 @@ import { OverviewRow } from './OverviewRow';
 import { SensorCard } from './SensorCard';
 import { SiteHeading } from './SiteHeading';
 import { SummaryTiles } from './SummaryTiles';
+
+/** About one card beyond each edge. A filter renders the cards out of view too. */
+const DRAW_DISTANCE = 130;
 
 interface SensorListProps {
   fleet: Fleet;
@@ -52,7 +55,7 @@ export function SensorList({
   const rows = useAppSelector(selectDashboardRows);
   const filters = useAppSelector(selectDashboardFilters);
 
-  const listRef = useRef<FlashListRef<DashboardRow>>(null);
+  const listRef = useRef<FlashListRef<EvaluatedSensor>>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
 
@@ -63,42 +66,42 @@ export function SensorList({
 
   // The first site's heading shares a line with the filters, in the list's header.
   const [firstRow] = rows;
-  const remainingRows = useMemo(() => rows.slice(1), [rows]);
 
-  function renderRow({ item: row }: { item: DashboardRow }): ReactElement {
-    if (row.type === 'site') {
-      return (
-        <View style={styles.site}>
-          <SiteHeading site={row.site} customer={row.customer} />
-        </View>
-      );
-    }
-    if (row.type === 'room') {
-      return (
-        <View accessible role="heading" style={styles.room}>
-          <Tag icon={ROOM_ICONS[row.room.type]} label={row.room.name} />
-        </View>
-      );
-    }
-    const { lastReadingAt, subscriptionEndDate } = row.sensor;
+  // Headings are part of a sensor's row. With one row type, a filter recycles every mounted card.
+  function renderRow({ item, index }: ListRenderItemInfo<EvaluatedSensor>): ReactElement {
+    const { customer, site, room, sensor, state } = item;
+    const { lastReadingAt, subscriptionEndDate } = sensor;
+    const previousRow = rows[index - 1];
     return (
-      <SensorCard
-        sensor={row.sensor}
-        state={row.state}
-        ageMin={lastReadingAt ? Math.floor((now - Date.parse(lastReadingAt)) / MINUTE_MS) : null}
-        subscriptionStatus={getSubscriptionStatus(subscriptionEndDate, today)}
-        onPress={openSensor}
-      />
+      <>
+        {previousRow && previousRow.site !== site && (
+          <View style={styles.site}>
+            <SiteHeading site={site} customer={customer} />
+          </View>
+        )}
+        {previousRow?.room !== room && (
+          <View accessible role="heading" style={styles.room}>
+            <Tag icon={ROOM_ICONS[room.type]} label={room.name} />
+          </View>
+        )}
+        <SensorCard
+          sensor={sensor}
+          state={state}
+          ageMin={lastReadingAt ? Math.floor((now - Date.parse(lastReadingAt)) / MINUTE_MS) : null}
+          subscriptionStatus={getSubscriptionStatus(subscriptionEndDate, today)}
+          onPress={openSensor}
+        />
+      </>
     );
   }
 
   return (
     <FlashList
       ref={listRef}
-      data={remainingRows}
+      data={rows}
       renderItem={renderRow}
-      keyExtractor={row => row.key}
-      getItemType={row => row.type}
+      keyExtractor={row => row.sensor.sensorId}
+      drawDistance={DRAW_DISTANCE}
       // A sensor that moves to the top must come into view, not push the list's start away.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_CONTENT_STYLE}
@@ -111,9 +114,7 @@ export function SensorList({
           <SummaryTiles />
           {filters.query === '' && <OverviewRow />}
           <Row style={styles.filters}>
-            {firstRow?.type === 'site' && (
-              <SiteHeading site={firstRow.site} customer={firstRow.customer} />
-            )}
+            {firstRow && <SiteHeading site={firstRow.site} customer={firstRow.customer} />}
             <LocationFilters fleet={fleet} />
           </Row>
         </Column>
