@@ -3,7 +3,7 @@ import { createAlert } from '~dev/api/fixtures/alerts';
 import type { Alert } from '~/features/Alert/Alert';
 import { alertDetailSlice, alertSlice } from '~/features/Alert/alertSlice';
 
-function receiveCopies(...copies: { data: Alert; updatedAt: number }[]) {
+function receiveCopies(...copies: { data: Alert; updatedAt: number }[]): Alert | undefined {
   const actions = copies.map(copy => alertDetailSlice.received({ id: copy.data.id, ...copy }));
   return actions.reduce(alertSlice.reducer, alertSlice.getInitialState()).copiesById[
     'alert-critical'

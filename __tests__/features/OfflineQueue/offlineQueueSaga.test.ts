@@ -22,12 +22,19 @@ function countQueueItems({ offlineQueue }: RootState): number {
   return offlineQueue.items.length;
 }
 
-async function startOffline() {
+interface OfflineApp extends TestApp {
+  alerts: ReturnType<typeof createAlerts>;
+  getStoredNotes: () => string[];
+  stopSagas: () => void;
+}
+
+async function startOffline(): Promise<OfflineApp> {
   const services = createTestServices();
   const alerts = createAlerts();
   mockAlertRoutes(services.apiMock, alerts);
   services.networkStatus.setValue(false);
-  const getStoredNotes = () => alerts.flatMap(alert => alert.actions).map(({ note }) => note);
+  const getStoredNotes = (): string[] =>
+    alerts.flatMap(alert => alert.actions).map(({ note }) => note);
   return { ...(await startStore({ services })), alerts, getStoredNotes };
 }
 
@@ -41,10 +48,7 @@ async function sendQueue({ store, services }: TestApp): Promise<void> {
   await waitForState(store, state => selectPendingRequests(state).length === 0);
 }
 
-async function restartApp(
-  app: TestApp & { stopSagas: () => void },
-  expectedCount: number
-): Promise<TestApp> {
+async function restartApp(app: OfflineApp, expectedCount: number): Promise<TestApp> {
   app.stopSagas();
   const restartedApp = await startStore({ services: app.services });
   await waitForState(restartedApp.store, state => countQueueItems(state) === expectedCount);
@@ -165,7 +169,7 @@ describe('offline queue', () => {
 });
 
 describe('a full offline queue', () => {
-  async function startWithFullQueue() {
+  async function startWithFullQueue(): Promise<OfflineApp> {
     const app = await startOffline();
     for (let index = 0; index < MAX_QUEUE_LENGTH; index++) await saveNote(app, `Note ${index}`);
     return app;

@@ -10,10 +10,11 @@ import { createTestServices } from '~tests/support/createTestServices';
 import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
 import { silenceConsole } from '~tests/support/silenceConsole';
+import type { TestApp } from '~tests/support/startStore';
 
 const NOTE_LABEL = 'What did you do?';
 
-function renderAlert(alert = createAlert(), alertId = alert.id) {
+function renderAlert(alert = createAlert(), alertId = alert.id): Promise<TestApp> {
   const services = createTestServices();
   mockAlertRoutes(services.apiMock, [alert]);
   return renderApp({ services, route: { name: 'AlertDetail', params: { alertId } } });

@@ -7,19 +7,20 @@ import { mockAlertRoutes } from '~dev/api/handlers/alert';
 import { createTestServices } from '~tests/support/createTestServices';
 import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
+import type { TestApp } from '~tests/support/startStore';
 
-function renderAlerts(alerts = createAlerts(), services = createTestServices()) {
+function renderAlerts(alerts = createAlerts(), services = createTestServices()): Promise<TestApp> {
   mockAlertRoutes(services.apiMock, alerts);
   return renderApp({ services, tab: { name: 'Alerts' } });
 }
 
-function renderFailingAlerts(failure: MockProblem | 'pending') {
+function renderFailingAlerts(failure: MockProblem | 'pending'): Promise<TestApp> {
   const services = createTestServices();
   services.apiMock.fail('get', '/alerts', failure);
   return renderApp({ services, tab: { name: 'Alerts' } });
 }
 
-async function restartOffline() {
+async function restartOffline(): Promise<void> {
   const { services } = await renderAlerts();
   screen.unmount();
   services.networkStatus.setValue(false);
