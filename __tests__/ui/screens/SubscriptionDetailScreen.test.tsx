@@ -26,7 +26,8 @@ describe('SubscriptionDetailScreen', () => {
 
   it("lists a covered sensor's name, site, room, IMEI and model", async () => {
     await renderApp({ route });
-    const name = 'Shelf 1, Central Warehouse, Vaccine cold room, IMEI 356938035643801, Model FL-200';
+    const name =
+      'Shelf 1, Central Warehouse, Vaccine cold room, IMEI 356938035643801, Model FL-200';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 

@@ -2,7 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import type { DatePicker, DatePickerOptions, DialogDatePicker, InlineDatePicker, InlineDatePickerProps } from '../DatePicker';
+import type {
+  DatePicker,
+  DatePickerOptions,
+  DialogDatePicker,
+  InlineDatePicker,
+  InlineDatePickerProps,
+} from '../DatePicker';
 
 function openAndroidDialog(
   mode: 'date' | 'time',
@@ -39,7 +45,10 @@ function IosPicker({ language, onChange, ...props }: InlineDatePickerProps): Rea
   );
 }
 
-export const androidDatePicker: DialogDatePicker = { presentation: 'dialog', pickDateTime: pickAndroidDateTime };
+export const androidDatePicker: DialogDatePicker = {
+  presentation: 'dialog',
+  pickDateTime: pickAndroidDateTime,
+};
 
 export const iosDatePicker: InlineDatePicker = { presentation: 'inline', Picker: IosPicker };
 
