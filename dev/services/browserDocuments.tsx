@@ -1,6 +1,7 @@
 // A page cannot create a PDF, so in the preview a "PDF" holds the HTML that a phone would print.
 import { Asset } from 'expo-asset';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { COLORS } from '~/common/constants/colors';
 import { FONT_ASSETS } from '~/common/constants/fonts';
@@ -66,9 +67,15 @@ export function BrowserPdfViewer({ uri, onError }: PdfViewerProps): ReactElement
       .then(blob => blob.text())
       .then(setHtml, onError);
   }, [uri, onError]);
-  const zoom = Math.min(1, window.innerWidth / PAGE_SIZE.width);
+  // On a desktop, the body is narrower than the window.
+  const zoom = Math.min(useWindowDimensions().width, document.body.clientWidth) / PAGE_SIZE.width;
   const previewStyle = `<style>body{zoom:${zoom};background:${COLORS.surfaceSunken}}.page{margin:0 auto 16px}</style>`;
   return (
-    <iframe title="PDF" sandbox="" srcDoc={html + previewStyle} style={{ flex: 1, border: 0 }} />
+    <iframe
+      title="PDF"
+      sandbox=""
+      srcDoc={html.replace('</head>', `${previewStyle}</head>`)}
+      style={{ flex: 1, border: 0 }}
+    />
   );
 }

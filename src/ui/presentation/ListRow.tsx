@@ -20,8 +20,8 @@ interface ListRowProps extends Pick<
   titleColor?: ColorName;
   icon?: IconComponent;
   iconColor?: ColorName;
-  /** Secondary text at the end of the row. */
-  value?: string;
+  /** Secondary text, or a badge, at the end of the row. */
+  value?: ReactNode;
   /** Replaces the chevron of a pressable row. `null` shows nothing. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -51,11 +51,13 @@ export function ListRow({
             </Text>
           ) : null}
         </Column>
-        {value ? (
+        {typeof value === 'string' ? (
           <Text color="textSecondary" style={styles.shrink}>
             {value}
           </Text>
-        ) : null}
+        ) : (
+          value
+        )}
       </Row>
       {trailing}
     </>
@@ -80,6 +82,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { columnGap: SPACING.md },
+  texts: { columnGap: SPACING.md, rowGap: SPACING.xs },
   shrink: { flexShrink: 1 },
 });

@@ -65,7 +65,7 @@ export function AlarmSettingsSection(): ReactElement {
           icon={Bell}
           title={t('settings.permission')}
           subtitle={t('settings.permissionHint')}
-          trailing={
+          value={
             permission && (
               <Badge
                 label={t(`settings.${permission}`)}

@@ -46,8 +46,11 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
   const periodError = choice === 'custom' ? validateMutePeriod(period, now) : null;
 
   function describeChoice(option: Choice): string {
-    if (option === 'custom') return t('customHint', { maxDays: MAX_MUTE_DAYS });
-    return t('until', { time: formatDateTime(language, getPresetPeriod(option, now).until, now) });
+    if (option === 'custom' && choice !== 'custom')
+      return t('customHint', { maxDays: MAX_MUTE_DAYS });
+    // On a small phone, the field for a custom end is below the visible part of the sheet.
+    const { until } = option === 'custom' ? period : getPresetPeriod(option, now);
+    return t('until', { time: formatDateTime(language, until, now) });
   }
 
   const footer = (

@@ -52,7 +52,7 @@ export function GenerationControls({ onGenerate }: { onGenerate: () => void }): 
     return (
       <>
         <Banner
-          tone="danger"
+          tone="caution"
           icon={CircleAlert}
           title={t('failure.title')}
           message={error ? formatError(language, error) : t('failure.device')}

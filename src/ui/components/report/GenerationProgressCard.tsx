@@ -36,7 +36,7 @@ export function GenerationProgressCard({
   const percent = getPercent(progress);
 
   return (
-    <Card gap="md">
+    <Card style={styles.card}>
       <Row gap="md">
         <ActivityIndicator color={COLORS.accent} aria-hidden />
         <Column flex={1} gap="xxs" aria-live="polite">
@@ -45,24 +45,32 @@ export function GenerationProgressCard({
             {t(`progress.${step}`, { sensorNumber, sensorCount })}
           </Text>
         </Column>
+      </Row>
+      <Row gap="lg">
+        <View
+          accessible
+          role="progressbar"
+          accessibilityLabel={t('progress.title')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View style={[styles.bar, { width: `${percent}%` }]} />
+        </View>
         <Button variant="text" label={t('common:actions.cancel')} onPress={onCancel} />
       </Row>
-      <View
-        accessible
-        role="progressbar"
-        accessibilityLabel={t('progress.title')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: SPACING.xs, borderRadius: RADIUS.pill, backgroundColor: COLORS.surfaceSunken },
+  card: { paddingBottom: SPACING.xs },
+  track: {
+    flex: 1,
+    height: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: COLORS.surfaceSunken,
+  },
   bar: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: COLORS.accent },
 });

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,6 +49,8 @@ export function PastReportList({ header }: { header: ReactElement }): ReactEleme
   const navigation = useNavigation();
   const { items, failure } = useAppSelector(selectPastReports);
   const [reportToDelete, setReportToDelete] = useState<ReportFile | null>(null);
+  const listRef = useRef<FlashListRef<ReportFile>>(null);
+  useScrollToTop(listRef);
 
   function confirmDeletion(report: ReportFile): void {
     dispatch(reportDeletionRequested(report.id));
@@ -58,6 +60,7 @@ export function PastReportList({ header }: { header: ReactElement }): ReactEleme
   return (
     <>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={report => report.id}
         renderItem={({ item: report }) => (
