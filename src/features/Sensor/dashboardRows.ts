@@ -1,5 +1,5 @@
-import { createSearchMatcher, normalizeSearchText } from '~/common/format/text';
 import { groupBy } from '~/common/groupBy';
+import { searchItems } from '~/common/searchItems';
 
 import type { DashboardFilters } from './dashboardSlice';
 import type { LocatedSensor, SensorState } from './Sensor';
@@ -13,18 +13,8 @@ export type StateCounts = Record<SensorState, number>;
 /** Not reporting sounds the alarm, so it ranks above caution. */
 const STATES_BY_URGENCY: SensorState[] = ['danger', 'offline', 'caution', 'normal'];
 
-// Normalizing thousands of names on each keystroke would delay typing.
-const searchTexts = new WeakMap<LocatedSensor, string>();
-
-function getSearchText(located: LocatedSensor): string {
-  const cachedText = searchTexts.get(located);
-  if (cachedText !== undefined) return cachedText;
-  const { sensor, room, site, customer } = located;
-  const searchText = normalizeSearchText(
-    `${sensor.name} ${room.name} ${site.name} ${customer.name} ${sensor.imei}`
-  );
-  searchTexts.set(located, searchText);
-  return searchText;
+function getSearchTexts({ sensor, room, site, customer }: LocatedSensor): string[] {
+  return [sensor.name, room.name, site.name, customer.name, sensor.imei];
 }
 
 /** Applies every filter except the state, whose tiles count the result. */
@@ -32,13 +22,11 @@ export function filterSensors<Located extends LocatedSensor>(
   sensors: Located[],
   { customerId, siteId, roomId, query }: Omit<DashboardFilters, 'state'>
 ): Located[] {
-  const matchesQuery = createSearchMatcher(query);
-  return sensors.filter(
-    located =>
-      (customerId === null || located.customer.id === customerId) &&
-      (siteId === null || located.site.id === siteId) &&
-      (roomId === null || located.room.id === roomId) &&
-      (query === '' || matchesQuery(getSearchText(located)))
+  return searchItems(sensors, query, getSearchTexts).filter(
+    ({ customer, site, room }) =>
+      (customerId === null || customer.id === customerId) &&
+      (siteId === null || site.id === siteId) &&
+      (roomId === null || room.id === roomId)
   );
 }
 

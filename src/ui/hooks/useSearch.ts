@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { createSearchMatcher, normalizeSearchText } from '~/common/format/text';
+import { searchItems } from '~/common/searchItems';
 
 interface Search<Item> {
   query: string;
@@ -9,14 +9,10 @@ interface Search<Item> {
 }
 
 /** Filters `items` by a query that is matched against the texts that `getTexts` returns. */
-export function useSearch<Item>(
+export function useSearch<Item extends object>(
   items: readonly Item[],
   getTexts: (item: Item) => string[]
 ): Search<Item> {
   const [query, setQuery] = useState('');
-  const isMatch = createSearchMatcher(query);
-  const matches = query
-    ? items.filter(item => isMatch(normalizeSearchText(getTexts(item).join(' '))))
-    : items;
-  return { query, setQuery, matches };
+  return { query, setQuery, matches: searchItems(items, query, getTexts) };
 }

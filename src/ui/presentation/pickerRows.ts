@@ -1,5 +1,5 @@
-import { createSearchMatcher, normalizeSearchText } from '~/common/format/text';
 import { groupBy } from '~/common/groupBy';
+import { searchItems } from '~/common/searchItems';
 
 export interface PickerOption {
   id: string;
@@ -14,11 +14,11 @@ export type PickerRow =
 
 /** Returns the options that match `query`, each group after its heading, in first-seen order. */
 export function buildPickerRows(options: readonly PickerOption[], query: string): PickerRow[] {
-  const matchesQuery = createSearchMatcher(query);
-  const matchingOptions = options.filter(
-    ({ label, description = '', group = '' }) =>
-      query === '' || matchesQuery(normalizeSearchText(`${label} ${description} ${group}`))
-  );
+  const matchingOptions = searchItems(options, query, ({ label, description = '', group = '' }) => [
+    label,
+    description,
+    group,
+  ]);
   const optionsByGroup = groupBy(matchingOptions, ({ group }) => group);
 
   return [...optionsByGroup].flatMap(([title, groupOptions]): PickerRow[] => {
