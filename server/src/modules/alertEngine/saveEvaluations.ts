@@ -15,6 +15,7 @@ interface AlertChange {
   stored: AlertValues | undefined;
 }
 
+// $1 holds the sensor ids. With the join alone, the planner reads the whole table for each batch.
 const UPDATE_STATUSES_SQL = `
   UPDATE sensor_status SET ${STATUS_FORMAT.buildAssignments([
     'temperature',
@@ -28,7 +29,8 @@ const UPDATE_STATUSES_SQL = `
     'limitsChangedAt',
     'pastAlarmAt',
   ])}
-  FROM ${STATUS_FORMAT.input} WHERE sensor_status.sensor_id = input.sensor_id`;
+  FROM ${STATUS_FORMAT.input}
+  WHERE sensor_status.sensor_id = input.sensor_id AND sensor_status.sensor_id = ANY ($1::uuid[])`;
 
 // Keeps what users set: the acknowledgement, and the time of a manual resolution.
 const UPDATE_ALERTS_SQL = `
