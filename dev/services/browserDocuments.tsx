@@ -69,13 +69,13 @@ export function BrowserPdfViewer({ uri, onError }: PdfViewerProps): ReactElement
   }, [uri, onError]);
   // On a desktop, the body is narrower than the window.
   const zoom = Math.min(useWindowDimensions().width, document.body.clientWidth) / PAGE_SIZE.width;
-  const previewStyle = `<style>body{zoom:${zoom};background:${COLORS.surfaceSunken}}.page{margin:0 auto 16px}</style>`;
+  const previewStyle = `<style>body{background:${COLORS.surfaceSunken}}.page{margin:0 auto 16px}</style>`;
   return (
     <iframe
       title="PDF"
       sandbox=""
       srcDoc={html.replace('</head>', `${previewStyle}</head>`)}
-      style={{ flex: 1, border: 0 }}
+      style={{ flex: 1, border: 0, zoom }}
     />
   );
 }

@@ -3,9 +3,11 @@ import { HOUR_MS } from '~/common/constants/time';
 
 import type { AppDriver } from './AppDriver';
 import {
+  drillDown,
   openCriticalAlert,
   openMuteSettings,
   openNoteSheet,
+  openOverview,
   openSensor,
   saveNote,
 } from './navigation';
@@ -20,7 +22,7 @@ function muteEverything(app: AppDriver): void {
   app.api.override(/^\/mutes/, { body: () => ({ items }) });
 }
 
-async function search(app: AppDriver, query: string): Promise<void> {
+async function searchSensors(app: AppDriver, query: string): Promise<void> {
   await app.press('dashboard:searchSensors');
   await app.page.getByRole('searchbox').fill(query);
 }
@@ -46,8 +48,16 @@ export const MONITORING_SCENARIOS: Scenario[] = [
   { name: 'dashboard-operator', account: 'pharmacist' },
   { name: 'dashboard-owner', account: 'owner' },
   { name: 'dashboard-filtered', run: app => app.press('common:state.offline', 'checkbox') },
-  { name: 'dashboard-search', run: app => search(app, '35693') },
-  { name: 'dashboard-no-matches', run: app => search(app, '99999') },
+  {
+    name: 'dashboard-room-filter',
+    run: async app => {
+      await openOverview(app);
+      await drillDown(app);
+      await drillDown(app);
+    },
+  },
+  { name: 'dashboard-search', run: app => searchSensors(app, '35693') },
+  { name: 'dashboard-no-matches', run: app => searchSensors(app, '99999') },
   { name: 'dashboard-site-sheet', account: 'owner', run: app => app.press('dashboard:allSites') },
   {
     name: 'dashboard-banners',

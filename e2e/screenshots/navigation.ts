@@ -34,7 +34,7 @@ export async function openOverview(app: AppDriver): Promise<void> {
   await app.press('dashboard:overview');
 }
 
-/** Opens the level below the first customer or site that has a sensor in danger. */
+/** Opens the level below the first customer, site or room that has a sensor in danger. */
 export async function drillDown(app: AppDriver): Promise<void> {
   await app.waitUntilIdle();
   const name = `${app.getText('common:state.danger')}: 1`;
@@ -43,7 +43,7 @@ export async function drillDown(app: AppDriver): Promise<void> {
 
 export async function generateReport(app: AppDriver): Promise<void> {
   await app.press('report:form.generate');
-  await app.findControl('report:preview.print').waitFor();
+  await app.page.frameLocator('iframe').locator('.page').first().waitFor();
 }
 
 export async function openReportForm(app: AppDriver): Promise<void> {

@@ -1,7 +1,7 @@
+import type { ResponseOverride } from './ApiProxy';
 import type { AppDriver } from './AppDriver';
 import { generateReport, openPastReports, openReportForm } from './navigation';
 import type { Scenario } from './Scenario';
-import type { ResponseOverride } from './ApiProxy';
 
 async function startGeneration(app: AppDriver, historyResponse: ResponseOverride): Promise<void> {
   await openReportForm(app);
@@ -17,6 +17,13 @@ export const REPORT_SCENARIOS: Scenario[] = [
   {
     name: 'reports-sensor-sheet',
     run: app => openReportForm(app).then(() => app.press('report:form.sensors')),
+  },
+  {
+    name: 'reports-date-sheet',
+    run: async app => {
+      await app.openTab('Reports');
+      await app.page.getByRole('button', { name: `${app.getText('common:from')}: ` }).click();
+    },
   },
   {
     name: 'reports-generating',

@@ -128,6 +128,17 @@ describe('DashboardScreen', () => {
 });
 
 describe('DashboardScreen filters', () => {
+  it('offers no site filter to a user with one site', async () => {
+    const services = createTestServices();
+    const fleet = createFleet([createSensorStatus()]);
+    const sites = fleet.sites.slice(0, 1);
+    const rooms = fleet.rooms.filter(({ siteId }) => siteId === sites[0]?.id);
+    services.apiMock.on('get', '/sensors/status', () => ({ ...fleet, sites, rooms }));
+    await renderApp({ role: 'operator', services });
+    await screen.findByTestId('sensor-card');
+    expect(screen.queryByRole('button', { name: /^Site/ })).toBeNull();
+  });
+
   it('filters by the state of a pressed tile', async () => {
     await renderApp();
     await pressByRole('checkbox', 'Caution: 1');

@@ -28,6 +28,13 @@ describe("the Dashboard's mute banner", () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it('covers both kinds with one banner', async () => {
+    const notificationMute = createMuteFixture({ id: 'mute-2', kind: 'notifications' });
+    await renderDashboard([createMuteFixture({ kind: 'alarms' }), notificationMute]);
+    expect(screen.getAllByText(/muted until/)).toHaveLength(2);
+    expect(screen.getAllByRole('button', { name: 'Change' })).toHaveLength(1);
+  });
+
   it('names the latest end of overlapping mutes', async () => {
     const until = new Date(2027, 0, 17, 8).toISOString();
     await renderDashboard([createMuteFixture(), createMuteFixture({ id: 'mute-2', until })]);
