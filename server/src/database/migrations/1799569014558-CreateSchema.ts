@@ -139,6 +139,7 @@ export class CreateSchema1799569014558 implements MigrationInterface {
       CREATE INDEX "alert_unresolved_index" ON "alert" ("sensor_id") WHERE status <> 'resolved';
       CREATE INDEX "alert_list_index"
         ON "alert" ("started_at", "id", "sensor_id", "status", "severity", "ended_at");
+      CREATE INDEX "alert_count_index" ON "alert" ("sensor_id", "status", "severity");
       CREATE INDEX "alert_sensor_index" ON "alert" ("sensor_id", "started_at");
       CREATE UNIQUE INDEX "alert_ongoing_key"
         ON "alert" ("sensor_id", "metric", "severity") WHERE ended_at IS NULL;

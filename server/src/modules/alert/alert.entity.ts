@@ -12,6 +12,8 @@ import type { AlertEndReason, AlertMetric, AlertSeverity, AlertStatus } from './
 @Index('alert_sensor_index', ['sensorId', 'startedAt'])
 // Holds each column that the alert list filters by, so that any page is read from the index alone.
 @Index('alert_list_index', ['startedAt', 'id', 'sensorId', 'status', 'severity', 'endedAt'])
+// Equal keys share one entry, so this index is a small fraction of the table to count.
+@Index('alert_count_index', ['sensorId', 'status', 'severity'])
 @Index('alert_unresolved_index', ['sensorId'], { where: `status <> 'resolved'` })
 export class Alert {
   @PrimaryGeneratedColumn('uuid') id!: string;

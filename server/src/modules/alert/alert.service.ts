@@ -47,6 +47,26 @@ async function countAlerts(builder: SelectQueryBuilder<Alert>): Promise<number> 
   return Number(row?.count);
 }
 
+/** Returns the ids in any order. It skips from the nearer end, so at most half of the list. */
+async function findPageIds(
+  builder: SelectQueryBuilder<Alert>,
+  { page, pageSize }: Pick<AlertQuery, 'page' | 'pageSize'>,
+  totalCount: number
+): Promise<string[]> {
+  const newerCount = (page - 1) * pageSize;
+  const itemCount = Math.min(pageSize, totalCount - newerCount);
+  if (itemCount <= 0) return [];
+  const olderCount = totalCount - newerCount - itemCount;
+  const direction = newerCount <= olderCount ? 'DESC' : 'ASC';
+  const rows = await builder
+    .select('alert.id', 'id')
+    .orderBy({ 'alert.started_at': direction, 'alert.id': direction })
+    .offset(Math.min(newerCount, olderCount))
+    .limit(itemCount)
+    .getRawMany<{ id: string }>();
+  return rows.map(({ id }) => id);
+}
+
 export async function listAlerts(
   manager: EntityManager,
   userId: string,
@@ -54,17 +74,12 @@ export async function listAlerts(
   now: Date
 ): Promise<z.output<typeof alertContracts.listAlerts.response>> {
   const sensorIds = await findSensorIdsInScope(manager, userId);
-  const [pageRows, totalCount, openCount] = await Promise.all([
-    selectAlerts(manager, sensorIds, filter)
-      .select('alert.id', 'id')
-      .orderBy({ 'alert.started_at': 'DESC', 'alert.id': 'DESC' })
-      .offset((page - 1) * pageSize)
-      .limit(pageSize)
-      .getRawMany<{ id: string }>(),
+  const [totalCount, openCount] = await Promise.all([
     countAlerts(selectAlerts(manager, sensorIds, filter)),
     countAlerts(selectAlerts(manager, sensorIds, { status: 'open' })),
   ]);
-  const alertIds = pageRows.map(({ id }) => id);
+  const builder = selectAlerts(manager, sensorIds, filter);
+  const alertIds = await findPageIds(builder, { page, pageSize }, totalCount);
   const items = await findAlertsInScope(manager, userId, alertIds, now);
   return { items, page, pageSize, totalCount, openCount };
 }

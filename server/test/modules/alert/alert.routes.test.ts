@@ -30,6 +30,25 @@ describe('GET /alerts', () => {
     expect(body).toMatchObject({ items: [{ id: oldest.id }], page: 2, pageSize: 2, totalCount: 3 });
   });
 
+  it.each([
+    { page: 1, expectedHours: ['09', '08'] },
+    { page: 2, expectedHours: ['07', '06'] },
+    { page: 3, expectedHours: ['05', '04'] },
+    { page: 4, expectedHours: ['03'] },
+    { page: 5, expectedHours: [] },
+  ])('gives page $page of 7 alerts, 2 a page', async ({ page, expectedHours }) => {
+    const { addAlert, getBody } = await createFixture();
+    for (const hour of ['03', '04', '05', '06', '07', '08', '09']) {
+      await addAlert({ startedAt: parseDate(`${hour}:00`) });
+    }
+
+    const { items } = await getBody(`/alerts?page=${page}&pageSize=2`);
+
+    expect(items).toMatchObject(
+      expectedHours.map(hour => ({ startedAt: parseDate(`${hour}:00`).toISOString() }))
+    );
+  });
+
   it('filters by status and severity together', async () => {
     const { addAlert, getBody } = await createFixture();
     const match = await addAlert({ status: 'resolved', severity: 'warning' });
