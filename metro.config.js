@@ -7,11 +7,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// victory-native imports both the CommonJS and the ES build of the victory packages. Preferring the
-// ES build, as on the web, bundles each once. Other packages keep React Native's main fields.
-config.resolver.resolveRequest = (context, moduleName, platform) => {
-  const mainFields = moduleName.startsWith('victory-') ? ['module', 'main'] : context.mainFields;
-  return context.resolveRequest({ ...context, mainFields }, moduleName, platform);
-};
+// victory-native imports both the CommonJS and the ES build of the victory packages. With `module`
+// among the main fields, as on the web, each is bundled once.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
 
 module.exports = config;

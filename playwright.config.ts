@@ -8,7 +8,7 @@ const baseURL = `http://127.0.0.1:${port}`;
 export default defineConfig({
   testDir: 'e2e',
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  workers: '50%',
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

@@ -13,8 +13,12 @@ function parseWith(overrides: NodeJS.ProcessEnv) {
 }
 
 describe('the production settings', () => {
-  it('listens on loopback and trusts no proxy by default', () => {
-    expect(parseWith({})).toMatchObject({ HOST: '127.0.0.1', PORT: 3000, TRUST_PROXY: [] });
+  it('listens on loopback by default', () => {
+    expect(parseWith({})).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
+  });
+
+  it('trusts no proxy by default', () => {
+    expect(parseWith({}).TRUST_PROXY).toEqual([]);
   });
 
   it('treats an empty value as unset', () => {

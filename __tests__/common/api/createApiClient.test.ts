@@ -43,11 +43,18 @@ describe('requests', () => {
     expect(server.history.get[0]?.url).toBe('/subscriptions/..%2Fa%3Fb');
   });
 
-  it('serialises an array as repeated query parameters and omits undefined', async () => {
+  it('serialises an array as repeated query parameters', async () => {
     const { api, server } = createClient();
     server.onGet().reply(200);
-    await api.send({ method: 'get', route: '/alerts', query: { id: [1, 2], page: undefined } });
+    await api.send({ method: 'get', route: '/alerts', query: { id: [1, 2] } });
     expect(axios.getUri(server.history.get[0])).toBe('https://api.example.com/alerts?id=1&id=2');
+  });
+
+  it('omits an undefined query parameter', async () => {
+    const { api, server } = createClient();
+    server.onGet().reply(200);
+    await api.send({ method: 'get', route: '/alerts', query: { page: undefined } });
+    expect(axios.getUri(server.history.get[0])).toBe('https://api.example.com/alerts');
   });
 
   it('sets a timeout of 15 s', async () => {

@@ -172,14 +172,19 @@ describe('sign-out', () => {
     expect(store.getState().overview).toEqual({});
   });
 
-  it('clears the cache and keeps durable data', async () => {
+  it('clears the cache', async () => {
     const { store, services } = await startStore();
-    await services.keyValueStorage.setItem('durable:user-manager:notes', '{}');
     await loadOverview(store);
     await signOut(store);
     const keys = await services.keyValueStorage.getAllKeys();
     expect(keys.filter(key => key.startsWith('cache:'))).toEqual([]);
-    expect(keys).toContain('durable:user-manager:notes');
+  });
+
+  it('keeps durable data', async () => {
+    const { store, services } = await startStore();
+    await services.keyValueStorage.setItem('durable:user-manager:notes', '{}');
+    await signOut(store);
+    expect(await services.keyValueStorage.getAllKeys()).toContain('durable:user-manager:notes');
   });
 
   it("cancels the user's sagas", async () => {

@@ -15,15 +15,17 @@ describe('ErrorBoundary', () => {
     expect(services.appLifecycle.restart).toHaveBeenCalled();
   });
 
-  it('keeps durable data and drops the cache for the restart', async () => {
+  it('keeps durable data for the restart', async () => {
     const { services } = await renderWithStore(<BrokenScreen />);
-    await services.keyValueStorage.setItems([
-      ['durable:user-manager:notes', '{}'],
-      ['cache:user-manager:overview:0', '{}'],
-    ]);
+    await services.keyValueStorage.setItem('durable:user-manager:notes', '{}');
     await pressByRole('button', 'Restart');
-    const keys = await services.keyValueStorage.getAllKeys();
-    expect(keys).toContain('durable:user-manager:notes');
-    expect(keys).not.toContain('cache:user-manager:overview:0');
+    expect(await services.keyValueStorage.getItem('durable:user-manager:notes')).toBe('{}');
+  });
+
+  it('drops the cache for the restart', async () => {
+    const { services } = await renderWithStore(<BrokenScreen />);
+    await services.keyValueStorage.setItem('cache:user-manager:overview:0', '{}');
+    await pressByRole('button', 'Restart');
+    expect(await services.keyValueStorage.getItem('cache:user-manager:overview:0')).toBeNull();
   });
 });

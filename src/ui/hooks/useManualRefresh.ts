@@ -16,10 +16,10 @@ export function useManualRefresh<Data>(
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (isRefreshing && !request.isLoading) setIsRefreshing(false);
 
-  function refresh(): void {
+  function startRefresh(): void {
     sendRequest();
     setIsRefreshing(true);
   }
 
-  return { ...request, isRefreshing, refresh };
+  return { ...request, isRefreshing, refresh: startRefresh };
 }
