@@ -4,8 +4,18 @@ import { getMetricCause, roundToHundredths, type StateCause } from '../sensor/se
 import type { bucketSchema } from './history.schemas.js';
 import type { HistoryReading } from './historyReadings.js';
 
-export type Bucket = z.output<typeof bucketSchema>;
-type Statistics = NonNullable<Bucket['humidity']>;
+type BucketItem = z.output<typeof bucketSchema>;
+type StatisticsItem = NonNullable<BucketItem['humidity']>;
+
+/** A bucket's times are in epoch milliseconds until `serializeBucket`. */
+type Statistics = Omit<StatisticsItem, 'minAt' | 'maxAt'> &
+  Record<'minAt' | 'maxAt', number | null>;
+
+export interface Bucket {
+  start: number;
+  temperature: Statistics & { mktSum: number };
+  humidity: Statistics | null;
+}
 
 const ZERO_CELSIUS_IN_KELVIN = 273.15;
 
@@ -28,7 +38,7 @@ function createStatistics(): Statistics {
 
 export function createBucket(startMs: number): Bucket {
   const temperature = Object.assign(createStatistics(), { mktSum: 0 });
-  return { start: new Date(startMs), temperature, humidity: null };
+  return { start: startMs, temperature, humidity: null };
 }
 
 /** Among equal extremes, minAt and maxAt keep the earliest. */
@@ -38,11 +48,11 @@ function addValue(statistics: Statistics, value: number, atMs: number): void {
   statistics.sum = roundToHundredths(statistics.sum + value);
   if (statistics.min === null || value < statistics.min) {
     statistics.min = value;
-    statistics.minAt = new Date(atMs);
+    statistics.minAt = atMs;
   }
   if (statistics.max === null || value > statistics.max) {
     statistics.max = value;
-    statistics.maxAt = new Date(atMs);
+    statistics.maxAt = atMs;
   }
 }
 
@@ -72,4 +82,22 @@ export function addReadingDuration(
   if (humidity === null) return;
   bucket.humidity ??= createStatistics();
   addDuration(bucket.humidity, getMetricCause('humidity', humidity, limits), durationMs);
+}
+
+function serializeExtremeTimes({
+  minAt,
+  maxAt,
+}: Statistics): Pick<StatisticsItem, 'minAt' | 'maxAt'> {
+  return {
+    minAt: minAt === null ? null : new Date(minAt).toISOString(),
+    maxAt: maxAt === null ? null : new Date(maxAt).toISOString(),
+  };
+}
+
+export function serializeBucket({ start, temperature, humidity }: Bucket): BucketItem {
+  return {
+    start: new Date(start).toISOString(),
+    temperature: { ...temperature, ...serializeExtremeTimes(temperature) },
+    humidity: humidity && { ...humidity, ...serializeExtremeTimes(humidity) },
+  };
 }

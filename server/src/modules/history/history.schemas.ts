@@ -37,12 +37,15 @@ const historyQuerySchema = z
   });
 export type HistoryQuery = z.output<typeof historyQuerySchema>;
 
+/** Already text: a year has 44,000 of these, and JSON.stringify is slow on a Date. */
+const bucketTimeSchema = z.iso.datetime();
+
 const statisticsShape = {
   count: z.int().describe('0 when the bucket holds only the rest of an earlier reading'),
   min: z.number().nullable(),
-  minAt: timeSchema.nullable(),
+  minAt: bucketTimeSchema.nullable(),
   max: z.number().nullable(),
-  maxAt: timeSchema.nullable(),
+  maxAt: bucketTimeSchema.nullable(),
   sum: z.number(),
   durationMs: z.number().describe('The time inside the bucket that readings stand for'),
   durationAboveMs: z.number(),
@@ -51,7 +54,7 @@ const statisticsShape = {
 
 export const bucketSchema = z
   .object({
-    start: timeSchema,
+    start: bucketTimeSchema,
     temperature: z.object({
       ...statisticsShape,
       mktSum: z.number().describe('The sum of durationMs · e^(−10000 / kelvin)'),

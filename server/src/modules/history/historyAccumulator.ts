@@ -1,5 +1,11 @@
 import type { LimitColumns } from '../sensor/limitColumns.js';
-import { addReadingDuration, addReadingValues, createBucket, type Bucket } from './bucket.js';
+import {
+  addReadingDuration,
+  addReadingValues,
+  createBucket,
+  serializeBucket,
+  type Bucket,
+} from './bucket.js';
 import { listDayStarts, listHourStarts } from './bucketStarts.js';
 import type { History, HistoryQuery } from './history.schemas.js';
 import type { HistoryReading } from './historyReadings.js';
@@ -48,7 +54,7 @@ export class HistoryAccumulator {
 
   finish(): Pick<History, 'items' | 'gaps'> {
     this.addGapUntil(this.toMs);
-    return { items: this.buckets, gaps: this.gaps };
+    return { items: this.buckets.map(serializeBucket), gaps: this.gaps };
   }
 
   private addGapUntil(timeMs: number): void {
@@ -68,7 +74,7 @@ export class HistoryAccumulator {
     const startMs = this.query.resolution === 'reading' ? timeMs : boundaryMs;
 
     const newestBucket = this.buckets.at(-1);
-    if (newestBucket?.start.getTime() === startMs) return newestBucket;
+    if (newestBucket?.start === startMs) return newestBucket;
     const bucket = createBucket(startMs);
     this.buckets.push(bucket);
     return bucket;
