@@ -30,6 +30,16 @@ body {
   unicode-bidi: normal;
 }
 
+/* On a phone, an inactive screen keeps its layout. Without one, FlashList can mount every row. */
+#root div[style*='display: none'] {
+  display: flex !important;
+}
+
+#root div[style*='display: none'],
+#root div[style*='display: none'] * {
+  visibility: hidden !important;
+}
+
 /* The stand-in for a system notification. */
 .notification {
   position: fixed;

@@ -1,4 +1,4 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -21,6 +21,15 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
+const ZERO_DURATION = { animation: 'timing', config: { duration: 0 } } as const;
+
+// With `animation: 'none'`, a covered screen gets `display: 'none'`. FlashList then measures a
+// height of 0 for each row, and can mount all of them.
+const INSTANT_TRANSITION: StackNavigationOptions = {
+  animation: 'fade',
+  transitionSpec: { open: ZERO_DURATION, close: ZERO_DURATION },
+};
+
 export function RootNavigator(): ReactElement {
   const isSignedIn = useAppSelector(state => selectUser(state) !== null);
   const isMotionReduced = useReducedMotion();
@@ -30,7 +39,7 @@ export function RootNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         cardStyle: styles.card,
-        animation: isMotionReduced ? 'none' : undefined,
+        ...(isMotionReduced && INSTANT_TRANSITION),
       }}
     >
       {isSignedIn ? (
