@@ -60,7 +60,7 @@ export const browserFontReader: FontReader = {
   },
 };
 
-export function BrowserPdfViewer({ uri, onError }: PdfViewerProps): ReactElement {
+export function BrowserPdfViewer({ uri, onError }: PdfViewerProps): ReactElement | null {
   const [html, setHtml] = useState('');
   useEffect(() => {
     readBlob(uri)
@@ -70,6 +70,8 @@ export function BrowserPdfViewer({ uri, onError }: PdfViewerProps): ReactElement
   // On a desktop, the body is narrower than the window.
   const zoom = Math.min(useWindowDimensions().width, document.body.clientWidth) / PAGE_SIZE.width;
   const previewStyle = `<style>body{background:${COLORS.surfaceSunken}}.page{margin:0 auto 16px}</style>`;
+  // A sandboxed frame can stay blank when its srcDoc changes while it is being created.
+  if (!html) return null;
   return (
     <iframe
       title="PDF"
