@@ -7,7 +7,6 @@ import { createDeviceRoutes } from './modules/device/device.routes.js';
 import { createHealthRoutes } from './modules/health/health.routes.js';
 import { createHistoryRoutes } from './modules/history/history.routes.js';
 import { createMuteRoutes } from './modules/mute/mute.routes.js';
-import { createIngestRoutes } from './modules/ingest/ingest.routes.js';
 import { createOverviewRoutes } from './modules/overview/overview.routes.js';
 import { createReadingRoutes } from './modules/reading/reading.routes.js';
 import { createSensorRoutes } from './modules/sensor/sensor.routes.js';
@@ -15,15 +14,12 @@ import { createSubscriptionRoutes } from './modules/subscription/subscription.ro
 
 /** The first match wins, so /sensors/sparklines (history) precedes /sensors/{id}. */
 export function createRoutes(context: ServerContext): Route[] {
-  const alarmContext = createAlarmContext(context);
   return [
-    // First, because it gets the most requests.
-    ...createIngestRoutes(alarmContext),
     ...createAlertRoutes(context),
     ...createAlertResponseRoutes(context),
     ...createAuthRoutes(context),
     ...createDeviceRoutes(context),
-    ...createHealthRoutes(alarmContext),
+    ...createHealthRoutes(createAlarmContext(context)),
     ...createHistoryRoutes(context),
     ...createMuteRoutes(context),
     ...createOverviewRoutes(context),

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 /**
  * Returns 256 random bits, for a device key, a refresh token or a password link. In hexadecimal,
@@ -10,5 +10,5 @@ export function generateSecretToken(): string {
 
 /** The database holds only this hash. A fast hash is enough, because the token is random. */
 export function hashSecretToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }

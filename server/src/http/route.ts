@@ -1,4 +1,4 @@
-import express, { type Request, type RequestHandler, type Router } from 'express';
+import express, { type Express, type Request, type RequestHandler } from 'express';
 import type { z } from 'zod';
 import type { ServerContext } from '../context.js';
 import { authenticateUser } from '../modules/auth/authenticateUser.js';
@@ -65,8 +65,9 @@ function createRequestHandler(context: ServerContext, route: Route): RequestHand
     });
     // A cached reply could show a stale state, and would outlast a sign-out on the phone's disk.
     response.status(contract.status).setHeader('Cache-Control', 'no-store');
-    if (contract.response) response.json(result);
-    else response.end();
+    // response.json would also parse and rebuild the content type, for each reading of the fleet.
+    if (contract.response) response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.end(contract.response && JSON.stringify(result));
   };
 }
 
@@ -77,17 +78,15 @@ function createAdmissionHandler(route: Route): RequestHandler {
   };
 }
 
-export function createApiRouter(context: ServerContext, routes: Route[]): Router {
-  const router = express.Router();
+export function mountRoutes(app: Express, context: ServerContext, routes: Route[]): void {
   const parseJsonBody = express.json({ limit: '1mb' });
   for (const route of routes) {
     const expressPath = route.contract.path.replace(/\{(\w+)\}/g, ':$1');
-    router[route.contract.method](
+    app[route.contract.method](
       expressPath,
       createAdmissionHandler(route),
       parseJsonBody,
       createRequestHandler(context, route)
     );
   }
-  return router;
 }
