@@ -120,6 +120,17 @@ test('the PDF embeds the fonts of both scripts', async ({ page }) => {
   expect(pdf.toString('latin1')).toMatch(/FontName \/\w+\+NotoSansArabic-Bold/);
 });
 
+for (const language of LANGUAGES) {
+  test(`a PDF with arrows in "${language}" uses no system font`, async ({ page }) => {
+    const { pdf } = await printReport(page, ...REPORT_SAMPLES['several sensors'](language));
+
+    const fontNames = pdf.toString('latin1').match(/(?<=FontName \/\w+\+)\S+/g);
+    expect(fontNames?.filter(name => !/^(Roboto|NotoSansArabic)-/.test(name))).toEqual([
+      'ReportArrows',
+    ]);
+  });
+}
+
 test('in Arabic, −0.4 °C and limits of −25 to −15 °C keep their signs and order', async ({
   page,
 }) => {

@@ -6,6 +6,7 @@ import {
 } from '~/common/constants/print';
 import type { FontName, FontReader } from '~/common/services/FontReader';
 
+import { ARROW_FONT_BASE64 } from './arrowFont.generated';
 import { FACT_GAP, ROW_VARIANTS, SWATCH_WIDTH } from './blocks';
 import { createHtml, type Html } from './html';
 import { SPLIT_BAR_HEIGHT } from './statistics';
@@ -35,7 +36,7 @@ const RULES = createHtml`
 @page { size: A4; margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none }
-body { font-family: ReportLatin, ReportArabic, sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: break-word }
+body { font-family: ReportLatin, ReportArabic, ReportArrows, sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: break-word }
 .page { display: flex; flex-direction: column; width: ${PAGE_SIZE.width}px; min-height: ${PAGE_SIZE.height}px; padding: ${PAGE_MARGIN.top}px ${PAGE_MARGIN.side}px ${PAGE_MARGIN.bottom}px; background: ${COLORS.paper} }
 .page + .page { page-break-before: always }
 main { flex: 1 0 auto }
@@ -86,12 +87,16 @@ ${ROW_RULES}
 .reading .breach { color: ${COLORS.danger}; font-weight: 700 }
 .reading .gap { font-weight: 700 }`;
 
+function renderFontFace(family: string, weight: number, base64: string): Html {
+  return createHtml`@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}) }`;
+}
+
 export async function createStylesheet(fontReader: FontReader): Promise<Html> {
   const fontRules = await Promise.all(
-    FONT_FACES.map(async ({ name, family, weight }) => {
-      const base64 = await fontReader.readBase64(name);
-      return createHtml`@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}) }`;
-    })
+    FONT_FACES.map(async ({ name, family, weight }) =>
+      renderFontFace(family, weight, await fontReader.readBase64(name))
+    )
   );
-  return createHtml`<style>${fontRules}${RULES}</style>`;
+  const arrowFontRule = renderFontFace('ReportArrows', 700, ARROW_FONT_BASE64);
+  return createHtml`<style>${fontRules}${arrowFontRule}${RULES}</style>`;
 }
