@@ -1,7 +1,8 @@
 import { formatRecentTime, type DateInput } from '~/common/format/dates';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
-import { formatExactValue, formatMetricLimit } from '~/features/History/formatMetric';
+import { formatMeasuredValue, formatMetricLimit } from '~/features/History/formatMetric';
+import { getThresholdLimits } from '~/features/History/limits';
 
 import type { Alert } from './Alert';
 import { getAlertCondition } from './alertCondition';
@@ -20,7 +21,8 @@ export function formatAlertTitle(language: Language, alert: Alert): string {
 /** A value in the unit of the alert's metric. The battery, like the humidity, is a percentage. */
 export function formatAlertValue(language: Language, alert: Alert, value: number | null): string {
   const unit = alert.metric === 'temperature' ? 'temperature' : 'humidity';
-  return formatExactValue(language, unit, value);
+  const limits = getThresholdLimits(alert.direction, alert.threshold);
+  return formatMeasuredValue(language, unit, value, limits);
 }
 
 export function formatAlertLimit(language: Language, alert: Alert, limit: number): string {

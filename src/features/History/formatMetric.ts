@@ -31,10 +31,32 @@ export function formatMetricValue(
     : formatPercent(language, value, fractionDigits);
 }
 
-/** Keeps every decimal, so that 8.04 °C does not read as 8.0 °C beside a limit of 8 °C. */
-export function formatExactValue(language: Language, metric: Metric, value: number | null): string {
-  const fractionDigits = Math.max(countFractionDigits(value), MIN_FRACTION_DIGITS[metric]);
-  return formatMetricValue(language, metric, value, fractionDigits);
+/**
+ * The metric's usual count of decimals, or more when rounding would move `value` onto or across a
+ * limit: with a limit of 8 °C, 10.56 is shown as 10.6 but 8.04 as 8.04.
+ */
+export function getFractionDigits(metric: Metric, value: number | null, limits: Limits): number {
+  let digits = MIN_FRACTION_DIGITS[metric];
+  if (value === null) return digits;
+  while (digits < MAX_FRACTION_DIGITS && isRoundingMisleading(value, digits, limits)) digits++;
+  return digits;
+}
+
+function isRoundingMisleading(value: number, digits: number, { min, max }: Limits): boolean {
+  const rounded = Number(value.toFixed(digits));
+  return [min, max].some(
+    limit => limit !== null && Math.sign(rounded - limit) !== Math.sign(value - limit)
+  );
+}
+
+/** A value that `limits` apply to, with the decimals of `getFractionDigits`. */
+export function formatMeasuredValue(
+  language: Language,
+  metric: Metric,
+  value: number | null,
+  limits: Limits
+): string {
+  return formatMetricValue(language, metric, value, getFractionDigits(metric, value, limits));
 }
 
 export function formatMetricLimit(language: Language, metric: Metric, limit: number): string {

@@ -17,6 +17,14 @@ export function getMetricLimits(
     : { min: limits.humMin, max: limits.humMax };
 }
 
+/** The one limit that an alert or a push names. */
+export function getThresholdLimits(
+  direction: 'above' | 'below' | null,
+  threshold: number | null
+): Limits {
+  return direction === 'below' ? { min: threshold, max: null } : { min: null, max: threshold };
+}
+
 /** Splits the history's period at each change of `metric`'s limits. */
 export function getLimitSpans(history: History, metric: Metric): LimitSpan[] {
   const to = Date.parse(history.to);

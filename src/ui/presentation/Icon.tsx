@@ -3,8 +3,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, type ColorName } from '~/common/constants/colors';
-import { ICON_SIZE } from '~/common/constants/sizes';
+import { ICON_MAX_SCALE, ICON_SIZE } from '~/common/constants/sizes';
 import { useDirection } from '~/ui/hooks/useDirection';
+import { useFontScale } from '~/ui/hooks/useFontScale';
 
 export type IconComponent = LucideIcon;
 
@@ -16,7 +17,7 @@ interface IconProps {
   isDirectional?: boolean;
 }
 
-/** Decorative: the enclosing control or the adjacent text carries the meaning. */
+/** Grows with the text. Decorative: the enclosing control or the adjacent text has the meaning. */
 export const Icon = memo(function Icon({
   icon: Glyph,
   size = 'md',
@@ -24,9 +25,10 @@ export const Icon = memo(function Icon({
   isDirectional = false,
 }: IconProps): ReactElement {
   const direction = useDirection();
+  const scale = Math.min(useFontScale(), ICON_MAX_SCALE[size]);
   return (
     <View aria-hidden style={isDirectional && direction === 'rtl' && styles.mirrored}>
-      <Glyph size={ICON_SIZE[size]} color={COLORS[color]} />
+      <Glyph size={Math.round(ICON_SIZE[size] * scale)} color={COLORS[color]} />
     </View>
   );
 });

@@ -3,7 +3,8 @@ import type { AlertPushData } from '~/common/services/PushGateway';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 import { getAlertCondition } from '~/features/Alert/alertCondition';
-import { formatExactValue, formatMetricLimit } from '~/features/History/formatMetric';
+import { formatMeasuredValue, formatMetricLimit } from '~/features/History/formatMetric';
+import { getThresholdLimits } from '~/features/History/limits';
 import { getAlertIcon } from '~/ui/components/alert/alertAppearance';
 import type { IconComponent } from '~/ui/presentation/Icon';
 
@@ -20,6 +21,7 @@ export function describeRing(language: Language, ring: AlertPushData): RingDescr
   const t = i18n.getFixedT(language, ['alarm', 'alert']);
   const { value, threshold, direction, startedAt, endedAt } = ring;
   const metric = ring.metric === 'humidity' ? 'humidity' : 'temperature';
+  const limits = getThresholdLimits(direction, threshold);
   const condition = getAlertCondition(ring);
   const formatTime = (time: string): string => formatRecentTime(language, time, ring.sentAt);
   // `value` is the excursion's peak, which in a reminder is not the current value.
@@ -31,7 +33,7 @@ export function describeRing(language: Language, ring: AlertPushData): RingDescr
       endedAt && condition !== 'batteryLow'
         ? t(`ringing.ended.${condition}`)
         : t(`alert:condition.${condition}`),
-    value: value === null ? null : formatExactValue(language, metric, value),
+    value: value === null ? null : formatMeasuredValue(language, metric, value, limits),
     limit:
       threshold === null || direction === null
         ? null

@@ -10,6 +10,7 @@ import { Text } from '~/ui/presentation/Text';
 
 interface TemperatureValueProps {
   celsius: number | null;
+  fractionDigits?: number;
   variant: 'value' | 'hero';
   color: ColorName;
 }
@@ -17,6 +18,7 @@ interface TemperatureValueProps {
 /** A large number with a small raised unit. It reads left to right in both languages. */
 export const TemperatureValue = memo(function TemperatureValue({
   celsius,
+  fractionDigits = 1,
   variant,
   color,
 }: TemperatureValueProps): ReactElement {
@@ -25,7 +27,7 @@ export const TemperatureValue = memo(function TemperatureValue({
   return (
     <Row align="flex-start" gap="xxs" style={{ direction: 'ltr' }}>
       <Text variant={variant} color={color} style={styles.number}>
-        {celsius === null ? MISSING_VALUE : formatNumber(language, celsius, 1)}
+        {celsius === null ? MISSING_VALUE : formatNumber(language, celsius, fractionDigits)}
       </Text>
       {celsius !== null && (
         <Text
