@@ -16,7 +16,7 @@ function startLoop() {
 }
 
 describe('startBackgroundLoop', () => {
-  it('goes on after a failed run', async () => {
+  it('continues after a failed run', async () => {
     const { runStep } = startLoop();
     runStep.mockRejectedValueOnce(new Error('Connection lost'));
     await vi.advanceTimersByTimeAsync(2100);

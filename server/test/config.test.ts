@@ -13,7 +13,7 @@ function parseWith(overrides: NodeJS.ProcessEnv) {
 }
 
 describe('the production settings', () => {
-  it('listens on loopback by default', () => {
+  it('listens on 127.0.0.1:3000 by default', () => {
     expect(parseWith({})).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
   });
 

@@ -110,15 +110,22 @@ describe('changes to a user', () => {
     return { organisation, user };
   }
 
-  it('applies a new scope to the next request', async () => {
+  it('applies an emptied scope to the next request', async () => {
     const { organisation, user } = await createOperator();
     const sensor = await createSensor(server, organisation);
-
     await getAdminResult(server, `user set-scope ${user.email}`, { empty: true });
     expect((await server.sendAs(user, 'get', `/sensors/${sensor.id}`)).status).toBe(404);
-    await getAdminResult(server, `user set-scope ${user.email}`, {
-      'site-id': organisation.site.id,
+  });
+
+  it('applies a wider scope to the next request', async () => {
+    const { organisation, user } = await createOperator();
+    const { site } = organisation;
+    const sensor = await createSensor(server, {
+      ...organisation,
+      room: await createRoom(server, site),
     });
+    expect((await server.sendAs(user, 'get', `/sensors/${sensor.id}`)).status).toBe(404);
+    await getAdminResult(server, `user set-scope ${user.email}`, { 'site-id': site.id });
     expect((await server.sendAs(user, 'get', `/sensors/${sensor.id}`)).status).toBe(200);
   });
 
@@ -161,14 +168,17 @@ describe('changes to a user', () => {
     expect((await server.sendAs(user, 'get', '/alerts')).status).toBe(200);
   });
 
-  it('signs out every phone', async () => {
+  it('revokes the refresh tokens on sign-out', async () => {
     const user = await createAccount(server);
     const { body } = await postSignIn(server, user.email);
-    await createDevice(server, user);
-
     await getAdminResult(server, `user sign-out ${user.email}`);
-
     expect((await postRefresh(server, body.refreshToken)).status).toBe(401);
+  });
+
+  it('unregisters the devices on sign-out', async () => {
+    const user = await createAccount(server);
+    await createDevice(server, user);
+    await getAdminResult(server, `user sign-out ${user.email}`);
     expect(await server.manager.countBy(Device, { userId: user.id })).toBe(0);
   });
 });

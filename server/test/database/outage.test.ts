@@ -58,15 +58,17 @@ describe('while the database is unreachable', () => {
     });
   });
 
-  it('says what to set in one line without the password', async () => {
+  it('says in one line to set DATABASE_URL', async () => {
     proxy.interrupt();
-    const databaseUrl = Object.assign(new URL(proxy.url), { password: 'hidden-password' }).href;
-
-    const error = await connectDatabase(databaseUrl).catch(caught => caught);
-
-    expect(error.message).toMatch(
+    await expect(connectDatabase(proxy.url)).rejects.toThrow(
       /^Cannot connect to PostgreSQL at 127\.0\.0\.1:.* Set DATABASE_URL .*$/
     );
+  });
+
+  it('keeps the password out of the connection error', async () => {
+    proxy.interrupt();
+    const databaseUrl = Object.assign(new URL(proxy.url), { password: 'hidden-password' }).href;
+    const error = await connectDatabase(databaseUrl).catch(caught => caught);
     expect(error.message).not.toContain('hidden-password');
   });
 

@@ -10,21 +10,24 @@ const WAITING_BACKENDS_SQL = `
   SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
 describe('a peer that stops without closing its connections', () => {
-  it("lets a server carry on when the other freezes with a sensor's lock", async () => {
+  it("keeps ingesting on one server while the other is suspended with a sensor's lock", async () => {
     const scenario = await createScenario();
-    const [frozen, survivor] = await Promise.all([scenario.startServer(), scenario.startServer()]);
+    const [suspendedServer, runningServer] = await Promise.all([
+      scenario.startServer(),
+      scenario.startServer(),
+    ]);
     const sensors = await scenario.createSensors(1);
-    await scenario.uploadReadings(survivor, sensors, NORMAL_TEMPERATURE, scenario.getTime(-1));
+    await scenario.uploadReadings(runningServer, sensors, NORMAL_TEMPERATURE, scenario.getTime(-1));
 
     // The insert waits for this lock, so that the signal arrives inside the transaction.
     const releaseLocks = await scenario.holdLocks('LOCK TABLE reading IN SHARE MODE');
     const reading = { at: scenario.getTime(), temperature: WARM_TEMPERATURE };
-    for (const sensor of sensors) void sensor.upload(frozen, [reading]);
+    for (const sensor of sensors) void sensor.upload(suspendedServer, [reading]);
     await waitUntil(async () => (await scenario.dataSource.query(WAITING_BACKENDS_SQL)).length > 0);
-    frozen.child.kill('SIGSTOP');
+    suspendedServer.child.kill('SIGSTOP');
     await releaseLocks();
 
-    await scenario.uploadReadings(survivor, sensors, reading.temperature, reading.at);
+    await scenario.uploadReadings(runningServer, sensors, reading.temperature, reading.at);
     await assertInvariants(scenario);
   });
 

@@ -38,8 +38,8 @@ describe('acknowledging', () => {
   it('keeps the first user when a second one acknowledges', async () => {
     const { acknowledgeAlert, alert, organisation, user } = await startAlarm();
     await acknowledgeAlert();
-    const colleague = await createUser(server, organisation);
-    const response = await server.sendAs(colleague, 'post', `/alerts/${alert.id}/acknowledge`);
+    const otherUser = await createUser(server, organisation);
+    const response = await server.sendAs(otherUser, 'post', `/alerts/${alert.id}/acknowledge`);
     expect(response).toMatchObject({ status: 200, body: { acknowledgedBy: user.id } });
   });
 

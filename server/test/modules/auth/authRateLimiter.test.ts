@@ -5,8 +5,8 @@ import { RateLimit } from '../../../src/modules/auth/rateLimit.entity.js';
 import { createAccount, PASSWORD, postSignIn } from '../../support/accounts.js';
 import { useTestServer, type TestServer } from '../../support/testServer.js';
 
-const PHARMACY_ADDRESS = '192.0.2.1';
-const STRANGER_ADDRESS = '198.51.100.1';
+const USER_ADDRESS = '192.0.2.1';
+const OTHER_ADDRESS = '198.51.100.1';
 
 function signInFrom(server: TestServer, address: string, email: string, password = PASSWORD) {
   return postSignIn(server, email, password).set('X-Forwarded-For', address);
@@ -26,7 +26,7 @@ describe('sign-in rate limits', () => {
     const limiter = createAuthRateLimiter(server.context.dataSource);
     await Promise.allSettled(
       emails.map(email =>
-        limiter.limitSignIn({ email, address: PHARMACY_ADDRESS }, () => Promise.reject())
+        limiter.limitSignIn({ email, address: USER_ADDRESS }, () => Promise.reject())
       )
     );
   }
@@ -35,9 +35,9 @@ describe('sign-in rate limits', () => {
 
   it('blocks a client after 10 failures, with Retry-After', async () => {
     const { email } = await createAccount(server);
-    await failSignIns(server, PHARMACY_ADDRESS, email, 10);
+    await failSignIns(server, USER_ADDRESS, email, 10);
 
-    const response = await signInFrom(server, PHARMACY_ADDRESS, email);
+    const response = await signInFrom(server, USER_ADDRESS, email);
 
     expect(response.body).toMatchObject({ status: 429, code: 'rate_limited' });
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
@@ -45,26 +45,26 @@ describe('sign-in rate limits', () => {
 
   it('lifts the block after 15 min', async () => {
     const { email } = await createAccount(server);
-    await failSignIns(server, PHARMACY_ADDRESS, email, 10);
+    await failSignIns(server, USER_ADDRESS, email, 10);
     // rate-limiter-flexible reads Date.now(), not the server's clock.
     const laterTime = Date.now() + 15 * MINUTE_MS;
     vi.spyOn(Date, 'now').mockReturnValue(laterTime);
 
-    expect((await signInFrom(server, PHARMACY_ADDRESS, email)).status).toBe(200);
+    expect((await signInFrom(server, USER_ADDRESS, email)).status).toBe(200);
   });
 
   it('clears the failures with a successful sign-in', async () => {
     const { email } = await createAccount(server);
-    await failSignIns(server, PHARMACY_ADDRESS, email, 9);
-    await signInFrom(server, PHARMACY_ADDRESS, email).expect(200);
-    await failSignIns(server, PHARMACY_ADDRESS, email, 9);
+    await failSignIns(server, USER_ADDRESS, email, 9);
+    await signInFrom(server, USER_ADDRESS, email).expect(200);
+    await failSignIns(server, USER_ADDRESS, email, 9);
 
-    expect((await signInFrom(server, PHARMACY_ADDRESS, email)).status).toBe(200);
+    expect((await signInFrom(server, USER_ADDRESS, email)).status).toBe(200);
   });
 
   it('counts concurrent attempts', async () => {
     const responses = await Promise.all(
-      Array.from({ length: 15 }, () => signInFrom(server, STRANGER_ADDRESS, 'a@example.com'))
+      Array.from({ length: 15 }, () => signInFrom(server, OTHER_ADDRESS, 'a@example.com'))
     );
 
     expect(responses.filter(({ status }) => status === 401)).toHaveLength(10);
@@ -74,36 +74,36 @@ describe('sign-in rate limits', () => {
     const { email } = await createAccount(server);
     await failOnOtherServer(Array(10).fill(email));
 
-    expect((await signInFrom(server, PHARMACY_ADDRESS, email)).status).toBe(429);
+    expect((await signInFrom(server, USER_ADDRESS, email)).status).toBe(429);
   });
 
-  it("does not block a user after a stranger's failures", async () => {
+  it('does not block a user after failures from another address', async () => {
     const { email } = await createAccount(server);
-    await failSignIns(server, STRANGER_ADDRESS, email, 11);
+    await failSignIns(server, OTHER_ADDRESS, email, 11);
 
-    expect((await signInFrom(server, PHARMACY_ADDRESS, email)).status).toBe(200);
+    expect((await signInFrom(server, USER_ADDRESS, email)).status).toBe(200);
   });
 
-  it('does not block a colleague at the address of a blocked client', async () => {
+  it('does not block another user at the address of a blocked client', async () => {
     const { email } = await createAccount(server);
-    await failOnOtherServer(Array(150).fill('forgetful@example.com'));
+    await failOnOtherServer(Array(150).fill('blocked@example.com'));
 
-    expect((await signInFrom(server, PHARMACY_ADDRESS, email)).status).toBe(200);
+    expect((await signInFrom(server, USER_ADDRESS, email)).status).toBe(200);
   });
 
   it('blocks new clients at an address after 100 failures', async () => {
     const { email } = await createAccount(server);
     await failOnOtherServer(guessedEmails);
 
-    expect((await signInFrom(server, PHARMACY_ADDRESS, email)).status).toBe(429);
+    expect((await signInFrom(server, USER_ADDRESS, email)).status).toBe(429);
   });
 
   it('admits a user who has signed in from a blocked address before', async () => {
     const { email } = await createAccount(server);
-    await signInFrom(server, PHARMACY_ADDRESS, email);
+    await signInFrom(server, USER_ADDRESS, email);
     await failOnOtherServer(guessedEmails);
 
-    expect((await signInFrom(server, PHARMACY_ADDRESS, email)).status).toBe(200);
+    expect((await signInFrom(server, USER_ADDRESS, email)).status).toBe(200);
   });
 });
 
@@ -112,8 +112,8 @@ describe('without TRUST_PROXY', () => {
 
   it('ignores X-Forwarded-For', async () => {
     const { email } = await createAccount(server);
-    await failSignIns(server, STRANGER_ADDRESS, email, 10);
+    await failSignIns(server, OTHER_ADDRESS, email, 10);
 
-    expect((await signInFrom(server, PHARMACY_ADDRESS, email)).status).toBe(429);
+    expect((await signInFrom(server, USER_ADDRESS, email)).status).toBe(429);
   });
 });

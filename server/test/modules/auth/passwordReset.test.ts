@@ -41,10 +41,13 @@ describe('POST /auth/forgot', () => {
     ]);
   });
 
-  it("writes the e-mail in the user's language and direction", async () => {
+  it("writes the e-mail in the user's language", async () => {
     await requestLink(await createAccount(server, { locale: 'ar' }));
-
     expect(server.sentMails[0]?.subject).toContain('كلمة المرور');
+  });
+
+  it('lays an Arabic e-mail out from right to left', async () => {
+    await requestLink(await createAccount(server, { locale: 'ar' }));
     expect(server.sentMails[0]?.html).toContain('dir="rtl"');
   });
 
@@ -191,19 +194,25 @@ describe('the password page', () => {
   it.each([
     [7, 'Use at least 8 characters.'],
     [201, 'Use at most 200 characters.'],
-  ])('explains a password of %i characters and keeps the link', async (length, message) => {
+  ])('explains why a password of %i characters is refused', async (length, message) => {
     const linkPath = await requestLink(await createAccount(server));
-
     const response = await postNewPassword(server, linkPath, 'x'.repeat(length));
-
     expect(response.text).toContain(message);
+  });
+
+  it.each([7, 201])('keeps the link valid after a password of %i characters', async length => {
+    const linkPath = await requestLink(await createAccount(server));
+    await postNewPassword(server, linkPath, 'x'.repeat(length));
     expect((await getPage(linkPath)).status).toBe(200);
   });
 
-  it("is in the user's language, also once the link has expired", async () => {
+  it("is in the user's language", async () => {
     const linkPath = await requestLink(await createAccount(server, { locale: 'ar' }));
-
     expect((await getPage(linkPath)).text).toContain('<html lang="ar" dir="rtl">');
+  });
+
+  it("says in the user's language that a link has expired", async () => {
+    const linkPath = await requestLink(await createAccount(server, { locale: 'ar' }));
     server.clock.advanceMinutes(60);
     expect((await getPage(linkPath)).text).toContain('لم يعد هذا الرابط صالحًا');
   });

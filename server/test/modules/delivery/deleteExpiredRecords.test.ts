@@ -6,14 +6,16 @@ import { useTestServer } from '../../support/testServer.js';
 const server = useTestServer();
 
 describe('table growth', () => {
-  it('leaves no job behind once a push is sent', async () => {
+  it('deletes the job of a push once it is sent', async () => {
     const scenario = await createAlarmScenario(server);
-    const alert = await scenario.soundAlarm();
-    const jobs = await server.manager.query(
-      `SELECT id FROM pgboss.job WHERE data ->> 'alertId' = $1`,
-      [alert.id]
-    );
-    expect(jobs).toEqual([]);
+    const alert = await scenario.raiseAlert();
+    const findJobs = () =>
+      server.manager.query(`SELECT id FROM pgboss.job WHERE data ->> 'alertId' = $1`, [alert.id]);
+    expect(await findJobs()).toHaveLength(1);
+
+    await scenario.deliverJobs();
+
+    expect(await findJobs()).toEqual([]);
   });
 
   it.each([

@@ -49,7 +49,7 @@ describe('mutes', () => {
     }
   );
 
-  it("does not silence a colleague's phone", async () => {
+  it("does not silence another user's phone", async () => {
     const scenario = await createAlarmScenario(server);
     const device = await createDevice(server, await createUser(server, scenario.organisation));
     await scenario.createMute('alarms', END_OF_DAY);

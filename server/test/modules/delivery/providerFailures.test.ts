@@ -17,7 +17,7 @@ const UNREGISTERED = {
   body: { error: { message: 'Not found', details: [{ errorCode: 'UNREGISTERED' }] } },
 };
 
-/** The real senders deliverJobs, and FCM gives the scenario's phone `replies` in order, then 200. */
+/** Uses the real senders. FCM gives the scenario's phone `replies` in order, then 200. */
 async function createScenario(replies: ProviderReply[] = []) {
   const errorLogLines: string[] = [];
   const logger = pino({ level: 'error' }, { write: line => errorLogLines.push(line) });
@@ -93,7 +93,7 @@ describe('provider failures', () => {
     expect(scenario.getPushes()).toHaveLength(1);
   });
 
-  it("drops a dead token, and keeps the user's other one", async () => {
+  it('deletes only the token that is unregistered', async () => {
     const scenario = await createScenario([UNREGISTERED]);
     const { token } = await createDevice(server, scenario.user);
     await scenario.soundAlarm();

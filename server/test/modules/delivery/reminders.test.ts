@@ -69,7 +69,7 @@ describe('reminders', () => {
     expect((await scenario.fetchAlert(alert)).events).toEqual([]);
   });
 
-  it("reach a phone after its mute ends, while a colleague's phone rang throughout", async () => {
+  it("reach a phone after its mute ends, while another user's phone rang throughout", async () => {
     const scenario = await createAlarmScenario(server);
     await createDevice(server, await createUser(server, scenario.organisation));
     await scenario.createMute('alarms', '2027-01-10T12:20:00Z');

@@ -68,7 +68,7 @@ describe('running workers', () => {
     expect(await scenario.findAttempts()).toMatchObject([{ status: 'sent' }]);
   });
 
-  it('send a push that a dead server took 30 s ago', async () => {
+  it('send a push that a terminated server fetched 30 s ago', async () => {
     const scenario = await createAlarmScenario(server);
     await scenario.raiseAlert();
     const pushSender = createBlockingSender(scenario.device.token);

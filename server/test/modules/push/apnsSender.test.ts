@@ -64,7 +64,7 @@ describe('APNs request', () => {
 });
 
 describe('APNs errors', () => {
-  it.each([
+  const ERROR_REPLIES = [
     [410, 'Unregistered', 'invalid_token'],
     [410, 'ExpiredToken', 'invalid_token'],
     [400, 'BadDeviceToken', 'invalid_token'],
@@ -77,9 +77,16 @@ describe('APNs errors', () => {
     [400, 'TopicDisallowed', 'configuration_error'],
     [403, 'InvalidProviderToken', 'configuration_error'],
     [413, 'PayloadTooLarge', 'configuration_error'],
-  ])('classifies %i %s as %s, after one request', async (status, reason, expectedStatus) => {
+  ] as const;
+
+  it.each(ERROR_REPLIES)('classifies %i %s as %s', async (status, reason, expectedStatus) => {
     providers.mocks.apns.getReply = () => ({ status, body: { reason } });
     expect((await sendPush()).status).toBe(expectedStatus);
+  });
+
+  it.each(ERROR_REPLIES)('does not repeat the request after %i %s', async (status, reason) => {
+    providers.mocks.apns.getReply = () => ({ status, body: { reason } });
+    await sendPush();
     expect(providers.mocks.apns.requests).toHaveLength(1);
   });
 

@@ -53,7 +53,7 @@ describe('a critical alert', () => {
     expect(sensor.getAlerts()).toMatchObject([{ endedAt: '10:05' }]);
   });
 
-  it('gives way to a new alert when the opposite limit is crossed', () => {
+  it('ends, and a new alert opens, when the opposite limit is crossed', () => {
     const sensor = new InMemorySensor();
     sensor.upload(createReading('10:00', 9), createReading('10:05', 1));
     expect(sensor.getAlerts()).toMatchObject([

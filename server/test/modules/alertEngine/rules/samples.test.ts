@@ -37,7 +37,7 @@ describe('humidity alerts', () => {
     expect(sensor.getAlerts()).toMatchObject([{ endedAt: '10:10' }]);
   });
 
-  it('give way to one offline alert once humidity has been missing for offlineAfterMin', () => {
+  it('are replaced by one offline alert once humidity has been missing for offlineAfterMin', () => {
     const sensor = new InMemorySensor(HUMIDITY_LIMITS);
     sensor.upload(createReading('10:00', { humidity: 70 }), createSeries('10:05', '11:00', 5));
     expect(sensor.getAlerts()).toMatchObject([
