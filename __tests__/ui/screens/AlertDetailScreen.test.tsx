@@ -37,6 +37,11 @@ describe('AlertDetailScreen', () => {
     expect(screen.getByLabelText(/^Limit: 8\s°C$/)).toBeOnTheScreen();
   });
 
+  it("shows the sensor's current value", async () => {
+    await renderAlert(createAlert({ sensor: { temperature: 10.56 } }));
+    expect(screen.getByLabelText(/^Now: 10.6\s°C$/)).toBeOnTheScreen();
+  });
+
   it('requests the chart for the hour before and after the start', async () => {
     const { services } = await renderAlert(createAlert({ startedAt: '2025-03-01T10:00:00.000Z' }));
     expect(services.apiMock.getRequests('get', '/sensors/{id}/history')).toMatchObject([
@@ -68,6 +73,18 @@ describe('AlertDetailScreen', () => {
     await renderAlert();
     await pressByRole('button', 'Acknowledge');
     expect(screen.getByText('Acknowledged')).toBeOnTheScreen();
+  });
+
+  it('offers a note as the next step after an acknowledgement', async () => {
+    await renderAlert();
+    await pressByRole('button', 'Acknowledge');
+    await pressByRole('button', 'Add note');
+    expect(screen.getByLabelText(NOTE_LABEL)).toBeOnTheScreen();
+  });
+
+  it('offers a note for a resolved critical alert that has none', async () => {
+    await renderAlert(createAlert({ status: 'resolved' }));
+    expect(screen.getByRole('button', { name: 'Add note' })).toBeOnTheScreen();
   });
 
   it('confirms an acknowledgement with haptic feedback', async () => {
@@ -108,6 +125,15 @@ describe('AlertDetailScreen', () => {
     await pressByRole('button', 'Moved the stock');
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(
       'Closed the door. Moved the stock.'
+    );
+  });
+
+  it('removes a one-tap phrase at its second tap', async () => {
+    await renderAlert();
+    await typeNote('Found it ajar. Closed the door. All stock is cold.');
+    await pressByRole('button', 'Closed the door');
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(
+      'Found it ajar. All stock is cold.'
     );
   });
 

@@ -54,6 +54,14 @@ describe('AlertsScreen', () => {
     expect(screen.queryByText('Door side')).toBeNull();
   });
 
+  it('says who acknowledged an alert', async () => {
+    await renderAlerts([
+      createAlert({ status: 'acknowledged', acknowledgedByName: 'Night shift' }),
+    ]);
+    await pressByRole('radio', 'Acknowledged');
+    expect(screen.getByText(/^Acknowledged by .Night shift/)).toBeOnTheScreen();
+  });
+
   it('tags a muted alert', async () => {
     await renderAlerts([createAlert({ muted: true })]);
     expect(screen.getByText('Muted')).toBeOnTheScreen();

@@ -17,6 +17,12 @@ describe('SettingsScreen', () => {
     }
   });
 
+  it('opens Mute settings', async () => {
+    await renderApp({ tab });
+    await pressByRole('button', /Mute settings/);
+    expect(screen.getByRole('switch', { name: /Mute alarms/ })).toBeOnTheScreen();
+  });
+
   it('translates the screen when Arabic is chosen', async () => {
     await renderApp({ tab });
     await pressByRole('radio', 'العربية');

@@ -7,6 +7,8 @@ export const COLORS = {
   surfaceRaised: '#3A4670',
   surfaceSunken: '#111729',
   surfaceDanger: '#402C48',
+  /** A panel on `dangerFilled`. */
+  surfaceAlarm: '#A81F2B',
   sheet: '#1E2642',
   scrim: 'rgba(6, 10, 22, 0.7)',
   border: 'rgba(255, 255, 255, 0.08)',

@@ -17,6 +17,10 @@ export const ALERT_STATUSES = ['open', 'acknowledged', 'resolved'] as const;
 
 export const ALERT_SEVERITIES = ['critical', 'warning', 'offline'] as const;
 
+export function isOngoingCritical({ severity, endedAt }: Alert): boolean {
+  return severity === 'critical' && endedAt === null;
+}
+
 export function needsNote({ severity, actions }: Pick<Alert, 'severity' | 'actions'>): boolean {
   return severity === 'critical' && actions.length === 0;
 }

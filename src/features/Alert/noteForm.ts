@@ -15,7 +15,15 @@ export const noteFormSchema = object({
     .max(MAX_NOTE_LENGTH, 'tooLong' satisfies NoteValidationKey),
 });
 
-/** Adds a one-tap phrase to the note as a sentence of its own. */
-export function appendPhrase(note: string, phrase: string): string {
-  return `${note.trim()} ${phrase}.`.trim();
+export function hasPhrase(note: string, phrase: string): boolean {
+  return note.includes(`${phrase}.`);
+}
+
+/** Adds a one-tap phrase to the note as a sentence of its own, or removes that sentence. */
+export function togglePhrase(note: string, phrase: string): string {
+  const parts = hasPhrase(note, phrase) ? note.split(`${phrase}.`) : [note, `${phrase}.`];
+  return parts
+    .map(part => part.trim())
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,23 +1,38 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { formatRecentTime } from '~/common/format/dates';
 import { formatError } from '~/common/format/errors';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
-import { LastUpdatedBanner } from '~/ui/presentation/LastUpdatedBanner';
+import { Banner } from '~/ui/presentation/Banner';
 
-/** Says how old the data is once a refresh has failed. */
-export function RequestBanner({
-  request,
-}: {
+interface RequestBannerProps {
   request: ScreenRequest<unknown>;
-}): ReactElement | null {
+  /** The title when nothing is cached. Without it, that case shows no banner. */
+  noDataTitle?: string;
+}
+
+/** Once a request has failed, says why and how old the data is, and offers a retry. */
+export function RequestBanner({ request, noDataTitle }: RequestBannerProps): ReactElement | null {
+  const { t } = useTranslation();
   const language = useLanguage();
-  if (!request.error || request.updatedAt === null) return null;
+  const { error, updatedAt, isRefreshing, refresh } = request;
+  if (!error) return null;
+
+  const title =
+    updatedAt === null
+      ? noDataTitle
+      : t('lastUpdated', { time: formatRecentTime(language, updatedAt, new Date()) });
+  if (!title) return null;
   return (
-    <LastUpdatedBanner
-      updatedAt={request.updatedAt}
-      message={formatError(language, request.error)}
-      onRetry={request.refresh}
+    <Banner
+      tone="caution"
+      icon={CloudOff}
+      title={title}
+      message={formatError(language, error)}
+      action={{ label: t('actions.retry'), isLoading: isRefreshing, onPress: refresh }}
     />
   );
 }

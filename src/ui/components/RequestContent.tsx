@@ -48,5 +48,5 @@ export function RequestContent<Data>({
 }
 
 const styles = StyleSheet.create({
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.sm },
+  content: { ...LIST_CONTENT_STYLE, gap: SPACING.sm },
 });

@@ -6,6 +6,8 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { COLORS } from '~/common/constants/colors';
 import { RADIUS, SPACING } from '~/common/constants/sizes';
 import { useDirection } from '~/ui/hooks/useDirection';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
+import { useIsShortWindow } from '~/ui/hooks/useIsShortWindow';
 import type { IconComponent } from '~/ui/presentation/Icon';
 import { PulsingIcon } from '~/ui/presentation/PulsingIcon';
 import { Text } from '~/ui/presentation/Text';
@@ -15,6 +17,8 @@ const ICON_SHARE_OF_HEIGHT = 0.15;
 
 interface AlarmLayoutProps {
   icon: IconComponent;
+  /** The content is long, so a small phone omits the icon. Large text always does. */
+  isCrowded?: boolean;
   buttonLabel: string;
   /** Called for the button, Android's back button and VoiceOver's escape gesture. */
   onPress: () => void;
@@ -24,6 +28,7 @@ interface AlarmLayoutProps {
 /** A red view that covers the whole app, sheets and dialogs included. */
 export function AlarmLayout({
   icon,
+  isCrowded = false,
   buttonLabel,
   onPress,
   children,
@@ -31,6 +36,8 @@ export function AlarmLayout({
   const direction = useDirection();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const hasIcon = !useIsLargeText() && !(isCrowded && isShortWindow);
 
   const content = (
     <View
@@ -39,9 +46,11 @@ export function AlarmLayout({
       style={[styles.screen, { direction, paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.icon}>
-          <PulsingIcon icon={icon} size={height * ICON_SHARE_OF_HEIGHT} />
-        </View>
+        {hasIcon && (
+          <View style={styles.icon}>
+            <PulsingIcon icon={icon} size={height * ICON_SHARE_OF_HEIGHT} />
+          </View>
+        )}
         {children}
       </ScrollView>
       <Touchable onPress={onPress} style={styles.button}>

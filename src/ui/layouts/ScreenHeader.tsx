@@ -5,13 +5,15 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
 import { Column } from '~/ui/presentation/Column';
+import { DottedText } from '~/ui/presentation/DottedText';
 import { IconButton } from '~/ui/presentation/IconButton';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
 
 export interface HeaderSlots {
   title: string;
-  subtitle?: string;
+  /** An array is a path, such as a site and a room. */
+  subtitle?: string | readonly string[];
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
 }
@@ -36,11 +38,12 @@ export function ScreenHeader({
         <Text variant={onBack ? 'section' : 'title'} role="heading" numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? (
+        {typeof subtitle === 'object' && <DottedText variant="barCaption" parts={subtitle} />}
+        {typeof subtitle === 'string' && subtitle !== '' && (
           <Text variant="barCaption" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
-        ) : null}
+        )}
       </Column>
       {actions}
     </Row>

@@ -26,7 +26,8 @@ interface ScreenLayoutProps extends ScreenSlots {
   hasTabBar?: boolean;
 }
 
-export const LIST_CONTENT_STYLE = { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg };
+/** Fills the list's height, so that an empty state is centred. */
+export const LIST_CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg };
 
 export function ScreenLayout({
   header,

@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
     minHeight: 24,
     maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
-    borderRadius: RADIUS.pill,
+    // A pill at the default text size. With large text, round ends would cut into the label.
+    borderRadius: RADIUS.md,
   },
   label: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { COLORS, TONE_BORDERS, type Tone } from '~/common/constants/colors';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '~/common/constants/sizes';
@@ -17,17 +17,27 @@ interface BannerProps {
   icon: IconComponent;
   title: string;
   message?: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; isLoading?: boolean };
 }
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
   const isFilled = tone === 'danger';
   const isStacked = useIsLargeText();
+  const actionColor = isFilled ? 'text' : 'accent';
   const actionButton = action && (
-    <Touchable onPress={action.onPress} style={[styles.action, !isStacked && styles.inlineAction]}>
-      <Text variant="control" weight="bold" color={isFilled ? 'text' : 'accent'}>
-        {action.label}
-      </Text>
+    <Touchable
+      accessibilityLabel={action.label}
+      aria-busy={action.isLoading}
+      onPress={action.onPress}
+      style={[styles.action, !isStacked && styles.inlineAction]}
+    >
+      {action.isLoading ? (
+        <ActivityIndicator color={COLORS[actionColor]} />
+      ) : (
+        <Text variant="control" weight="bold" color={actionColor}>
+          {action.label}
+        </Text>
+      )}
     </Touchable>
   );
 
@@ -36,7 +46,9 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
       gap="md"
       style={[styles.banner, isFilled && styles.filled, { borderColor: TONE_BORDERS[tone] }]}
     >
-      <Icon icon={icon} color={isFilled ? 'text' : tone} />
+      <View style={isStacked && styles.stackedIcon}>
+<Icon icon={icon} color={isFilled ? 'text' : tone} />
+</View>
       <Column flex={1}>
         <Column accessible role="alert" aria-live="polite" style={styles.texts}>
           <Text variant="control">{title}</Text>
@@ -62,7 +74,8 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   filled: { backgroundColor: COLORS.dangerFilled },
+  stackedIcon: { alignSelf: 'flex-start', paddingTop: SPACING.md },
   texts: { paddingVertical: SPACING.sm },
-  action: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  action: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center', alignItems: 'flex-start' },
   inlineAction: { maxWidth: '40%', alignItems: 'flex-end' },
 });

@@ -66,7 +66,10 @@ export function BottomSheet({
           <IconButton icon={X} label={t('actions.close')} color="textSecondary" onPress={onClose} />
         </Row>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -89,5 +92,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   shrink: { flexShrink: 1 },
-  footer: { paddingTop: SPACING.md },
+  aboveFooter: { paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: COLORS.border },
 });

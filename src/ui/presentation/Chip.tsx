@@ -9,7 +9,10 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'accessibilityLabel'> {
+interface ChipProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-selected' | 'accessibilityLabel'
+> {
   label: string;
   onPress: () => void;
   isSelected?: boolean;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '~/common/constants/colors';
 import { SPACING } from '~/common/constants/sizes';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 
 import { Column } from './Column';
 import { Icon, type IconComponent } from './Icon';
@@ -38,9 +39,11 @@ export function ListRow({
   trailing = onPress && <Icon icon={ChevronRight} isDirectional />,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} color={iconColor} />}
+      {/* Large text needs the icon's width. */}
+      {icon && !isLargeText && <Icon icon={icon} color={iconColor} />}
       {/* A value that does not fit beside the title wraps below it. */}
       <Row flex={1} wrap justify="space-between" style={styles.texts}>
         <Column gap="xxs" style={styles.shrink}>

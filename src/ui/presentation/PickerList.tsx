@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { COLORS } from '~/common/constants/colors';
 import { SPACING } from '~/common/constants/sizes';
 
 import { ChoiceRow, type ChoiceRole } from './ChoiceRow';
@@ -42,10 +43,10 @@ export function PickerList({
     MAX_VISIBLE_ROW_COUNT
   );
 
-  function renderRow({ item }: { item: PickerRow }): ReactElement {
+  function renderRow({ item, index }: { item: PickerRow; index: number }): ReactElement {
     if (item.type === 'group') {
       return (
-        <Row gap="md" style={styles.group}>
+        <Row wrap justify="space-between" style={[styles.group, index > 0 && styles.divided]}>
           <Text variant="control" color="textSecondary" role="heading" style={styles.groupTitle}>
             {item.title}
           </Text>
@@ -88,6 +89,7 @@ export function PickerList({
 
 const styles = StyleSheet.create({
   list: { flexShrink: 1 },
-  group: { paddingTop: SPACING.sm },
-  groupTitle: { flex: 1 },
+  group: { columnGap: SPACING.md, paddingTop: SPACING.sm },
+  divided: { borderTopWidth: 1, borderTopColor: COLORS.border },
+  groupTitle: { flexShrink: 1 },
 });

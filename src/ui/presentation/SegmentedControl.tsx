@@ -9,6 +9,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Its labels grow less than other text, so that the segments stay on one line. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -28,7 +29,7 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="control" color={isSelected ? 'text' : 'textSecondary'} align="center">
+              <Text variant="barCaption" weight="medium" color={isSelected ? 'text' : 'textSecondary'} align="center">
                 {option.label}
               </Text>
             </View>

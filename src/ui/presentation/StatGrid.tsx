@@ -6,17 +6,20 @@ import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 
 import { Row } from './Row';
 
+/** Fewer stats would stand at the two edges. */
+const MIN_SINGLE_LINE_COUNT = 3;
 const MAX_SINGLE_LINE_COUNT = 4;
 
-/** Spreads its `Stat` children over one line, or aligns them in columns when they would not fit. */
+/** Spreads its `Stat` children over one line, or aligns them in columns otherwise. */
 export function StatGrid({ children }: { children: ReactNode }): ReactElement {
   const stats = Children.toArray(children);
   const isLargeText = useIsLargeText();
-  const isSingleLine = !isLargeText && stats.length <= MAX_SINGLE_LINE_COUNT;
+  const isSingleLine =
+    !isLargeText && stats.length >= MIN_SINGLE_LINE_COUNT && stats.length <= MAX_SINGLE_LINE_COUNT;
 
   if (isSingleLine) {
     return (
-      <Row wrap gap="md" align="flex-start" justify="space-between">
+      <Row wrap gap="sm" align="flex-start" justify="space-between">
         {stats}
       </Row>
     );

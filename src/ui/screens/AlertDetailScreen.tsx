@@ -2,7 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinWithDots } from '~/common/format/text';
+import { needsNote } from '~/features/Alert/Alert';
 import { AlertChart } from '~/ui/components/alert/AlertChart';
 import { AlertFacts } from '~/ui/components/alert/AlertFacts';
 import { AlertHistorySection } from '~/ui/components/alert/AlertHistorySection';
@@ -22,11 +22,12 @@ export function AlertDetailScreen({
   const { t } = useTranslation('alert');
   const request = useAlert(route.params.alertId);
   const alert = request.data;
+  const hasNextStep = alert !== null && (alert.status !== 'resolved' || needsNote(alert));
 
   return (
     <DetailScreenLayout
       title={alert?.sensor.name ?? t('detail.title')}
-      subtitle={joinWithDots([alert?.sensor.siteName, alert?.sensor.roomName])}
+      subtitle={alert ? [alert.sensor.siteName, alert.sensor.roomName] : undefined}
       onBack={navigation.goBack}
       actions={
         alert && (
@@ -37,12 +38,12 @@ export function AlertDetailScreen({
           />
         )
       }
-      footer={alert && alert.status !== 'resolved' && <AlertResponseButtons alert={alert} />}
+      footer={hasNextStep && <AlertResponseButtons alert={alert} />}
       isScrollable={alert !== null}
       isRefreshing={request.isRefreshing}
       onRefresh={request.refresh}
     >
-      <RequestContent request={request} skeletonHeights={[132, 200, 160]}>
+      <RequestContent request={request} skeletonHeights={[200, 220, 120]}>
         {loadedAlert => (
           <>
             <RefusedActionsBanner />

@@ -25,7 +25,12 @@ export function CrashScreen(): ReactElement {
         tone="caution"
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('crash.restart'), icon: RotateCw, onPress: restartApp }}
+        action={{
+          label: t('crash.restart'),
+          icon: RotateCw,
+          variant: 'primary',
+          onPress: restartApp,
+        }}
       />
     </ScreenLayout>
   );

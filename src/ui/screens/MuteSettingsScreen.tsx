@@ -31,7 +31,7 @@ export function MuteSettingsScreen({ navigation }: RootScreenProps<'MuteSettings
       isRefreshing={request.isRefreshing}
     >
       <RefusedActionsBanner />
-      <RequestBanner request={request} />
+      <RequestBanner request={request} noDataTitle={t('loadFailed')} />
       <Card isList>
         <MuteSwitchRow kind="alarms" now={now} />
         <Divider />

@@ -18,8 +18,8 @@ export function SettingsScreen(): ReactElement {
     <TabScreenLayout title={t('title')}>
       <Column gap="lg">
         {user && <AccountCard user={user} />}
-        <LanguageSection />
         <AlarmSettingsSection />
+        <LanguageSection />
         <SignOutButton />
       </Column>
     </TabScreenLayout>

@@ -1,10 +1,10 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SPACING } from '~/common/constants/sizes';
 import { selectAuth } from '~/features/Auth/authSlice';
+import { Brand } from '~/ui/components/auth/Brand';
 import { LanguagePill } from '~/ui/components/auth/LanguagePill';
 import { SignInForm } from '~/ui/components/auth/SignInForm';
 import type { RootScreenProps } from '~/ui/containers/routes';
@@ -13,10 +13,9 @@ import { useIsKeyboardVisible } from '~/ui/hooks/useIsKeyboardVisible';
 import { ScreenLayout } from '~/ui/layouts/ScreenLayout';
 import { Banner } from '~/ui/presentation/Banner';
 import { Column } from '~/ui/presentation/Column';
-import { Text } from '~/ui/presentation/Text';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation('auth');
   const { isSignOutPending } = useAppSelector(selectAuth);
   const isKeyboardVisible = useIsKeyboardVisible();
 
@@ -32,17 +31,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       )}
       <Column gap="xl" justify="center" style={styles.content}>
         {/* On a small phone, the form and its button fit above the keyboard only without this. */}
-        {!isKeyboardVisible && (
-          <Column gap="xs" align="center">
-            <Image source={require('../../../assets/images/logo.png')} style={styles.logo} />
-            <Text variant="value" role="heading" align="center">
-              {t('common:appName')}
-            </Text>
-            <Text color="textSecondary" align="center">
-              {t('tagline')}
-            </Text>
-          </Column>
-        )}
+        {!isKeyboardVisible && <Brand />}
         <SignInForm onForgotPassword={email => navigation.navigate('ForgotPassword', { email })} />
       </Column>
       <Column align="center">
@@ -52,7 +41,4 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  logo: { width: 88, height: 88, marginBottom: SPACING.md },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -12,7 +12,7 @@ function renderRings(rings: Ring[], language?: Language): Promise<TestApp> {
 }
 
 describe('RingingView', () => {
-  it.each(['Door side', 'Central Warehouse · Vaccine cold room', '10.4 °C', /limit of 8 °C/])(
+  it.each(['Door side', 'Vaccine cold room', 'Central Warehouse', '10.4 °C', /limit of 8 °C/])(
     'shows %s for a critical alert',
     async text => {
       await renderRings([createAlertPush('critical')]);

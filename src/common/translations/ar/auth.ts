@@ -22,6 +22,6 @@ export const arAuth: ArabicTranslation<typeof enAuth> = {
     sentTitle: 'تحقق من بريدك الإلكتروني',
     sentMessage:
       'إذا كان للعنوان {{email}} حساب فسيصلك رابط صالح لمرة واحدة ولمدة ساعة. تحقق أيضًا من مجلد الرسائل غير المرغوب فيها.',
-    backToSignIn: 'العودة إلى تسجيل الدخول',
+    backToSignIn: 'العودة لتسجيل الدخول',
   },
 };

@@ -4,6 +4,7 @@ import type { enMute } from '../en/mute';
 export const arMute: ArabicTranslation<typeof enMute> = {
   title: 'إعدادات الكتم',
   subtitle: 'تسري على جميع هواتفك',
+  hint: 'كتم الإنذارات أو الإشعارات مؤقتًا',
   kinds: {
     alarms: {
       name: 'الإنذارات',
@@ -21,10 +22,9 @@ export const arMute: ArabicTranslation<typeof enMute> = {
     },
   },
   durationLabel: 'المدة',
-  durations: { today: 'اليوم', week: 'هذا الأسبوع', month: 'هذا الشهر', custom: 'مدة مخصصة' },
+  durations: { today: 'اليوم', week: 'هذا الأسبوع', month: 'هذا الشهر', custom: 'مخصصة' },
   until: 'حتى {{time}}',
   period: 'من {{from}} إلى {{until}}',
-  customHint: 'حتى {{maxDays}} يومًا',
   errors: {
     endNotAfterStart: 'يجب أن تكون النهاية بعد البداية.',
     endInPast: 'يجب أن تكون النهاية في المستقبل.',
@@ -32,9 +32,10 @@ export const arMute: ArabicTranslation<typeof enMute> = {
     notSaved: 'تعذّر الحفظ. أفرغ بعض المساحة في هاتفك، ثم حاول مرة أخرى.',
   },
   listTitle: 'فترات الكتم',
+  loadFailed: 'تعذّر التحقق من حالة الكتم',
   statuses: {
     active: 'مكتومة',
-    scheduled: 'مجدول',
+    scheduled: 'مجدولة',
     pending: 'بانتظار الإرسال',
     cancelPending: 'بانتظار الإلغاء',
   },
@@ -44,7 +45,7 @@ export const arMute: ArabicTranslation<typeof enMute> = {
   },
   cancelMute: 'إلغاء الكتم',
   cancelMuteLabel: 'إلغاء الكتم: {{kind}}، {{period}}',
-  emptyTitle: 'لا يوجد كتم',
-  emptyMessage: 'استخدم أحد المفتاحين أعلاه لإسكات هاتفك مدة محددة.',
+  emptyTitle: 'لا شيء مكتوم',
+  emptyMessage: 'فعّل أحد الخيارين أعلاه لكتم الصوت مؤقتًا.',
   change: 'تغيير',
 };

@@ -1,6 +1,7 @@
 export const enMute = {
   title: 'Mute settings',
   subtitle: 'Applies to all your phones',
+  hint: 'Pause alarms or notifications',
   kinds: {
     alarms: {
       name: 'Alarms',
@@ -22,7 +23,6 @@ export const enMute = {
   durations: { today: 'Today', week: 'This week', month: 'This month', custom: 'Custom' },
   until: 'Until {{time}}',
   period: '{{from}} to {{until}}',
-  customHint: 'Up to {{maxDays}} days',
   errors: {
     endNotAfterStart: 'The end must be after the start.',
     endInPast: 'The end must be in the future.',
@@ -30,6 +30,7 @@ export const enMute = {
     notSaved: 'This could not be saved. Free some storage on your phone and try again.',
   },
   listTitle: 'Your mutes',
+  loadFailed: 'Could not check what is muted',
   statuses: {
     active: 'Muted',
     scheduled: 'Scheduled',

@@ -1,6 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Play from 'lucide-react-native/icons/play';
+import Send from 'lucide-react-native/icons/send';
 import Siren from 'lucide-react-native/icons/siren';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -19,6 +24,7 @@ import { Badge } from '~/ui/presentation/Badge';
 import { Card } from '~/ui/presentation/Card';
 import { Column } from '~/ui/presentation/Column';
 import { Divider } from '~/ui/presentation/Divider';
+import { Icon } from '~/ui/presentation/Icon';
 import { InlineError } from '~/ui/presentation/InlineError';
 import { ListRow } from '~/ui/presentation/ListRow';
 import { SectionHeader } from '~/ui/presentation/SectionHeader';
@@ -42,14 +48,21 @@ function TestAlarmRow(): ReactElement {
       {...rowProps}
       subtitle={t(isScheduled ? 'settings.testAlarmScheduled' : 'settings.testAlarmHint')}
       disabled={isBusy}
-      trailing={isBusy ? <ActivityIndicator color={COLORS.accent} /> : undefined}
+      trailing={
+        isBusy ? (
+          <ActivityIndicator color={COLORS.accent} />
+        ) : (
+          <Icon icon={Send} color="accent" isDirectional />
+        )
+      }
       onPress={() => dispatch(testAlarmRequested())}
     />
   );
 }
 
 export function AlarmSettingsSection(): ReactElement {
-  const { t } = useTranslation('alarm');
+  const { t } = useTranslation(['alarm', 'mute']);
+  const navigation = useNavigation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const { pushGateway } = useServices();
@@ -73,6 +86,7 @@ export function AlarmSettingsSection(): ReactElement {
               />
             )
           }
+          trailing={<Icon icon={ExternalLink} isDirectional />}
           onPress={() => pushGateway.openSettings()}
         />
         <Divider />
@@ -80,12 +94,21 @@ export function AlarmSettingsSection(): ReactElement {
           icon={Volume2}
           title={t('settings.soundTest')}
           subtitle={t('settings.soundTestHint')}
+          trailing={<Icon icon={Play} color="accent" />}
           onPress={() => dispatch(ringStarted({ kind: 'test', ringId: uuid.v4() }))}
         />
         <Divider />
         <TestAlarmRow />
       </Card>
       {testAlarmError && <InlineError message={formatError(language, testAlarmError)} />}
+      <Card isList>
+        <ListRow
+          icon={VolumeX}
+          title={t('mute:title')}
+          subtitle={t('mute:hint')}
+          onPress={() => navigation.navigate('MuteSettings')}
+        />
+      </Card>
     </Column>
   );
 }

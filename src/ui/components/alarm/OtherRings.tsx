@@ -44,5 +44,5 @@ export function OtherRings({ rings }: { rings: AlertPushData[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: SPACING.lg, borderRadius: RADIUS.lg, backgroundColor: COLORS.surfaceDanger },
+  panel: { padding: SPACING.lg, borderRadius: RADIUS.lg, backgroundColor: COLORS.surfaceAlarm },
 });

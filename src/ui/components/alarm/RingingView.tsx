@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { joinWithDots } from '~/common/format/text';
 import { listAlertRings, sortByUrgency, type Ring } from '~/features/Alarm/Ring';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { AlarmLayout } from '~/ui/layouts/AlarmLayout';
@@ -47,6 +46,7 @@ export function RingingView({ rings, onOpen }: RingingViewProps): ReactElement {
   return (
     <AlarmLayout
       icon={icon}
+      isCrowded={hasOthers}
       buttonLabel={
         hasOthers
           ? t('ringing.openAlerts', { alertCount: otherRings.length + 1 })
@@ -70,12 +70,15 @@ export function RingingView({ rings, onOpen }: RingingViewProps): ReactElement {
           </Text>
         )}
       </Column>
-      <Column gap="xs" accessible>
+      <Column gap="xxs" accessible>
         <Text variant="headline" weight="bold" align="center">
           {ring.sensorName}
         </Text>
-        <Text variant="label" weight="regular" align="center">
-          {joinWithDots([ring.siteName, ring.roomName])}
+        <Text variant="label" align="center">
+          {ring.roomName}
+        </Text>
+        <Text variant="caption" align="center">
+          {ring.siteName}
         </Text>
       </Column>
       {hasOthers && <OtherRings rings={otherRings} />}

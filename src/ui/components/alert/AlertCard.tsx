@@ -4,25 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatTime } from '~/common/format/dates';
-import { joinWithDots } from '~/common/format/text';
-import type { Alert } from '~/features/Alert/Alert';
+import { isOngoingCritical, type Alert } from '~/features/Alert/Alert';
 import { formatAlertCause } from '~/features/Alert/describeAlert';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Card } from '~/ui/presentation/Card';
 import { Column } from '~/ui/presentation/Column';
+import { DottedText } from '~/ui/presentation/DottedText';
 import { IconTile } from '~/ui/presentation/IconTile';
 import { Row } from '~/ui/presentation/Row';
-import { Tag } from '~/ui/presentation/Tag';
 import { Text } from '~/ui/presentation/Text';
 
 import { getAlertIcon, SEVERITY_TONES } from './alertAppearance';
+import { AlertTags } from './AlertTags';
 import { useAlertTags } from './useAlertTags';
 
-export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }): ReactElement {
+interface AlertCardProps {
+  alert: Alert;
+  /** Epoch milliseconds on the server's clock. */
+  now: number;
+}
+
+export const AlertCard = memo(function AlertCard({ alert, now }: AlertCardProps): ReactElement {
   const { t } = useTranslation(['alert', 'common']);
   const language = useLanguage();
   const navigation = useNavigation();
-  const tags = useAlertTags(alert);
+  const tags = useAlertTags(alert, now);
   const { name, siteName, roomName } = alert.sensor;
   const tone = SEVERITY_TONES[alert.severity];
   const severity = t(`severity.${alert.severity}`);
@@ -42,6 +48,7 @@ export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }): R
   return (
     <Card
       accessibilityLabel={spokenParts.join(t('common:format.listSeparator'))}
+      isDanger={isOngoingCritical(alert)}
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
     >
       <Row gap="md" align="flex-start">
@@ -61,16 +68,8 @@ export const AlertCard = memo(function AlertCard({ alert }: { alert: Alert }): R
             </Text>
             {` · ${cause}`}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinWithDots([siteName, roomName])}
-          </Text>
-          {tags.length > 0 && (
-            <Row wrap gap="sm">
-              {tags.map(tag => (
-                <Tag key={tag.label} {...tag} />
-              ))}
-            </Row>
-          )}
+          <DottedText parts={[siteName, roomName]} />
+          <AlertTags tags={tags} />
         </Column>
       </Row>
     </Card>

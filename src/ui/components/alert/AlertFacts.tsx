@@ -1,12 +1,10 @@
-import Timer from 'lucide-react-native/icons/timer';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '~/common/constants/sizes';
 import { formatRecentTime } from '~/common/format/dates';
-import { formatDuration } from '~/common/format/durations';
-import type { Alert } from '~/features/Alert/Alert';
+import { isOngoingCritical, type Alert } from '~/features/Alert/Alert';
 import {
   formatAlertLimit,
   formatAlertTitle,
@@ -19,25 +17,26 @@ import { Card } from '~/ui/presentation/Card';
 import { Row } from '~/ui/presentation/Row';
 import { Stat } from '~/ui/presentation/Stat';
 import { StatGrid } from '~/ui/presentation/StatGrid';
-import { Tag } from '~/ui/presentation/Tag';
 import { Text } from '~/ui/presentation/Text';
 
 import { getAlertIcon, SEVERITY_TONES } from './alertAppearance';
+import { AlertTags } from './AlertTags';
+import { CurrentValue } from './CurrentValue';
 import { useAlertTags } from './useAlertTags';
 
 export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation(['alert', 'common']);
   const language = useLanguage();
   const now = useServerNow();
-  const tags = useAlertTags(alert);
+  const tags = useAlertTags(alert, now);
   const { severity, metric, sensor, threshold, lastReadingAt } = alert;
-  const isOngoing = alert.endedAt === null;
-  const isDanger = severity === 'critical' && isOngoing;
+  const isDanger = isOngoingCritical(alert);
   const formatValue = (value: number | null): string => formatAlertValue(language, alert, value);
-  const currentCondition =
-    metric === 'connectivity' || sensor.state === 'offline'
-      ? t(`common:state.${sensor.state}`)
-      : formatValue(sensor[metric]);
+  const isResolved = alert.status === 'resolved';
+  const isStillOffline = metric === 'connectivity' && alert.endedAt === null;
+  const resolvedTag = { label: t('status.resolved'), icon: CircleCheck, color: 'normal' } as const;
+  const currentValue =
+    metric === 'connectivity' || sensor.state === 'offline' ? null : sensor[metric];
 
   return (
     <Card isDanger={isDanger} gap="md">
@@ -52,6 +51,7 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
           isFilled={isDanger}
         />
       </Row>
+      {!isResolved && currentValue !== null && <CurrentValue alert={alert} value={currentValue} />}
       <StatGrid>
         <Stat
           label={t('detail.started')}
@@ -70,26 +70,13 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
         {alert.peakValue !== alert.value && (
           <Stat label={t('detail.peak')} value={formatValue(alert.peakValue)} />
         )}
-        {alert.status !== 'resolved' && <Stat label={t('detail.now')} value={currentCondition} />}
-      </StatGrid>
-      <Row wrap style={styles.tags}>
-        {isOngoing && (
-          <Tag
-            icon={Timer}
-            label={t('ongoingFor', {
-              duration: formatDuration(language, now - Date.parse(alert.startedAt)),
-            })}
-          />
+        {!isResolved && !isStillOffline && currentValue === null && (
+          <Stat label={t('detail.now')} value={t(`common:state.${sensor.state}`)} />
         )}
-        {tags.map(tag => (
-          <Tag key={tag.label} {...tag} />
-        ))}
-      </Row>
+      </StatGrid>
+      <AlertTags tags={isResolved ? [resolvedTag, ...tags] : tags} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  title: { flexShrink: 1 },
-  tags: { columnGap: SPACING.md, rowGap: SPACING.xs },
-});
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

@@ -56,7 +56,7 @@ export function AlertListView({ request, list, header }: AlertListViewProps): Re
                 {formatDay(language, alert.startedAt, now)}
               </Text>
             )}
-            <AlertCard alert={alert} />
+            <AlertCard alert={alert} now={now} />
           </Column>
         );
       }}

@@ -11,10 +11,11 @@ import {
   selectUnsavedResponse,
 } from '~/features/Alert/alertResponseSlice';
 import {
-  appendPhrase,
+  hasPhrase,
   MAX_NOTE_LENGTH,
   MIN_NOTE_LENGTH,
   noteFormSchema,
+  togglePhrase,
   type NoteValidationKey,
 } from '~/features/Alert/noteForm';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
@@ -62,6 +63,7 @@ export function NoteSheet({ alertId }: { alertId: string }): ReactElement {
       <TextField
         label={t('note.label')}
         value={note}
+        placeholder={t('note.placeholder')}
         multiline
         hint={t('note.length', lengths)}
         error={touched && error ? t(`note.${error as NoteValidationKey}`, lengths) : undefined}
@@ -72,7 +74,9 @@ export function NoteSheet({ alertId }: { alertId: string }): ReactElement {
           <Chip
             key={phrase}
             label={phrase}
-            onPress={() => form.setFieldValue('note', appendPhrase(note, phrase))}
+            isSelected={hasPhrase(note, phrase)}
+            aria-selected={hasPhrase(note, phrase)}
+            onPress={() => form.setFieldValue('note', togglePhrase(note, phrase))}
           />
         ))}
       </Row>

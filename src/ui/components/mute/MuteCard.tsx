@@ -20,7 +20,7 @@ import { Text } from '~/ui/presentation/Text';
 import { MUTE_KIND_ICONS } from './muteIcons';
 
 const STATUS_BADGES = {
-  active: { tone: 'accent', icon: VolumeX },
+  active: { tone: 'caution', icon: VolumeX },
   scheduled: { tone: 'offline', icon: CalendarClock },
   pending: { tone: 'caution', icon: CloudUpload },
   cancelPending: { tone: 'caution', icon: CloudUpload },

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfMinute } from 'date-fns/startOfMinute';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,8 +22,9 @@ import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { BottomSheet } from '~/ui/presentation/BottomSheet';
 import { Button } from '~/ui/presentation/Button';
-import { ChoiceRow } from '~/ui/presentation/ChoiceRow';
-import { Column } from '~/ui/presentation/Column';
+import { Card } from '~/ui/presentation/Card';
+import { ChipGroup } from '~/ui/presentation/ChipGroup';
+import { Icon } from '~/ui/presentation/Icon';
 import { InlineError } from '~/ui/presentation/InlineError';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
@@ -44,14 +46,6 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
     return { from, until: addHours(from, DEFAULT_CUSTOM_HOURS) };
   });
   const periodError = choice === 'custom' ? validateMutePeriod(period, now) : null;
-
-  function describeChoice(option: Choice): string {
-    if (option === 'custom' && choice !== 'custom')
-      return t('customHint', { maxDays: MAX_MUTE_DAYS });
-    // On a small phone, the field for a custom end is below the visible part of the sheet.
-    const { until } = option === 'custom' ? period : getPresetPeriod(option, now);
-    return t('until', { time: formatDateTime(language, until, now) });
-  }
 
   const footer = (
     <>
@@ -80,19 +74,13 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
       <Text color={kind === 'alarms' ? 'caution' : 'textSecondary'}>
         {t(`kinds.${kind}.consequence`)}
       </Text>
-      <Column role="radiogroup" accessibilityLabel={t('durationLabel')}>
-        {CHOICES.map(option => (
-          <ChoiceRow
-            key={option}
-            role="radio"
-            title={t(`durations.${option}`)}
-            subtitle={describeChoice(option)}
-            isSelected={option === choice}
-            onPress={() => setChoice(option)}
-          />
-        ))}
-      </Column>
-      {choice === 'custom' && (
+      <ChipGroup
+        label={t('durationLabel')}
+        options={CHOICES.map(value => ({ value, label: t(`durations.${value}`) }))}
+        value={choice}
+        onChange={setChoice}
+      />
+      {choice === 'custom' ? (
         <Row wrap gap="sm" align="flex-start">
           <DateTimeField
             isInSheet
@@ -111,9 +99,20 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
             style={styles.field}
           />
         </Row>
+      ) : (
+        <Card>
+          <Row gap="md">
+            <Icon icon={CalendarClock} />
+            <Text variant="label" aria-live="polite" style={styles.until}>
+              {t('until', {
+                time: formatDateTime(language, getPresetPeriod(choice, now).until, now),
+              })}
+            </Text>
+          </Row>
+        </Card>
       )}
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 160 }, until: { flex: 1 } });

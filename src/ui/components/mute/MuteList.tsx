@@ -2,14 +2,11 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatError } from '~/common/format/errors';
 import { listCurrentMutes } from '~/features/Mute/localMutes';
 import { selectLocalMutes } from '~/features/Mute/muteSelectors';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
-import { useLanguage } from '~/ui/hooks/useLanguage';
 import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { EmptyState } from '~/ui/presentation/EmptyState';
-import { ErrorState } from '~/ui/presentation/ErrorState';
 import { SectionHeader } from '~/ui/presentation/SectionHeader';
 import { Skeleton } from '~/ui/presentation/Skeleton';
 
@@ -23,12 +20,12 @@ interface MuteListProps {
 }
 
 /** Pending mutes are listed even when the server's mutes could not be loaded. */
-export function MuteList({ request, now }: MuteListProps): ReactElement {
+export function MuteList({ request, now }: MuteListProps): ReactElement | null {
   const { t } = useTranslation('mute');
-  const language = useLanguage();
   const mutes = listCurrentMutes(useAppSelector(selectLocalMutes), now);
-  const { data, error, isRefreshing, refresh } = request;
+  const { data, error } = request;
 
+  if (data === null && error && mutes.length === 0) return null;
   if (data !== null && mutes.length === 0) {
     return (
       <EmptyState
@@ -46,13 +43,6 @@ export function MuteList({ request, now }: MuteListProps): ReactElement {
         <MuteCard key={mute.id} mute={mute} now={now} />
       ))}
       {data === null && !error && <Skeleton heights={SKELETON_HEIGHTS} />}
-      {data === null && error && (
-        <ErrorState
-          message={formatError(language, error)}
-          isRetrying={isRefreshing}
-          onRetry={refresh}
-        />
-      )}
     </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { PlainRequest } from '~/common/api/ApiClient';
+import { SPACING } from '~/common/constants/sizes';
 import { formatRecentTime } from '~/common/format/dates';
 import { formatError } from '~/common/format/errors';
 import { joinWithDots } from '~/common/format/text';
@@ -41,18 +43,21 @@ export function RefusedActionCard({ item }: { item: QueuedRequest }): ReactEleme
       {item.refusalCode && (
         <InlineError message={formatError(language, { code: item.refusalCode })} />
       )}
-      <Row gap="xl" justify="flex-end" wrap>
+      <Row gap="sm" wrap style={styles.buttons}>
         <Button
           label={t('discard')}
-          variant="text"
+          variant="dangerOutline"
+          style={styles.button}
           onPress={() => dispatch(refusedRequestDiscarded(item.id))}
         />
         <Button
           label={t('common:actions.retry')}
-          variant="text"
+          style={styles.button}
           onPress={() => dispatch(refusedRequestRetried(item.id))}
         />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { paddingTop: SPACING.sm }, button: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { SessionUser } from '~/features/Auth/Session';
 import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
@@ -16,20 +17,22 @@ export function AccountCard({ user }: { user: SessionUser }): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <Card>
-      <Row gap="lg">
-        {!isLargeText && <IconTile icon={UserRound} isLarge />}
-        <Column flex={1} gap="xs">
-          <Column>
-            <Text variant="section">{user.displayName}</Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-              {user.email}
+      <Row gap="md" align="flex-start">
+        {!isLargeText && <IconTile icon={UserRound} />}
+        <Column flex={1} gap="xxs">
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="label" style={styles.name}>
+              {user.displayName}
             </Text>
-          </Column>
-          <Row>
             <Badge tone="accent" label={t(`role.${user.role}`)} />
           </Row>
+          <Text variant="barCaption" color="textSecondary">
+            {user.email}
+          </Text>
         </Column>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

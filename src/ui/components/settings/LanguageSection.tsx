@@ -16,7 +16,7 @@ export function LanguageSection(): ReactElement {
   const dispatch = useAppDispatch();
   const language = useLanguage();
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <SectionHeader title={t('language')} />
       <SegmentedControl
         label={t('language')}
