@@ -5,6 +5,7 @@ import type { Fleet } from '~/features/Sensor/Sensor';
 
 import { openTab, signIn } from './support/actions';
 import type { Backend, Sensor } from './support/Backend';
+import { CAUTION_YELLOW, OFFLINE_GREY } from './support/stateColors';
 import { expect, test } from './support/test';
 
 test.use({ receivesPushes: true });
@@ -53,7 +54,7 @@ test('Acceptance check 3: 7.5 °C with a limit of 8 is "Caution" and a notificat
   await backend.postReadings(sensor, [{ temperature: 7.5 }]);
 
   await expect(page.locator('.notification')).toContainText('Door side');
-  await expect(getSensorCard(page).getByText('Caution')).toHaveCSS('color', 'rgb(255, 201, 64)');
+  await expect(getSensorCard(page).getByText('Caution')).toHaveCSS('color', CAUTION_YELLOW);
   expect(await listPushChannels(page)).toEqual(['warnings-v1']);
   await expectAlarmSound(page, 'silent');
 });
@@ -74,7 +75,7 @@ test('Acceptance check 5: a last reading 31 min old is "Not reporting" and uses 
   await page.getByRole('button', { name: 'Stop and open alert' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   const stateBadge = getSensorCard(page).getByText('Not reporting');
-  await expect(stateBadge).toHaveCSS('color', 'rgb(163, 174, 200)');
+  await expect(stateBadge).toHaveCSS('color', OFFLINE_GREY);
 });
 
 test('a critical alarm rings until it is opened, which shows its alert', async ({

@@ -1,29 +1,9 @@
-import type { Locator } from '@playwright/test';
-
 import { HOUR_MS, MINUTE_MS } from '~/common/constants/time';
 
 import { openTab, signIn } from './support/actions';
+import { getVisualOrder } from './support/getVisualOrder';
+import { CAUTION_YELLOW, OFFLINE_GREY } from './support/stateColors';
 import { expect, test } from './support/test';
-
-const YELLOW = 'rgb(255, 201, 64)';
-const GREY = 'rgb(163, 174, 200)';
-
-/** The signs, digits and units of a text element, from left to right on the screen. */
-function getVisualOrder(text: Locator): Promise<string> {
-  return text.evaluate(({ firstChild }) => {
-    if (!firstChild?.textContent) throw new Error('The element has no text node');
-    const range = document.createRange();
-    return [...firstChild.textContent.matchAll(/[−\d.°C]/g)]
-      .map(({ 0: character, index }) => {
-        range.setStart(firstChild, index);
-        range.setEnd(firstChild, index + 1);
-        return { character, x: range.getBoundingClientRect().x };
-      })
-      .sort((a, b) => a.x - b.x)
-      .map(({ character }) => character)
-      .join('');
-  });
-}
 
 test('Acceptance check 2: an operator scoped to Room A sees only its sensors, and the summary counts match the cards', async ({
   page,
@@ -73,7 +53,7 @@ test('Acceptance check 3: a reading of 7.5 with tempMax 8 and margin 1 shows a y
   await backend.postReadings(sensor, [{ temperature: 7.5 }]);
   await page.clock.fastForward(MINUTE_MS);
 
-  await expect(card.getByText('Caution')).toHaveCSS('color', YELLOW);
+  await expect(card.getByText('Caution')).toHaveCSS('color', CAUTION_YELLOW);
 });
 
 test('Acceptance check 5: a reading 31 min old with offlineAfterMin 30 shows a grey "not reporting" state', async ({
@@ -87,7 +67,10 @@ test('Acceptance check 5: a reading 31 min old with offlineAfterMin 30 shows a g
   ]);
   await signIn(page, await backend.createUser(organisation));
 
-  await expect(page.getByTestId('sensor-card').getByText('Not reporting')).toHaveCSS('color', GREY);
+  await expect(page.getByTestId('sensor-card').getByText('Not reporting')).toHaveCSS(
+    'color',
+    OFFLINE_GREY
+  );
 });
 
 test('a chart shows the reading under a dragged finger', async ({ page, backend }) => {

@@ -5,6 +5,7 @@ import { expect, test } from '@playwright/test';
 import { PAGE_SIZE } from '~/common/constants/print';
 import { LANGUAGES } from '~/common/translations/languages';
 
+import { getVisualOrder } from './support/getVisualOrder';
 import { findOverflows, printReport } from './support/printReport';
 import { createLongText, NOTES, REPORT_SAMPLES } from './support/reportSamples';
 
@@ -53,12 +54,17 @@ test('each page says "Page n of m"', async ({ page }) => {
   );
 });
 
-test('the first page says that it was out of range and what was done', async ({ page }) => {
+test('the first page says that the temperature was out of range', async ({ page }) => {
   const { pageTexts } = await printReport(page, ...REPORT_SAMPLES['7 days']('en'));
 
   expect(pageTexts[0]).toContain(
     'Out of range The temperature was above its limit for 50 min. The highest reading was 10.4 °C.'
   );
+});
+
+test("the first page has the excursion's action note", async ({ page }) => {
+  const { pageTexts } = await printReport(page, ...REPORT_SAMPLES['7 days']('en'));
+
   expect(pageTexts[0]).toContain(NOTES.en.slice(0, 40));
 });
 
@@ -136,24 +142,6 @@ test('in Arabic, −0.4 °C and limits of −25 to −15 °C keep their signs an
 }) => {
   await printReport(page, ...REPORT_SAMPLES['a freezer']('ar'));
 
-  // The visible characters of a paragraph as they appear from left to right, without the letters.
-  const readLeftToRight = (text: string): Promise<string> =>
-    page
-      .locator('p', { hasText: text })
-      .first()
-      .evaluate(({ lastChild }) =>
-        [...(lastChild?.textContent ?? '').matchAll(/[−\d.°C]/g)]
-          .map(({ 0: character, index }) => {
-            const range = document.createRange();
-            range.setStart(lastChild as Node, index);
-            range.setEnd(lastChild as Node, index + 1);
-            return { character, left: range.getBoundingClientRect().left };
-          })
-          .sort((a, b) => a.left - b.left)
-          .map(({ character }) => character)
-          .join('')
-      );
-
-  expect(await readLeftToRight('−0.4')).toContain('−0.4°C');
-  expect(await readLeftToRight('−25')).toBe('−15°C−25');
+  expect(await getVisualOrder(page.locator('p', { hasText: '−0.4' }).first())).toContain('−0.4°C');
+  expect(await getVisualOrder(page.locator('p', { hasText: '−25' }).first())).toBe('−15°C−25');
 });

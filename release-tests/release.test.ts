@@ -89,6 +89,14 @@ describe('the server build', () => {
   });
 });
 
+describe('filterDevPackagePaths', () => {
+  it('keeps the modules of dev dependencies and no others', () => {
+    const devPath = 'node_modules/axios-mock-adapter/src/index.js';
+    const modulePaths = ['node_modules/axios/index.js', devPath];
+    assert.deepEqual(filterDevPackagePaths(modulePaths, 'package-lock.json'), [devPath]);
+  });
+});
+
 describe('findTestCredentials', () => {
   it('finds the demo password in the file that defines it', () => {
     const content = readFileSync('server/dev/demo/demoFleet.ts');

@@ -14,6 +14,12 @@ const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 const createEntry = (key: string): StorageEntry<unknown> => ({ key, version: 1 });
 const ENTRY = createEntry('sensors');
 
+function createSensors(length: number): unknown[] {
+  return Array.from({ length }, (_, index) =>
+    createSensorStatus({ sensorId: `sensor-${index}`, name: `حساس غرفة تبريد اللقاحات ${index}` })
+  );
+}
+
 let storage: MemoryStorage;
 let cache: CacheStorage;
 
@@ -41,12 +47,14 @@ describe('cacheStorage', () => {
   });
 
   it("stores 5,000 sensors in rows within Android's limit", async () => {
-    const sensors = Array.from({ length: 5000 }, (_, index) =>
-      createSensorStatus({ sensorId: `sensor-${index}`, name: `حساس غرفة تبريد اللقاحات ${index}` })
-    );
-    await cache.write(ENTRY, sensors);
+    await cache.write(ENTRY, createSensors(5000));
     const rowSizes = [...storage.items.values()].map(row => Buffer.byteLength(row));
     expect(Math.max(...rowSizes)).toBeLessThan(ANDROID_ROW_LIMIT_BYTES);
+  });
+
+  it('reads a value that spans several rows', async () => {
+    const sensors = createSensors(5000);
+    await cache.write(ENTRY, sensors);
     expect(await cache.read(ENTRY)).toEqual(sensors);
   });
 

@@ -1,3 +1,6 @@
+import { act } from '@testing-library/react-native';
+
+import { responseSubmitted } from '~/features/Alert/alertResponseSlice';
 import { pressByRole } from '~tests/support/pressByRole';
 import { renderWithStore } from '~tests/support/renderApp';
 import { silenceConsole } from '~tests/support/silenceConsole';
@@ -20,6 +23,14 @@ describe('ErrorBoundary', () => {
     await services.keyValueStorage.setItem('durable:user-manager:notes', '{}');
     await pressByRole('button', 'Restart');
     expect(await services.keyValueStorage.getItem('durable:user-manager:notes')).toBe('{}');
+  });
+
+  it('continues to send the offline queue', async () => {
+    const { services, store } = await renderWithStore(<BrokenScreen />);
+    await act(async () => {
+      store.dispatch(responseSubmitted({ kind: 'acknowledge', alertId: 'alert-critical' }));
+    });
+    expect(services.apiMock.getRequests('post', '/alerts/{id}/acknowledge')).toHaveLength(1);
   });
 
   it('drops the cache for the restart', async () => {

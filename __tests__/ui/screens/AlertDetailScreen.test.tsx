@@ -152,13 +152,21 @@ describe('AlertDetailScreen', () => {
     expect(screen.getByText(/^You · .+ · Waiting to send$/)).toBeOnTheScreen();
   });
 
-  it('keeps the text and shows an error when the storage is full', async () => {
-    silenceConsole('warn');
-    const { services } = await renderAlert();
-    services.keyValueStorage.capacity = 0;
-    await saveNote('Door was ajar');
-    expect(screen.getByRole('alert')).toHaveTextContent(/Could not save on this phone/);
-    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Door was ajar');
+  describe('when the storage is full', () => {
+    beforeEach(async () => {
+      silenceConsole('warn');
+      const { services } = await renderAlert();
+      services.keyValueStorage.capacity = 0;
+      await saveNote('Door was ajar');
+    });
+
+    it('says that the note was not saved', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(/Could not save on this phone/);
+    });
+
+    it('keeps the typed text', () => {
+      expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Door was ajar');
+    });
   });
 
   it('shows the text of a note that the server refused', async () => {

@@ -152,11 +152,17 @@ describe('DashboardScreen filters', () => {
     expect(getCardNames()).toHaveLength(createSensorStatuses().length);
   });
 
-  it('filters the cards and the counts by site', async () => {
+  it('filters the cards by site', async () => {
     await renderApp();
     await pressByRole('button', 'Site: All sites');
     await pressByRole('radio', /Harbour Depot/);
     expect(getCardNames()).toEqual(['Milk chiller']);
+  });
+
+  it('counts only the sensors of the chosen site', async () => {
+    await renderApp();
+    await pressByRole('button', 'Site: All sites');
+    await pressByRole('radio', /Harbour Depot/);
     expect(screen.getByRole('checkbox', { name: 'Danger: 0' })).toBeOnTheScreen();
   });
 
@@ -167,10 +173,15 @@ describe('DashboardScreen filters', () => {
     expect(getCardNames()).toEqual(['Milk chiller']);
   });
 
-  it('shows the room filter as a chip that clears it', async () => {
+  it('filters the cards by room', async () => {
     const { store } = await renderApp();
     await act(async () => store.dispatch(roomFilterChanged('room-2')));
     expect(getCardNames().sort()).toEqual(['Lower rack', 'Upper rack']);
+  });
+
+  it('clears the room filter with its chip', async () => {
+    const { store } = await renderApp();
+    await act(async () => store.dispatch(roomFilterChanged('room-2')));
     await pressByRole('button', 'Clear the room filter: Plasma freezer');
     expect(getCardNames()).toHaveLength(createSensorStatuses().length);
   });

@@ -32,11 +32,20 @@ describe('ForgotPasswordScreen', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an address like/);
   });
 
-  it('keeps the address when there is no connection', async () => {
-    const { services } = await openForgotPassword('name@example.com');
-    act(() => services.networkStatus.setValue(false));
-    await pressByRole('button', 'Send reset link');
-    expect(await screen.findByRole('alert')).toHaveTextContent('No connection');
-    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('name@example.com');
+  describe('without a connection', () => {
+    beforeEach(async () => {
+      const { services } = await openForgotPassword('name@example.com');
+      act(() => services.networkStatus.setValue(false));
+      await pressByRole('button', 'Send reset link');
+    });
+
+    it('says "No connection"', async () => {
+      expect(await screen.findByRole('alert')).toHaveTextContent('No connection');
+    });
+
+    it('keeps the address', async () => {
+      await screen.findByRole('alert');
+      expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('name@example.com');
+    });
   });
 });

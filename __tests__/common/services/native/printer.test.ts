@@ -4,15 +4,23 @@ import { printer } from '~/common/services/native/printer';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 
-it('renders A4 pages at a fixed text size', async () => {
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'file:///x.pdf', numberOfPages: 1 });
+describe('printToFile', () => {
+  beforeEach(() => {
+    jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'file:///x.pdf', numberOfPages: 1 });
+  });
 
-  expect(await printer.printToFile('<p>')).toBe('file:///x.pdf');
-  expect(printToFileAsync).toHaveBeenCalledWith({
-    html: '<p>',
-    width: 595,
-    height: 842,
-    textZoom: 100,
+  it('resolves to the URI of the PDF', async () => {
+    expect(await printer.printToFile('<p>')).toBe('file:///x.pdf');
+  });
+
+  it('renders A4 pages at a fixed text size', async () => {
+    await printer.printToFile('<p>');
+    expect(printToFileAsync).toHaveBeenLastCalledWith({
+      html: '<p>',
+      width: 595,
+      height: 842,
+      textZoom: 100,
+    });
   });
 });
 
