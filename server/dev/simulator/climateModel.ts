@@ -53,13 +53,16 @@ function getAirHumidity(device: DemoDevice, atMs: number, fault?: Fault): number
   return humidity - getCycle(device, atMs) + weather + doorOffset;
 }
 
+/** Returns tenths. The remainder is truncated, because rounding would stall short of `target`. */
 function approachValue(
   previous: number | null | undefined,
   target: number,
   elapsedMs: number
 ): number {
-  const remainder = ((previous ?? target) - target) * Math.exp(-elapsedMs / PROBE_LAG_MS);
-  return Math.round((target + remainder) * 100) / 100;
+  const targetTenths = Math.round(target * 10);
+  const differenceTenths = Math.round((previous ?? target) * 10) - targetTenths;
+  const remainderTenths = Math.trunc(differenceTenths * Math.exp(-elapsedMs / PROBE_LAG_MS));
+  return (targetTenths + remainderTenths) / 10;
 }
 
 /** Without `previous`, the probe has no lag and shows the air's values at once. */
