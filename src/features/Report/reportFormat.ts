@@ -4,7 +4,6 @@ import { SECOND_MS } from '~/common/constants/time';
 import { formatDatePattern, formatDateTime } from '~/common/format/dates';
 import { formatDuration, type GrammaticalCase } from '~/common/format/durations';
 import { CELSIUS, formatPercent } from '~/common/format/numbers';
-import { isolateLeftToRight } from '~/common/format/text';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 
@@ -47,8 +46,11 @@ export function formatReportDuration(
 /** Never rounds to 0% or 100%, which would hide a short excursion. */
 export function formatShare(language: Language, durationMs: number, period: Period): string {
   const percent = durationMs > 0 ? (100 * durationMs) / (period.to - period.from) : 0;
-  if (percent > 0 && percent < 0.1) return isolateLeftToRight(language, '<0.1%');
-  if (percent > 99.9 && percent < 100) return isolateLeftToRight(language, '>99.9%');
+  const t = getTranslator(language);
+  if (percent > 0 && percent < 0.1)
+    return t('lessThan', { share: formatPercent(language, 0.1, 1) });
+  if (percent > 99.9 && percent < 100)
+    return t('moreThan', { share: formatPercent(language, 99.9, 1) });
   return formatPercent(language, percent, Number.isInteger(percent) ? 0 : 1);
 }
 

@@ -5,6 +5,9 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
   title: 'تقرير درجة الحرارة والرطوبة',
   pageNumber: 'صفحة {{pageNumber}} من {{pageCount}}',
   generatedBy: 'إعداد {{name}} في {{time}}',
+  continued: '{{title}} (تابع)',
+  lessThan: 'أقل من {{share}}',
+  moreThan: 'أكثر من {{share}}',
   offline: {
     title:
       'أُنشئ دون اتصال من البيانات المحفوظة على هذا الهاتف، وقد تنقصه قراءات وتنبيهات وملاحظات.',
@@ -62,7 +65,8 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     allNoted_many: 'الإجراء المتخذ موثّق لكل منها.',
     allNoted_other: 'الإجراء المتخذ موثّق لكل منها.',
     uncachedExcursion: 'يدل تنبيه حرج على تجاوز لم تُحفظ جميع قراءاته على هذا الهاتف.',
-    unnoted: 'التنبيهات التي ما زالت بلا ملاحظة عن الإجراء المتخذ: {{unnotedCount}}.',
+    noneNoted: 'لم يُوثَّق أي إجراء بعد.',
+    someUnnoted: 'التنبيهات التي لم يُوثَّق لها إجراء بعد: {{unnotedCount}}.',
     noSavedData: 'لا توجد قراءات محفوظة لهذه الفترة',
     alertsOmitted: 'استُبعد سجل التنبيهات من هذا التقرير باختيار مُعِدّه.',
   },
@@ -94,6 +98,7 @@ export const arReportDocument: ArabicTranslation<typeof enReportDocument> = {
     mkt: 'MKT',
     mktCaption: 'متوسط درجة الحرارة الحركية',
     readingCount: 'عدد القراءات',
+    split: 'النسبة من الفترة',
     inRange: 'ضمن النطاق',
     measured: 'قياس بلا حدود محددة',
     above: 'فوق الحد',

@@ -10,7 +10,8 @@ import type { ReportContext } from '../Report';
 import { getTranslator } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
 import { createPeak, formatAlertDuration } from './alertLog';
-import { createHeading, createParagraph, generateTable, type Block, type Cell } from './blocks';
+import { createParagraph, type Block, type Cell } from './blocks';
+import { generateTable } from './table';
 
 const COLUMNS = [130, 150, 80, 340].map(weight => ({ weight }));
 
@@ -63,8 +64,6 @@ export function createActionSummary(context: ReportContext, sensors: SensorSumma
     t('alerts.peak'),
     t('actions.latestNote'),
   ];
-  return [
-    createHeading(t('actions.title'), caption),
-    ...generateTable(COLUMNS, labels, shownAlerts, createCells),
-  ];
+  const table = { title: t('actions.title'), caption, columns: COLUMNS, labels };
+  return [...generateTable(language, table, shownAlerts, createCells)];
 }

@@ -6,6 +6,7 @@ import type { Language } from '~/common/translations/languages';
 
 import { needsNote, type Alert } from '../../Alert/Alert';
 import { formatAlertLimit, formatAlertTitle } from '../../Alert/describeAlert';
+import { formatExactValue } from '../../History/formatMetric';
 import { getAlertDurationMs, getAlertRecord, type AlertRecordEntry } from '../alertRecord';
 import type { ReportContext } from '../Report';
 import { formatReportDuration, getTranslator } from '../reportFormat';
@@ -14,13 +15,13 @@ import {
   createHeading,
   createParagraph,
   createRow,
-  createTableHeader,
   createText,
   stackBlocks,
   type Block,
   type Cell,
   type Paragraph,
 } from './blocks';
+import { createTableHeaders } from './table';
 import { markBreach } from './values';
 
 const ALERT_COLUMNS = [150, 140, 165, 135, 110].map(weight => ({ weight }));
@@ -30,7 +31,11 @@ const RECORD_COLUMNS = [150, 140, 410].map(weight => ({ weight }));
 export function createPeak(language: Language, alert: Alert): Paragraph {
   const peak = alert.peakValue ?? alert.value;
   if (peak === null) return createParagraph('body', MISSING_VALUE);
-  const text = formatAlertLimit(language, alert, peak);
+  const text = formatExactValue(
+    language,
+    alert.metric === 'temperature' ? 'temperature' : 'humidity',
+    peak
+  );
   return alert.severity === 'critical'
     ? createParagraph('excursion', markBreach(language, text, alert.direction))
     : createParagraph('body', text);
@@ -101,8 +106,10 @@ export function* generateAlertLog(
 ): Generator<Block> {
   const { language, isFromCache } = context;
   const t = getTranslator(language);
-  yield createHeading(t('alerts.title'), isFromCache ? t('alerts.onlySaved') : undefined);
+  const title = t('alerts.title');
+  const caption = isFromCache ? t('alerts.onlySaved') : undefined;
   if (alerts.length === 0) {
+    yield createHeading(title, caption);
     yield createText(t(isFromCache ? 'alerts.noneSaved' : 'alerts.none'));
     return;
   }
@@ -110,16 +117,17 @@ export function* generateAlertLog(
   const labels = (['alert', 'started', 'ended', 'peak', 'status'] as const).map(key =>
     t(`alerts.${key}`)
   );
-  const tableHeader = createTableHeader(ALERT_COLUMNS, labels);
-  yield tableHeader;
+  const table = { title, caption, columns: ALERT_COLUMNS, labels };
+  const { firstHeader, continuedHeader } = createTableHeaders(language, table);
+  yield firstHeader;
   for (const alert of alerts) {
     const alertRow = createRow('ruled', ALERT_COLUMNS, createAlertCells(context, alert));
     const recordRows = getAlertRecord(language, alert).flatMap(entry =>
       createRecordRows(language, entry)
     );
-    yield { ...alertRow, tableHeader, keepWithNext: recordRows.length > 0 };
+    yield { ...alertRow, tableHeader: continuedHeader, keepWithNext: recordRows.length > 0 };
     // Notes that continue on the next page stay below their alert.
-    const recordHeader = stackBlocks([tableHeader, alertRow]);
+    const recordHeader = stackBlocks([continuedHeader, alertRow]);
     yield* recordRows.map(row => ({ ...row, tableHeader: recordHeader }));
   }
 }

@@ -30,7 +30,8 @@ export interface Paragraph {
 export interface Column {
   /** A share of the row's width, relative to the other columns. */
   weight: number;
-  isEndAligned?: boolean;
+  /** Numbers align right in both languages, so that their decimal points line up. */
+  align?: 'end' | 'right';
 }
 
 /** A plain string is one paragraph of body text. */
@@ -91,13 +92,13 @@ export function createRow(variant: RowVariant, columns: Column[], cells: Cell[])
   const inset = 2 * paddingX + (variant === 'facts' ? FACT_GAP : 0);
   const totalWeight = columns.reduce((sum, { weight }) => sum + weight, 0);
 
-  const renderedCells = columns.map(({ weight, isEndAligned = false }, index) => {
+  const renderedCells = columns.map(({ weight, align }, index) => {
     const width = Math.floor(((CONTENT_WIDTH - borderSize) * weight) / totalWeight);
     const paragraphs = getParagraphs(cells[index] ?? []);
     const content = paragraphs.map(renderParagraph);
     return {
       height: estimateCellHeight(paragraphs, width - inset),
-      html: createHtml`<div${isEndAligned && createHtml` class="end"`} style="width:${width}px">${content}</div>`,
+      html: createHtml`<div${align !== undefined && createHtml` class="${align}"`} style="width:${width}px">${content}</div>`,
     };
   });
 
@@ -128,22 +129,4 @@ export function createHeading(title: string, caption?: string): Block {
   const paragraphs = [createParagraph('heading', title)];
   if (caption) paragraphs.push(createParagraph('caption', caption));
   return { ...addSpaceAbove(createText(paragraphs, 'heading')), keepWithNext: true };
-}
-
-export function createTableHeader(columns: Column[], labels: string[]): Block {
-  const cells = labels.map(label => createParagraph('caption', label));
-  return { ...createRow('header', columns, cells), keepWithNext: true };
-}
-
-export function* generateTable<Item>(
-  columns: Column[],
-  labels: string[],
-  items: Item[],
-  createCells: (item: Item, index: number) => Cell[]
-): Generator<Block> {
-  const tableHeader = createTableHeader(columns, labels);
-  yield tableHeader;
-  for (const [index, item] of items.entries()) {
-    yield { ...createRow('ruled', columns, createCells(item, index)), tableHeader };
-  }
 }

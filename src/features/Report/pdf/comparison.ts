@@ -1,16 +1,17 @@
-import { isolateText, joinWithDots } from '~/common/format/text';
+import { isolateText } from '~/common/format/text';
 import type { Language } from '~/common/translations/languages';
 import { formatLimits } from '~/features/History/formatMetric';
 
 import { formatShare, getTranslator } from '../reportFormat';
 import { hasExcursion, type SensorSummary } from '../summarizeSensor';
-import { createHeading, createParagraph, generateTable, type Block, type Cell } from './blocks';
+import { createParagraph, type Block, type Cell } from './blocks';
+import { createNumberColumns, generateTable } from './table';
 import { createDurationCell, createValueCell } from './values';
 
 const COLUMNS = [
-  { weight: 128 },
-  { weight: 82 },
-  ...[62, 46, 62, 46, 54, 74, 74, 52, 40].map(weight => ({ weight, isEndAligned: true })),
+  { weight: 120 },
+  { weight: 86 },
+  ...createNumberColumns([58, 46, 58, 46, 54, 80, 80, 52, 40]),
 ];
 
 function createCells(language: Language, summary: SensorSummary, pageNumber: number): Cell[] {
@@ -20,7 +21,7 @@ function createCells(language: Language, summary: SensorSummary, pageNumber: num
   return [
     [
       createParagraph('strong', isolateText(sensor.name)),
-      createParagraph('caption', joinWithDots([site.name, room.name].map(isolateText))),
+      ...[site, room].map(({ name }) => createParagraph('caption', isolateText(name))),
     ],
     [
       createParagraph(
@@ -54,13 +55,15 @@ export function createComparison(
   const statisticLabels = (
     ['shortMin', 'shortMean', 'shortMax', 'mkt', 'inRange', 'above', 'below', 'noData'] as const
   ).map(key => t(`statistics.${key}`));
+  const table = {
+    title: t('comparison.title'),
+    caption: t('comparison.caption'),
+    columns: COLUMNS,
+    labels: [t('facts.sensor'), t('result.title'), ...statisticLabels, t('comparison.page')],
+  };
   return [
-    createHeading(t('comparison.title'), t('comparison.caption')),
-    ...generateTable(
-      COLUMNS,
-      [t('facts.sensor'), t('result.title'), ...statisticLabels, t('comparison.page')],
-      sensors,
-      (summary, index) => createCells(language, summary, pageNumbers[index] ?? 0)
+    ...generateTable(language, table, sensors, (summary, index) =>
+      createCells(language, summary, pageNumbers[index] ?? 0)
     ),
   ];
 }

@@ -9,17 +9,18 @@ import type { Language } from '~/common/translations/languages';
 import { parsePeriod } from '../../History/History';
 import { formatReportDuration, getTranslator } from '../reportFormat';
 import type { PeriodSummary, SensorSummary } from '../summarizeSensor';
-import { createHeading, generateTable, type Block, type Cell, type Column } from './blocks';
+import type { Block, Cell } from './blocks';
+import { createNumberColumns, generateTable } from './table';
 import { createDurationCell, createValueCell } from './values';
 
-const createValueColumns = (weights: number[]): Column[] =>
-  weights.map(weight => ({ weight, isEndAligned: true }));
+const TEMPERATURE_COLUMNS = [{ weight: 134 }, ...createNumberColumns([58, 58, 58, 98, 98, 98])];
+const HUMIDITY_COLUMNS = createNumberColumns([58, 58]);
 
-const TEMPERATURE_COLUMNS = [{ weight: 150 }, ...createValueColumns([62, 62, 62, 88, 88, 88])];
-const HUMIDITY_COLUMNS = createValueColumns([62, 62]);
+/** Arabic has no abbreviated weekdays. */
+const DAY_PATTERNS = { en: 'EEE d MMM yyyy', ar: 'EEEE d MMM yyyy' };
 
 function formatDayLabel(language: Language, time: number): string {
-  const date = formatDatePattern(language, time, 'EEE d MMM yyyy');
+  const date = formatDatePattern(language, time, DAY_PATTERNS[language]);
   const hourCount = (Number(startOfDay(addDays(time, 1))) - Number(startOfDay(time))) / HOUR_MS;
   if (hourCount === 24) return date;
   return `${date} (${getTranslator(language)('days.clockChange', { hourCount })})`;
@@ -54,8 +55,8 @@ export function* generateDailyTable(language: Language, summary: SensorSummary):
     t('days.humidityMin'),
     t('days.humidityMax'),
   ];
-  yield createHeading(t('days.title'), t('days.caption'));
-  yield* generateTable(columns, labels, summary.days, day => createCells(language, summary, day));
+  const table = { title: t('days.title'), caption: t('days.caption'), columns, labels };
+  yield* generateTable(language, table, summary.days, day => createCells(language, summary, day));
 }
 
 export function* generateGapTable(language: Language, summary: SensorSummary): Generator<Block> {
@@ -63,15 +64,14 @@ export function* generateGapTable(language: Language, summary: SensorSummary): G
   if (gaps.length === 0) return;
   const t = getTranslator(language);
   const tCommon = i18n.getFixedT(language);
-  yield createHeading(t('gaps.title'));
-  yield* generateTable(
-    [{ weight: 1 }, { weight: 1 }, { weight: 1 }],
-    [tCommon('from'), tCommon('to'), t('gaps.duration')],
-    gaps,
-    ({ from, to }) => [
-      formatDateTime(language, from),
-      formatDateTime(language, to),
-      formatReportDuration(language, to - from),
-    ]
-  );
+  const table = {
+    title: t('gaps.title'),
+    columns: [{ weight: 1 }, { weight: 1 }, { weight: 1 }],
+    labels: [tCommon('from'), tCommon('to'), t('gaps.duration')],
+  };
+  yield* generateTable(language, table, gaps, ({ from, to }) => [
+    formatDateTime(language, from),
+    formatDateTime(language, to),
+    formatReportDuration(language, to - from),
+  ]);
 }

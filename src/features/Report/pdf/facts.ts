@@ -16,16 +16,11 @@ import {
   getTranslator,
 } from '../reportFormat';
 import type { SensorSummary } from '../summarizeSensor';
-import {
-  createHeading,
-  createParagraph,
-  createRow,
-  generateTable,
-  type Block,
-  type Paragraph,
-} from './blocks';
+import { createParagraph, createRow, type Block, type Paragraph } from './blocks';
+import { generateTable } from './table';
 
-const FACT_COLUMNS = [{ weight: 1 }, { weight: 1 }, { weight: 1 }];
+/** The first column holds the period on one line. */
+const FACT_COLUMNS = [{ weight: 8 }, { weight: 6 }, { weight: 7 }];
 
 function createFact(label: string, value: string, detail?: string | false | null): Paragraph[] {
   const fact = [createParagraph('caption', label), createParagraph('strong', value)];
@@ -102,13 +97,10 @@ export function createLimitChanges(language: Language, summary: SensorSummary): 
     formatDateTime(language, limits.validFrom),
     ...metrics.map(metric => formatLimits(language, metric, getMetricLimits(limits, metric))),
   ];
-  return [
-    createHeading(t('limits.title')),
-    ...generateTable(
-      FACT_COLUMNS,
-      [t('limits.validFrom'), ...labels],
-      summary.history.limits,
-      createCells
-    ),
-  ];
+  const table = {
+    title: t('limits.title'),
+    columns: FACT_COLUMNS,
+    labels: [t('limits.validFrom'), ...labels],
+  };
+  return [...generateTable(language, table, summary.history.limits, createCells)];
 }

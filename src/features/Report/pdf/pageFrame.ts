@@ -33,7 +33,7 @@ export function createPageHeader(context: ReportContext, summary: SensorSummary 
     : t('comparison.title');
   const runningHead = createRow(
     'runningHead',
-    [{ weight: 3 }, { weight: 2, isEndAligned: true }],
+    [{ weight: 3 }, { weight: 2, align: 'end' }],
     [
       createParagraph('caption', subject),
       createParagraph('caption', formatPeriod(language, period)),
@@ -63,7 +63,7 @@ function createPageFooter(context: ReportContext, pageNumber: number, pageCount:
   ]);
   return createRow(
     'plain',
-    [{ weight: 5 }, { weight: 1, isEndAligned: true }],
+    [{ weight: 5 }, { weight: 1, align: 'end' }],
     [
       createParagraph('caption', origin),
       createParagraph('caption', t('pageNumber', { pageNumber, pageCount })),

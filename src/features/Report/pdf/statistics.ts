@@ -18,6 +18,7 @@ import {
   createHeading,
   createParagraph,
   createRow,
+  createText,
   stackBlocks,
   type Block,
   type Paragraph,
@@ -111,6 +112,8 @@ function createSplit(language: Language, summary: SensorSummary, metric: Metric)
     ];
   });
   return stackBlocks([
+    // Without its label, the bar looks like a timeline of the chart below it.
+    createText(createParagraph('caption', t('statistics.split'))),
     { height: SPLIT_BAR_HEIGHT, html: createHtml`<div class="split-bar">${segments}</div>` },
     createRow('facts', COLUMNS, cells),
   ]);

@@ -44,6 +44,7 @@ ${TEXT_RULES}
 .row { display: flex; border-color: ${COLORS.rule} }
 .row > div { flex: none }
 .end { text-align: end }
+.right { text-align: right }
 ${ROW_RULES}
 .facts-row > div { padding-inline-end: ${FACT_GAP}px }
 .runningHead-row { border-bottom-style: solid }
@@ -56,6 +57,7 @@ ${ROW_RULES}
 .alarmingVerdict-row { border-color: ${COLORS.danger} }
 .alarmingVerdict-row .verdict { color: ${COLORS.danger} }
 .signature-row > div { padding-top: 0; padding-inline-end: ${FACT_GAP}px }
+.signature-row > div:last-child { padding-inline-end: 0 }
 .signature-row p { border-top: 1px solid ${COLORS.ink} }
 .split-bar { display: flex; height: ${SPLIT_BAR_HEIGHT}px; padding: 1px 0 }
 .split-bar > div { min-width: 2px }

@@ -53,6 +53,13 @@ function describeReadingRange(language: Language, summary: SensorSummary): strin
   return [getTranslator(language)('verdict.readingRange', { min, max })];
 }
 
+function describeNotes(language: Language, alertCount: number, unnotedCount: number): string {
+  const t = getTranslator(language);
+  if (unnotedCount === 0) return t('verdict.allNoted', { count: alertCount });
+  if (unnotedCount === alertCount) return t('verdict.noneNoted');
+  return t('verdict.someUnnoted', { unnotedCount });
+}
+
 function describeAlerts(context: ReportContext, sensors: SensorSummary[]): string[] {
   const t = getTranslator(context.language);
   if (!context.includeAlerts) return [t('verdict.alertsOmitted')];
@@ -60,11 +67,7 @@ function describeAlerts(context: ReportContext, sensors: SensorSummary[]): strin
   const alertCount = alerts.filter(({ severity }) => severity === 'critical').length;
   const caveats = context.isFromCache ? [t('alerts.onlySaved')] : [];
   if (alertCount === 0) return caveats;
-  const unnotedCount = alerts.filter(needsNote).length;
-  const noteStatus =
-    unnotedCount > 0
-      ? t('verdict.unnoted', { unnotedCount })
-      : t('verdict.allNoted', { count: alertCount });
+  const noteStatus = describeNotes(context.language, alertCount, alerts.filter(needsNote).length);
   return [`${t('verdict.criticalAlerts', { count: alertCount })} ${noteStatus}`, ...caveats];
 }
 
