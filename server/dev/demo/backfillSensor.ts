@@ -34,7 +34,8 @@ function replayPeriod(
 ): { snapshot: SensorSnapshot; readings: ReadingValues[] } {
   const readings: ReadingValues[] = [];
   let snapshot = initialSnapshot;
-  for (let atMs = fromMs + READING_INTERVAL_MS; atMs <= untilMs; atMs += READING_INTERVAL_MS) {
+  const firstAtMs = fromMs - (fromMs % READING_INTERVAL_MS) + READING_INTERVAL_MS;
+  for (let atMs = firstAtMs; atMs <= untilMs; atMs += READING_INTERVAL_MS) {
     const incident = findIncidentAt(device, atMs, nowMs);
     if (incident?.isSilent) {
       snapshot = evaluateOfflineDeadline(snapshot, null, atMs);
@@ -95,7 +96,9 @@ export async function backfillSensor(
   const [stored] = await lockAndLoadSensors(manager, [sensorId]);
   if (!stored) throw new Error(`Sensor ${sensorId} is not in service.`);
   const nowMs = now.getTime();
-  const fromMs = Math.max(stored.status.lastReadingAt ?? 0, nowMs - DEMO_HISTORY_DAYS * DAY_MS);
+  // One interval earlier, so that a chart of the whole history does not start with a gap.
+  const historyStartMs = nowMs - DEMO_HISTORY_DAYS * DAY_MS - READING_INTERVAL_MS;
+  const fromMs = Math.max(stored.status.lastReadingAt ?? 0, historyStartMs);
   const period = { fromMs, untilMs: until.getTime() };
 
   const { snapshot, readings } = replayPeriod(device, stored, period, nowMs);
