@@ -73,6 +73,34 @@ it('tags a resolved critical alert without a note', async () => {
   );
 });
 
+it('says how many of the critical alerts have no note', async () => {
+  const notedAlert = createAlert({ id: 'noted', actions: [createNote('Closed it', period.from)] });
+
+  expect(
+    await buildText(createSensorSummary(period, { alerts: [notedAlert, createAlert()] }))
+  ).toContain('There were 2 critical alerts. No action is on record yet for 1 of them.');
+});
+
+it('says that no action is on record when no critical alert has a note', async () => {
+  expect(await buildText(createSensorSummary(period, { alerts: [createAlert()] }))).toContain(
+    'There was 1 critical alert. No action is on record yet.'
+  );
+});
+
+it('repeats the title and the labels of a table that continues on the next page', async () => {
+  expect(await buildText(createSpikeSummary(15, 60))).toContain(
+    'Daily summary (continued) Date Min'
+  );
+});
+
+it('writes a duration of 2 h in an Arabic table in the nominative', async () => {
+  const readings = createReadings(period, index => (index >= 12 && index < 36 ? 9 : 5));
+
+  const text = await buildText(createSensorSummary(period, { readings }), { language: 'ar' });
+
+  expect(text).toContain('↑ 9.0 – ساعتان –');
+});
+
 it('gives both times of a note that reached the server late', async () => {
   const receivedAt = new Date(period.from + 3 * HOUR_MS).toISOString();
   const alerts = [createAlert({ actions: [createNote('Closed it', period.from, { receivedAt })] })];

@@ -5,8 +5,7 @@ import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 
 import { needsNote, type Alert } from '../../Alert/Alert';
-import { formatAlertLimit, formatAlertTitle } from '../../Alert/describeAlert';
-import { formatExactValue } from '../../History/formatMetric';
+import { formatAlertLimit, formatAlertTitle, formatAlertValue } from '../../Alert/describeAlert';
 import { getAlertDurationMs, getAlertRecord, type AlertRecordEntry } from '../alertRecord';
 import type { ReportContext } from '../Report';
 import { formatReportDuration, getTranslator } from '../reportFormat';
@@ -27,15 +26,10 @@ import { markBreach } from './values';
 const ALERT_COLUMNS = [150, 140, 165, 135, 110].map(weight => ({ weight }));
 const RECORD_COLUMNS = [150, 140, 410].map(weight => ({ weight }));
 
-/** The peak with all its decimals: 8.04 °C must not read as 8.0 °C beside a limit of 8 °C. */
 export function createPeak(language: Language, alert: Alert): Paragraph {
   const peak = alert.peakValue ?? alert.value;
   if (peak === null) return createParagraph('body', MISSING_VALUE);
-  const text = formatExactValue(
-    language,
-    alert.metric === 'temperature' ? 'temperature' : 'humidity',
-    peak
-  );
+  const text = formatAlertValue(language, alert, peak);
   return alert.severity === 'critical'
     ? createParagraph('excursion', markBreach(language, text, alert.direction))
     : createParagraph('body', text);
