@@ -8,7 +8,6 @@ import {
   openMuteSettings,
   openNoteSheet,
   openOverview,
-  openSensor,
   saveNote,
 } from './navigation';
 import type { Scenario } from './Scenario';
@@ -66,26 +65,6 @@ export const MONITORING_SCENARIOS: Scenario[] = [
       app.storeItem('preview:notificationPermission', 'denied');
     },
     run: app => app.goOffline(),
-  },
-  { name: 'sensor-detail-readings', run: openSensor, scrollTo: 'sensor:readings.title' },
-  { name: 'sensor-detail-device', run: openSensor, scrollTo: 'sensor:device.title' },
-  {
-    name: 'sensor-detail-30-days',
-    run: app => openSensor(app).then(() => app.press('sensor:range.month', 'radio')),
-    scrollTo: 'sensor:range.month',
-  },
-  {
-    name: 'sensor-detail-range-sheet',
-    run: app => openSensor(app).then(() => app.press('sensor:range.custom', 'radio')),
-  },
-  {
-    name: 'sensor-detail-not-reporting',
-    run: app => app.press('common:state.offline', 'checkbox').then(() => openSensor(app)),
-  },
-  {
-    name: 'sensor-detail-not-available',
-    prepare: app => app.api.override(/^\/sensors\/[\da-f]{8}-/, NOT_FOUND),
-    run: openSensor,
   },
   { name: 'alerts-resolved', run: openResolvedAlerts },
   {

@@ -1,4 +1,6 @@
-import type { AppDriver } from './AppDriver';
+import { format } from 'date-fns/format';
+
+import type { AppDriver, TranslationKey } from './AppDriver';
 
 export async function openSensor(app: AppDriver): Promise<void> {
   await app.page.getByTestId('sensor-card').first().click();
@@ -55,4 +57,10 @@ export async function openPastReports(app: AppDriver): Promise<void> {
   await openReportForm(app);
   await generateReport(app);
   await app.press('common:actions.back');
+}
+
+/** Opens the picker of the date field whose label is `key`, and enters `date`. */
+export async function pickDate(app: AppDriver, key: TranslationKey, date: Date): Promise<void> {
+  await app.page.getByRole('button', { name: `${app.getText(key)}: ` }).click();
+  await app.fill(key, format(date, "yyyy-MM-dd'T'HH:mm"));
 }

@@ -3,7 +3,9 @@ import { LANGUAGES } from '~/common/translations/languages';
 import { ACCOUNT_SCENARIOS } from './accountScenarios';
 import { DATA_SCENARIOS } from './dataScenarios';
 import { MONITORING_SCENARIOS } from './monitoringScenarios';
+import { ORGANISATION_SCENARIOS } from './organisationScenarios';
 import { REPORT_SCENARIOS } from './reportScenarios';
+import { SENSOR_SCENARIOS } from './sensorScenarios';
 
 export interface ScreenSize {
   name: string;
@@ -33,7 +35,14 @@ function filterByVariable<Item>(
 
 export const SELECTED_SCENARIOS = filterByVariable(
   'SCREENSHOT_NAME',
-  [...DATA_SCENARIOS, ...MONITORING_SCENARIOS, ...REPORT_SCENARIOS, ...ACCOUNT_SCENARIOS],
+  [
+    ...DATA_SCENARIOS,
+    ...MONITORING_SCENARIOS,
+    ...SENSOR_SCENARIOS,
+    ...REPORT_SCENARIOS,
+    ...ORGANISATION_SCENARIOS,
+    ...ACCOUNT_SCENARIOS,
+  ],
   ({ name }) => name
 );
 export const SELECTED_LANGUAGES = filterByVariable('SCREENSHOT_LANGUAGE', LANGUAGES, String);
