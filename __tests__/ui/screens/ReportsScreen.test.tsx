@@ -113,7 +113,7 @@ describe('generating', () => {
     services.apiMock.fail('get', '/sensors/{id}/history', 'pending');
     await renderFilledForm({ services });
     await pressByRole('button', 'Generate');
-    await screen.findByText('Loading readings, sensor 1 of 1');
+    await screen.findByText('Loading readings');
 
     await pressByRole('button', 'Cancel');
 

@@ -9,6 +9,7 @@ import { getReportPath } from '~/features/Report/reportFiles';
 import { ReportActions } from '~/ui/components/report/ReportActions';
 import type { RootScreenProps } from '~/ui/containers/routes';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useServices } from '~/ui/hooks/useServices';
 import { DetailScreenLayout } from '~/ui/layouts/DetailScreenLayout';
@@ -21,6 +22,7 @@ export function ReportPreviewScreen({
 }: RootScreenProps<'ReportPreview'>): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { files, PdfViewer } = useServices();
   const report = useAppSelector(state => selectPastReport(state, route.params.reportId));
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -45,7 +47,8 @@ export function ReportPreviewScreen({
       tone="caution"
       icon={CloudOff}
       title={t('past.madeOffline')}
-      message={t('preview.offlineMessage')}
+      // The banner does not scroll, and each page of the PDF has the same warning.
+      message={isLargeText ? undefined : t('preview.offlineMessage')}
     />
   );
   return (

@@ -13,6 +13,7 @@ import type { RootScreenProps } from '~/ui/containers/routes';
 import { useSensorDetail } from '~/ui/hooks/useSensorDetail';
 import { DetailScreenLayout } from '~/ui/layouts/DetailScreenLayout';
 import { Button } from '~/ui/presentation/Button';
+import { IconButton } from '~/ui/presentation/IconButton';
 
 const SKELETON_HEIGHTS = [92, 72, 44, 300];
 
@@ -25,10 +26,18 @@ export function SensorDetailScreen({
   const request = useSensorDetail(sensorId);
   const { data } = request;
 
+  function openReportForm(): void {
+    navigation.popTo('Tabs', { screen: 'Reports', params: { sensorId } });
+  }
+
   return (
     <DetailScreenLayout
       title={data?.sensor.name ?? t('title')}
       subtitle={joinWithDots([data?.site.name, data?.room.name])}
+      // The button below the charts is out of view when the screen opens.
+      actions={
+        data && <IconButton icon={FileText} label={t('reportShortcut')} onPress={openReportForm} />
+      }
       onBack={navigation.goBack}
       isScrollable={data !== null}
       isRefreshing={request.isRefreshing}
@@ -44,7 +53,7 @@ export function SensorDetailScreen({
               variant="secondary"
               icon={FileText}
               label={t('createReport')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Reports', params: { sensorId } })}
+              onPress={openReportForm}
             />
             <ReadingsSection sensorId={sensorId} />
             <DeviceSection {...view} />

@@ -11,7 +11,8 @@ export const arReport: ArabicTranslation<typeof enReport> = {
     includeChart: 'تضمين الرسم البياني',
     includeAlerts: 'تضمين التنبيهات',
     generate: 'إنشاء التقرير',
-    blocked: 'راجع الحساسات والفترة أعلاه.',
+    checkSensors: 'راجع الحساسات أعلاه.',
+    checkPeriod: 'راجع الفترة أعلاه.',
     hourlyHint: 'إذا زادت الفترة على 7 أيام، فسيعرض الجدول متوسط كل ساعة وأدنى قراءة فيها وأعلاها.',
     offlineTitle: 'لا يوجد اتصال',
     offlineMessage: 'سيقتصر التقرير على القراءات المحفوظة على هذا الهاتف: 24 ساعة لكل حساس عرضته.',
@@ -26,7 +27,8 @@ export const arReport: ArabicTranslation<typeof enReport> = {
   },
   progress: {
     title: 'جارٍ إنشاء التقرير',
-    loading: 'جارٍ تحميل القراءات: الحساس {{sensorNumber}} من {{sensorCount}}',
+    loading: 'جارٍ تحميل القراءات',
+    loadingSeveral: 'جارٍ تحميل القراءات: الحساس {{sensorNumber}} من {{sensorCount}}',
     layout: 'جارٍ تنسيق الصفحات',
     printing: 'جارٍ إنشاء ملف PDF',
   },
@@ -37,9 +39,9 @@ export const arReport: ArabicTranslation<typeof enReport> = {
     confirm: 'الاكتفاء بالصفوف اليومية',
   },
   failure: {
-    title: 'لم يُنشأ التقرير',
+    title: 'تعذّر إنشاء التقرير',
     device: 'تعذّر إنشاء ملف PDF أو حفظه. تأكد من وجود مساحة تخزين كافية على الهاتف.',
-    useCache: 'استخدام البيانات المحفوظة على الهاتف',
+    useCache: 'استخدام البيانات المحفوظة',
   },
   past: {
     title: 'التقارير السابقة',

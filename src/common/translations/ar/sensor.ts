@@ -23,6 +23,7 @@ export const arSensor: ArabicTranslation<typeof enSensor> = {
   title: 'الحساس',
   limits: 'الحدود',
   createReport: 'إنشاء تقرير',
+  reportShortcut: 'تقرير عن هذا الحساس',
   noRecipient: 'لن يصل الإنذار إلى أحد',
   noRecipientHint: 'لا يوجد هاتف مسجّل وغير مكتوم لدى أيٍّ ممن لهم صلاحية الوصول إلى هذا الحساس.',
   device: {

@@ -8,7 +8,8 @@ export const enReport = {
     includeChart: 'Include chart',
     includeAlerts: 'Include alerts',
     generate: 'Generate',
-    blocked: 'Check the sensors and the period above.',
+    checkSensors: 'Check the sensors above.',
+    checkPeriod: 'Check the period above.',
     hourlyHint: 'Over 7 days, the table shows each hour’s mean, minimum and maximum.',
     offlineTitle: 'You are offline',
     offlineMessage:
@@ -24,7 +25,8 @@ export const enReport = {
   },
   progress: {
     title: 'Generating the report',
-    loading: 'Loading readings, sensor {{sensorNumber}} of {{sensorCount}}',
+    loading: 'Loading readings',
+    loadingSeveral: 'Loading readings, sensor {{sensorNumber}} of {{sensorCount}}',
     layout: 'Laying out the pages',
     printing: 'Making the PDF',
   },

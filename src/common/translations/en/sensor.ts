@@ -20,6 +20,7 @@ export const enSensor = {
   title: 'Sensor',
   limits: 'Limits',
   createReport: 'Create report',
+  reportShortcut: 'Report on this sensor',
   noRecipient: 'An alarm would reach nobody',
   noRecipientHint: 'No one with access to this sensor has a registered phone with alarms on.',
   device: {

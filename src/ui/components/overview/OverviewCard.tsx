@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { joinWithDots } from '~/common/format/text';
 import { getStateCounts, type OverviewNode } from '~/features/Overview/getStateCounts';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 import { Card } from '~/ui/presentation/Card';
 import { Column } from '~/ui/presentation/Column';
 import { Icon, type IconComponent } from '~/ui/presentation/Icon';
@@ -22,6 +23,7 @@ export interface OverviewItem extends OverviewNode {
 
 export function OverviewCard({ item }: { item: OverviewItem }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const counts = getStateCounts(item);
   const stateLabels = useStateLabels(counts).map(({ label }) => label);
   const details = [...item.details, t('sensorCount', { count: item.deviceCount })];
@@ -35,7 +37,7 @@ export function OverviewCard({ item }: { item: OverviewItem }): ReactElement {
       onPress={item.onPress}
     >
       <Row gap="md">
-        <IconTile icon={item.icon} tone={isDanger ? 'danger' : 'accent'} />
+        {!isLargeText && <IconTile icon={item.icon} tone={isDanger ? 'danger' : 'accent'} />}
         <Column flex={1} gap="xxs">
           <Text variant="label">{item.name}</Text>
           <Text variant="caption" color="textSecondary">

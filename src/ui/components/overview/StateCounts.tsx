@@ -2,16 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { ColorName } from '~/common/constants/colors';
 import { SPACING } from '~/common/constants/sizes';
 import type { SensorState } from '~/features/Sensor/Sensor';
 import { STATE_ICONS } from '~/ui/components/sensorIcons';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
+import { Column } from '~/ui/presentation/Column';
+import { Icon } from '~/ui/presentation/Icon';
 import { ProportionBar } from '~/ui/presentation/ProportionBar';
 import { Row } from '~/ui/presentation/Row';
 import { Tag } from '~/ui/presentation/Tag';
+import { Text } from '~/ui/presentation/Text';
 
 type CountsByState = Record<SensorState, number>;
 
-const BAR_STATES: SensorState[] = ['danger', 'caution', 'offline', 'normal'];
+const STATES: SensorState[] = ['danger', 'caution', 'offline', 'normal'];
 
 // The colour of "Not reporting" is too close to that of a count of 0.
 const LABEL_COLORS = {
@@ -32,21 +37,58 @@ export function useStateLabels(counts: CountsByState): { state: SensorState; lab
   }));
 }
 
-export function StateCounts({ counts }: { counts: CountsByState }): ReactElement {
+function getCountColor(counts: CountsByState, state: SensorState): ColorName {
+  return counts[state] > 0 ? LABEL_COLORS[state] : 'textSecondary';
+}
+
+/** Every state has a column, so that the counts of a list's cards line up. */
+function CountColumns({ counts }: { counts: CountsByState }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="sm" justify="space-between">
+      {STATES.map(state => (
+        <Column key={state}>
+          <Row gap="xs">
+            <Icon icon={STATE_ICONS[state]} size="sm" color={getCountColor(counts, state)} />
+            <Text
+              variant="section"
+              weight={counts[state] > 0 ? 'bold' : 'regular'}
+              color={getCountColor(counts, state)}
+            >
+              {counts[state]}
+            </Text>
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {t(`state.${state}`)}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function CountTags({ counts }: { counts: CountsByState }): ReactElement {
   const labels = useStateLabels(counts);
   return (
+    <Row wrap style={styles.tags}>
+      {labels.map(({ state, label }) => (
+        <Tag
+          key={state}
+          icon={STATE_ICONS[state]}
+          label={label}
+          color={getCountColor(counts, state)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function StateCounts({ counts }: { counts: CountsByState }): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
     <>
-      <ProportionBar segments={BAR_STATES.map(color => ({ color, weight: counts[color] }))} />
-      <Row wrap style={styles.tags}>
-        {labels.map(({ state, label }) => (
-          <Tag
-            key={state}
-            icon={STATE_ICONS[state]}
-            label={label}
-            color={counts[state] > 0 ? LABEL_COLORS[state] : 'textSecondary'}
-          />
-        ))}
-      </Row>
+      <ProportionBar segments={STATES.map(color => ({ color, weight: counts[color] }))} />
+      {isLargeText ? <CountTags counts={counts} /> : <CountColumns counts={counts} />}
     </>
   );
 }

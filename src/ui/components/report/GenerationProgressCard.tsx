@@ -42,7 +42,9 @@ export function GenerationProgressCard({
         <Column flex={1} gap="xxs" aria-live="polite">
           <Text variant="label">{t('progress.title')}</Text>
           <Text variant="caption" color="textSecondary">
-            {t(`progress.${step}`, { sensorNumber, sensorCount })}
+            {step === 'loading' && sensorCount > 1
+              ? t('progress.loadingSeveral', { sensorNumber, sensorCount })
+              : t(`progress.${step}`)}
           </Text>
         </Column>
       </Row>

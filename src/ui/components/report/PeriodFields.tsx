@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Period } from '~/features/History/History';
 import { PERIOD_PRESETS, type PeriodPreset } from '~/features/Report/reportForm';
 import { isHourly } from '~/features/Report/reportLimits';
 import { DateTimeField } from '~/ui/components/DateTimeField';
+import { useFontScale } from '~/ui/hooks/useFontScale';
 import { ChipGroup } from '~/ui/presentation/ChipGroup';
 import { Column } from '~/ui/presentation/Column';
 import { InlineError } from '~/ui/presentation/InlineError';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
+
+/** At the default text size, two fields of this width fit on a 320-point screen. */
+const MIN_FIELD_WIDTH = 136;
 
 interface PeriodFieldsProps {
   preset: PeriodPreset;
@@ -28,6 +31,7 @@ export function PeriodFields({
   onChange,
 }: PeriodFieldsProps): ReactElement {
   const { t } = useTranslation(['report', 'common']);
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useFontScale() };
   return (
     <Column gap="sm">
       <ChipGroup
@@ -36,9 +40,9 @@ export function PeriodFields({
         value={preset}
         onChange={value => onChange(value, period)}
       />
-      <Row gap="md" align="flex-start" wrap>
+      <Row gap="sm" align="flex-start" wrap>
         {(['from', 'to'] as const).map(end => (
-          <Column key={end} style={styles.field}>
+          <Column key={end} style={fieldStyle}>
             <DateTimeField
               label={t(`common:${end}`)}
               value={new Date(period[end])}
@@ -57,5 +61,3 @@ export function PeriodFields({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 160 } });

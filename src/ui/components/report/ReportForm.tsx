@@ -72,7 +72,9 @@ export function ReportForm({ sensors, prefilledSensorId }: ReportFormProps): Rea
         />
       </Card>
       {/* On a small phone the field with the error is out of view. */}
-      {isBlocked && <InlineError message={t('form.blocked')} />}
+      {isBlocked && (
+        <InlineError message={t(errors.sensorIds ? 'form.checkSensors' : 'form.checkPeriod')} />
+      )}
       <GenerationControls onGenerate={submit} />
     </Column>
   );

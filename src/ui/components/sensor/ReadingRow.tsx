@@ -1,5 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Droplet from 'lucide-react-native/icons/droplet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '~/common/constants/sizes';
 import { formatDateTime, formatTime } from '~/common/format/dates';
 import { formatPercent } from '~/common/format/numbers';
-import { formatMetricValue } from '~/features/History/formatMetric';
+import { formatMeasuredValue } from '~/features/History/formatMetric';
 import type { Metric } from '~/features/History/History';
 import type { Reading } from '~/features/History/historyApi';
 import { findLimitsAt, getBreach, type LimitSpan } from '~/features/History/limits';
@@ -30,12 +32,12 @@ interface ReadingRowProps {
 export function ReadingRow({ reading, limitSpans }: ReadingRowProps): ReactElement {
   const { t } = useTranslation(['common', 'sensor']);
   const language = useLanguage();
-  const columns = useReadingColumns();
+  const { columns, isStacked } = useReadingColumns();
   const cells = (['temperature', 'humidity'] as const).map(metric => {
     const value = reading[metric];
     const limits = findLimitsAt(limitSpans[metric], Date.parse(reading.at));
     const breach = value === null ? null : getBreach(value, limits);
-    return { metric, breach, text: formatMetricValue(language, metric, value) };
+    return { metric, breach, text: formatMeasuredValue(language, metric, value, limits) };
   });
   const battery = formatPercent(language, reading.battery);
   const sentence = [
@@ -58,7 +60,8 @@ export function ReadingRow({ reading, limitSpans }: ReadingRowProps): ReactEleme
     >
       <Text style={columns.time}>{formatTime(language, reading.at)}</Text>
       {cells.map(({ metric, text, breach }) => (
-        <Row key={metric} gap="xxs" justify="flex-end" style={columns[metric]}>
+        <Row key={metric} gap="xxs" style={columns[metric]}>
+          {isStacked && metric === 'humidity' && <Icon icon={Droplet} size="xs" />}
           {breach && <Icon icon={BREACH_ICONS[breach]} size="xs" color="danger" />}
           <Text
             variant={metric === 'temperature' ? 'body' : 'caption'}
@@ -70,9 +73,12 @@ export function ReadingRow({ reading, limitSpans }: ReadingRowProps): ReactEleme
           </Text>
         </Row>
       ))}
-      <Text variant="caption" color="textSecondary" align="end" style={columns.battery}>
-        {battery}
-      </Text>
+      <Row gap="xs" style={columns.battery}>
+        {isStacked && <Icon icon={BatteryMedium} size="xs" />}
+        <Text variant="caption" color="textSecondary">
+          {battery}
+        </Text>
+      </Row>
     </Row>
   );
 }

@@ -39,7 +39,7 @@ export const ReadingsTable = memo(function ReadingsTable({
   const { t } = useTranslation(['sensor', 'common']);
   const language = useLanguage();
   const today = useToday();
-  const columns = useReadingColumns();
+  const { columns, isStacked } = useReadingColumns();
   const limitSpans = {
     temperature: history ? getLimitSpans(history, 'temperature') : [],
     humidity: history ? getLimitSpans(history, 'humidity') : [],
@@ -61,11 +61,12 @@ export const ReadingsTable = memo(function ReadingsTable({
               variant="caption"
               weight="bold"
               color="textSecondary"
-              style={dayIndex === 0 && columns.time}
+              style={dayIndex === 0 && !isStacked && columns.time}
             >
               {day}
             </Text>
             {dayIndex === 0 &&
+              !isStacked &&
               columnTitles.map(([column, title]) => (
                 <Text
                   key={column}

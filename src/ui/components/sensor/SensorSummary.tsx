@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '~/common/constants/sizes';
 import { TEXT_VARIANTS } from '~/common/constants/typography';
 import { formatDate } from '~/common/format/dates';
 import { formatAge } from '~/common/format/durations';
-import { formatPercent, formatTemperature, formatTemperatureRange } from '~/common/format/numbers';
+import { formatPercent, formatTemperatureRange } from '~/common/format/numbers';
+import { formatMeasuredValue, getFractionDigits } from '~/features/History/formatMetric';
+import { getMetricLimits } from '~/features/History/limits';
 import { getDisplayState } from '~/features/Sensor/getDisplayState';
 import { getSubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import type { SensorView } from '~/ui/hooks/useSensorDetail';
 import { useServerNow } from '~/ui/hooks/useServerNow';
@@ -33,6 +37,9 @@ export function SensorSummary({ sensor, detail }: SensorView): ReactElement {
   const language = useLanguage();
   const now = useServerNow();
   const today = useToday();
+  const isLargeText = useIsLargeText();
+  const { temperature, humidity, lastReadingAt } = sensor;
+  const temperatureLimits = getMetricLimits(sensor, 'temperature');
   const state = getDisplayState(sensor, now);
   const signalLevel = state === 'offline' ? 0 : (sensor.signal ?? 0);
 
@@ -47,35 +54,50 @@ export function SensorSummary({ sensor, detail }: SensorView): ReactElement {
         />
       )}
       <Column gap="xs">
-        <Row wrap align="flex-start" justify="space-between">
-          <Column accessible accessibilityLabel={formatTemperature(language, sensor.temperature)}>
+        <Row wrap justify="space-between" style={styles.line}>
+          <Column
+            accessible
+            accessibilityLabel={formatMeasuredValue(
+              language,
+              'temperature',
+              temperature,
+              temperatureLimits
+            )}
+          >
             <TemperatureValue
-              celsius={sensor.temperature}
+              celsius={temperature}
+              fractionDigits={getFractionDigits('temperature', temperature, temperatureLimits)}
               variant="hero"
               color={getMetricColor(sensor, state, 'temperature') ?? 'text'}
             />
           </Column>
-          <Column gap="sm" align="flex-end">
-            <StateBadge state={state} cause={sensor.stateCause} />
-            {sensor.lastReadingAt && (
-              <Text variant="caption" color="textSecondary">
-                {formatAge(language, now - Date.parse(sensor.lastReadingAt))}
-              </Text>
-            )}
-          </Column>
+          <StateBadge state={state} cause={sensor.stateCause} />
         </Row>
-        <Text color="textSecondary">
-          {detail?.retiredAt
-            ? t('common:retiredOn', { date: formatDate(language, detail.retiredAt) })
-            : describeState(language, sensor, state, now)}
-        </Text>
+        <Row wrap justify="space-between" style={styles.line}>
+          <Text color="textSecondary" style={styles.description}>
+            {detail?.retiredAt
+              ? t('common:retiredOn', { date: formatDate(language, detail.retiredAt) })
+              : describeState(language, sensor, state, now)}
+          </Text>
+          {/* The description of an offline sensor already states the reading's age. */}
+          {lastReadingAt && state !== 'offline' && (
+            <Text variant="caption" color="textSecondary">
+              {formatAge(language, now - Date.parse(lastReadingAt))}
+            </Text>
+          )}
+        </Row>
         <SubscriptionWarning status={getSubscriptionStatus(sensor.subscriptionEndDate, today)} />
       </Column>
       <Card>
         <StatGrid>
           <Stat
             label={t('common:metric.humidity')}
-            value={formatPercent(language, sensor.humidity)}
+            value={formatMeasuredValue(
+              language,
+              'humidity',
+              humidity,
+              getMetricLimits(sensor, 'humidity')
+            )}
             color={getMetricColor(sensor, state, 'humidity')}
           />
           <Stat
@@ -87,9 +109,11 @@ export function SensorSummary({ sensor, detail }: SensorView): ReactElement {
             label={t('common:metric.signal')}
             value={t('signalStrength', { level: signalLevel })}
           >
-            <Row style={styles.signal}>
-              <SignalBars level={signalLevel} />
-            </Row>
+            {isLargeText ? null : (
+              <Row style={styles.signal}>
+                <SignalBars level={signalLevel} />
+              </Row>
+            )}
           </Stat>
           <Stat
             label={t('limits')}
@@ -101,4 +125,8 @@ export function SensorSummary({ sensor, detail }: SensorView): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ signal: { height: TEXT_VARIANTS.label.lineHeight } });
+const styles = StyleSheet.create({
+  line: { columnGap: SPACING.md },
+  description: { flexShrink: 1 },
+  signal: { height: TEXT_VARIANTS.label.lineHeight },
+});

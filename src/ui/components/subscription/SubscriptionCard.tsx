@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { formatDate } from '~/common/format/dates';
 import { joinWithDots } from '~/common/format/text';
+import { selectUserRole } from '~/features/Auth/authSlice';
 import { getSubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
+import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Card } from '~/ui/presentation/Card';
 import { Column } from '~/ui/presentation/Column';
@@ -26,28 +28,35 @@ export function SubscriptionCard({
 }: SubscriptionCardProps): ReactElement {
   const { t } = useTranslation('subscription');
   const language = useLanguage();
+  // An owner looks for a customer, while all of a manager's subscriptions have the same one.
+  const isOwner = useAppSelector(selectUserRole) === 'owner';
   const { plan, customerName, sensorCount, endDate } = subscription;
   const status = getSubscriptionStatus(endDate, today);
-  const details = [customerName, t('sensorCount', { ns: 'common', count: sensorCount })];
+  const sensorsText = t('sensorCount', { ns: 'common', count: sensorCount });
   const endText = t(status === 'expired' ? 'ended' : 'ends', {
     date: formatDate(language, endDate),
   });
   const remainingText = formatRemainingDays(t, endDate, today);
-  const accessibilityLabel = [plan, t(`status.${status}`), ...details, endText, remainingText].join(
-    t('format.listSeparator', { ns: 'common' })
-  );
+  const accessibilityLabel = [
+    plan,
+    t(`status.${status}`),
+    customerName,
+    sensorsText,
+    endText,
+    remainingText,
+  ].join(t('format.listSeparator', { ns: 'common' }));
 
   return (
     <Card gap="md" accessibilityLabel={accessibilityLabel} onPress={onPress}>
       <Column gap="xs">
         <Row wrap gap="sm" justify="space-between">
-          <Text variant="label" style={styles.plan}>
-            {plan}
+          <Text variant="label" style={styles.title}>
+            {isOwner ? customerName : plan}
           </Text>
           <SubscriptionBadge status={status} />
         </Row>
         <Text variant="caption" color="textSecondary">
-          {joinWithDots(details)}
+          {joinWithDots([isOwner && plan, sensorsText])}
         </Text>
       </Column>
       <TermBar subscription={subscription} today={today} />
@@ -66,4 +75,4 @@ export function SubscriptionCard({
   );
 }
 
-const styles = StyleSheet.create({ plan: { flexShrink: 1 } });
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });
