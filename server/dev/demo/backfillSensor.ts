@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Between, Not, type EntityManager } from 'typeorm';
 import { DAY_MS, MINUTE_MS } from '../../src/clock.js';
+import { runStatements } from '../../src/database/runStatements.js';
 import { Alert } from '../../src/modules/alert/alert.entity.js';
 import { AlertAction } from '../../src/modules/alert/alertAction.entity.js';
 import { lockAndLoadSensors } from '../../src/modules/alertEngine/loadSensors.js';
@@ -10,7 +11,7 @@ import {
 } from '../../src/modules/alertEngine/rules/evaluate.js';
 import type { ReadingValues, SensorSnapshot } from '../../src/modules/alertEngine/rules/types.js';
 import { saveEvaluations } from '../../src/modules/alertEngine/saveEvaluations.js';
-import { insertReadings } from '../../src/modules/ingest/readingStore.js';
+import { createReadingInserts } from '../../src/modules/ingest/readingStore.js';
 import { User } from '../../src/modules/user/user.entity.js';
 import { simulateReading } from '../simulator/climateModel.js';
 import { DEMO_HISTORY_DAYS, type DemoDevice } from './demoFleet.js';
@@ -102,10 +103,8 @@ export async function backfillSensor(
   const period = { fromMs, untilMs: until.getTime() };
 
   const { snapshot, readings } = replayPeriod(device, stored, period, nowMs);
-  await insertReadings(
-    manager,
-    readings.map(reading => ({ sensorId, ...reading }))
-  );
+  const rows = readings.map(reading => ({ sensorId, ...reading }));
+  await runStatements(manager, createReadingInserts(rows));
   await saveEvaluations(manager, [{ stored, result: snapshot }], now);
   await manager.update(Alert, { sensorId, raisedAt: now }, { raisedAt: () => 'started_at' });
   await respondToIncidents(manager, sensorId, device, period, nowMs);

@@ -19,6 +19,8 @@ export function createDataSource(databaseUrl: string, poolOptions?: PoolConfig):
       // Detects a database host that disappeared without closing its connections.
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
+      // Lets runStatements send a statement before the previous one has been answered.
+      pipeline: true,
       // On large tables, compiling a query takes longer than any of these queries runs.
       options: '-c jit=off',
       // Frees the locks of a frozen or disconnected server, which would block the other servers.

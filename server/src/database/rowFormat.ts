@@ -1,4 +1,4 @@
-import type { EntityManager } from 'typeorm';
+import type { Statement } from './runStatements.js';
 import { convertToSnakeCase } from './snakeCaseNamingStrategy.js';
 
 /** `time` is a timestamptz column whose JavaScript value is milliseconds since the epoch. */
@@ -64,14 +64,9 @@ export class RowFormat<Row> {
     );
   }
 
-  /** Runs a statement that reads `input`, unless `rows` is empty. */
-  async writeRows(
-    manager: EntityManager,
-    statement: string,
-    rows: Row[],
-    extraParameters: unknown[] = []
-  ): Promise<void> {
-    if (rows.length === 0) return;
-    await manager.query(statement, [...this.createParameters(rows), ...extraParameters]);
+  /** Returns the statement for a `text` that reads `input`, or none when `rows` is empty. */
+  createStatements(text: string, rows: Row[], extraValues: unknown[] = []): Statement[] {
+    if (rows.length === 0) return [];
+    return [{ text, values: [...this.createParameters(rows), ...extraValues] }];
   }
 }

@@ -1,6 +1,8 @@
+import type { QueryResult } from 'pg';
 import type { EntityManager } from 'typeorm';
 import { buildEpochExpression } from '../../database/rowFormat.js';
-import { lockSensorStatuses } from '../sensor/lockSensorStatuses.js';
+import { runStatements } from '../../database/runStatements.js';
+import { createLockStatement } from '../sensor/lockSensorStatuses.js';
 import { ALERT_FORMAT, SETTINGS_FORMAT, STATUS_FORMAT } from './rowFormats.js';
 import type { SensorSnapshot } from './rules/types.js';
 
@@ -30,6 +32,9 @@ export async function lockAndLoadSensors(
   manager: EntityManager,
   sensorIds: string[]
 ): Promise<StoredSensor[]> {
-  await lockSensorStatuses(manager, sensorIds);
-  return manager.query(SENSORS_SQL, [sensorIds]);
+  const [, sensors] = await runStatements(manager, [
+    createLockStatement(sensorIds),
+    { text: SENSORS_SQL, values: [sensorIds] },
+  ]);
+  return (sensors as QueryResult<StoredSensor>).rows;
 }

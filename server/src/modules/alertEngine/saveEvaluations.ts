@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
+import { RowFormat } from '../../database/rowFormat.js';
+import { runStatements, type Statement } from '../../database/runStatements.js';
 import type { StoredSensor } from './loadSensors.js';
 import { ALERT_FORMAT, STATUS_FORMAT, type WithSensorId } from './rowFormats.js';
 import type { AlertValues, SensorSnapshot } from './rules/types.js';
@@ -56,8 +58,10 @@ const INSERT_ALERTS_SQL = `
     $${ALERT_FORMAT.columnCount + 1}
   FROM ${ALERT_FORMAT.input}`;
 
+const ID_FORMAT = new RowFormat<{ id: string }>({ id: 'uuid' });
+
 const INSERT_EXTENDED_EVENTS_SQL = `
-  INSERT INTO alert_event (alert_id, type, at) SELECT unnest($1::uuid[]), 'extended', $2`;
+  INSERT INTO alert_event (alert_id, type, at) SELECT id, 'extended', $2 FROM ${ID_FORMAT.input}`;
 
 function listAlertChanges({ stored, result }: Evaluation): AlertChange[] {
   const storedAlerts = new Map(stored.alerts.map(alert => [alert.id, alert]));
@@ -78,25 +82,37 @@ function isNewlyNotified({ row, stored }: AlertChange): boolean {
   return row.notifiedAt !== (stored?.notifiedAt ?? null);
 }
 
+/** Returns what writes the rules' changes, and the ids of the alerts whose first push is due. */
+export function createEvaluationStatements(
+  evaluations: Evaluation[],
+  now: Date
+): { statements: Statement[]; dueAlertIds: string[] } {
+  const statuses = evaluations
+    .filter(({ stored, result }) => result.status !== stored.status)
+    .map(({ stored, result }) => ({ ...result.status, sensorId: stored.id }));
+  const changes = evaluations.flatMap(listAlertChanges);
+  const updatedRows = changes.filter(({ stored }) => stored).map(({ row }) => row);
+  const newRows = changes.filter(({ stored }) => !stored).map(({ row }) => row);
+  const extendedRows = changes.filter(isExtended).map(({ row }) => row);
+  return {
+    statements: [
+      ...STATUS_FORMAT.createStatements(UPDATE_STATUSES_SQL, statuses),
+      // In this order, because a unique index allows one ongoing alert a metric and severity.
+      ...ALERT_FORMAT.createStatements(UPDATE_ALERTS_SQL, updatedRows),
+      ...ALERT_FORMAT.createStatements(INSERT_ALERTS_SQL, newRows, [now]),
+      ...ID_FORMAT.createStatements(INSERT_EXTENDED_EVENTS_SQL, extendedRows, [now]),
+    ],
+    dueAlertIds: changes.filter(isNewlyNotified).map(({ row }) => row.id),
+  };
+}
+
 /** Writes what the rules changed, and returns the ids of the alerts whose first push is due. */
 export async function saveEvaluations(
   manager: EntityManager,
   evaluations: Evaluation[],
   now: Date
 ): Promise<string[]> {
-  const statuses = evaluations
-    .filter(({ stored, result }) => result.status !== stored.status)
-    .map(({ stored, result }) => ({ ...result.status, sensorId: stored.id }));
-  await STATUS_FORMAT.writeRows(manager, UPDATE_STATUSES_SQL, statuses);
-
-  const changes = evaluations.flatMap(listAlertChanges);
-  const updatedRows = changes.filter(({ stored }) => stored).map(({ row }) => row);
-  const newRows = changes.filter(({ stored }) => !stored).map(({ row }) => row);
-  // In this order, because a unique index allows one ongoing alert a metric and severity.
-  await ALERT_FORMAT.writeRows(manager, UPDATE_ALERTS_SQL, updatedRows);
-  await ALERT_FORMAT.writeRows(manager, INSERT_ALERTS_SQL, newRows, [now]);
-
-  const extendedIds = changes.filter(isExtended).map(({ row }) => row.id);
-  if (extendedIds.length > 0) await manager.query(INSERT_EXTENDED_EVENTS_SQL, [extendedIds, now]);
-  return changes.filter(isNewlyNotified).map(({ row }) => row.id);
+  const { statements, dueAlertIds } = createEvaluationStatements(evaluations, now);
+  await runStatements(manager, statements);
+  return dueAlertIds;
 }

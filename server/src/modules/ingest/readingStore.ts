@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import { RowFormat } from '../../database/rowFormat.js';
+import type { Statement } from '../../database/runStatements.js';
 import { READING_FORMAT, type ReadingRow, type WithSensorId } from '../alertEngine/rowFormats.js';
 import type { Rejection } from './classifyReadings.js';
 
@@ -42,19 +43,15 @@ export async function findReadings(
   return manager.query(FIND_READINGS_SQL, KEY_FORMAT.createParameters(keys));
 }
 
-export function insertReadings(manager: EntityManager, rows: ReadingRow[]): Promise<void> {
-  return READING_FORMAT.writeRows(manager, INSERT_READINGS_SQL, rows);
+export function createReadingInserts(rows: ReadingRow[]): Statement[] {
+  return READING_FORMAT.createStatements(INSERT_READINGS_SQL, rows);
 }
 
-export function insertRejections(
-  manager: EntityManager,
-  rejections: Rejection[],
-  receivedAt: Date
-): Promise<void> {
+export function createRejectionInserts(rejections: Rejection[], receivedAt: Date): Statement[] {
   const rows = rejections.map(({ sensorId, reason, input }) => ({
     sensorId,
     reason,
     payload: formatPayload(input),
   }));
-  return REJECTION_FORMAT.writeRows(manager, INSERT_REJECTIONS_SQL, rows, [receivedAt]);
+  return REJECTION_FORMAT.createStatements(INSERT_REJECTIONS_SQL, rows, [receivedAt]);
 }

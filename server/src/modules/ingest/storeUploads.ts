@@ -1,14 +1,15 @@
 import type { EntityManager } from 'typeorm';
 import type { ServerContext } from '../../context.js';
+import { runStatements } from '../../database/runStatements.js';
 import { groupBy } from '../../groupBy.js';
 import { evaluateUpload } from '../alertEngine/evaluateUpload.js';
 import { lockAndLoadSensors, type StoredSensor } from '../alertEngine/loadSensors.js';
 import type { ReadingRow } from '../alertEngine/rowFormats.js';
 import { isNewerThanStatus } from '../alertEngine/rules/evaluate.js';
-import { saveEvaluations, type Evaluation } from '../alertEngine/saveEvaluations.js';
+import { createEvaluationStatements, type Evaluation } from '../alertEngine/saveEvaluations.js';
 import { classifyReadings, type Rejection } from './classifyReadings.js';
 import type { IngestResult } from './ingest.schemas.js';
-import { findReadings, insertReadings, insertRejections } from './readingStore.js';
+import { createReadingInserts, createRejectionInserts, findReadings } from './readingStore.js';
 import type { Upload, ValidReading } from './upload.js';
 
 interface SensorUploads {
@@ -66,9 +67,13 @@ async function writeUploads(
     evaluations.push(await evaluateUpload(manager, sensor, sensorReadings, now));
   }
 
-  await insertReadings(manager, allNewReadings);
-  await insertRejections(manager, allRejections, now);
-  return { results, dueAlertIds: await saveEvaluations(manager, evaluations, now) };
+  const { statements, dueAlertIds } = createEvaluationStatements(evaluations, now);
+  await runStatements(manager, [
+    ...createReadingInserts(allNewReadings),
+    ...createRejectionInserts(allRejections, now),
+    ...statements,
+  ]);
+  return { results, dueAlertIds };
 }
 
 /**
