@@ -84,20 +84,24 @@ export function addReadingDuration(
   addDuration(bucket.humidity, getMetricCause('humidity', humidity, limits), durationMs);
 }
 
-function serializeExtremeTimes({
-  minAt,
-  maxAt,
-}: Statistics): Pick<StatisticsItem, 'minAt' | 'maxAt'> {
+function formatTime(timeMs: number | null): string | null {
+  return timeMs === null ? null : new Date(timeMs).toISOString();
+}
+
+function serializeStatistics<Values extends Statistics>(
+  statistics: Values
+): Omit<Values, 'minAt' | 'maxAt'> & StatisticsItem {
   return {
-    minAt: minAt === null ? null : new Date(minAt).toISOString(),
-    maxAt: maxAt === null ? null : new Date(maxAt).toISOString(),
+    ...statistics,
+    minAt: formatTime(statistics.minAt),
+    maxAt: formatTime(statistics.maxAt),
   };
 }
 
 export function serializeBucket({ start, temperature, humidity }: Bucket): BucketItem {
   return {
     start: new Date(start).toISOString(),
-    temperature: { ...temperature, ...serializeExtremeTimes(temperature) },
-    humidity: humidity && { ...humidity, ...serializeExtremeTimes(humidity) },
+    temperature: serializeStatistics(temperature),
+    humidity: humidity && serializeStatistics(humidity),
   };
 }

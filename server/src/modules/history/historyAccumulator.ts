@@ -12,7 +12,8 @@ import type { HistoryReading } from './historyReadings.js';
 
 /** Distributes readings, added oldest first, over the buckets and gaps of a period. */
 export class HistoryAccumulator {
-  private readonly buckets: Bucket[] = [];
+  private readonly items: History['items'] = [];
+  private openBucket: Bucket | undefined;
   private readonly gaps: History['gaps'] = [];
   private readonly fromMs: number;
   private readonly toMs: number;
@@ -54,7 +55,13 @@ export class HistoryAccumulator {
 
   finish(): Pick<History, 'items' | 'gaps'> {
     this.addGapUntil(this.toMs);
-    return { items: this.buckets.map(serializeBucket), gaps: this.gaps };
+    this.closeBucket();
+    return { items: this.items, gaps: this.gaps };
+  }
+
+  private closeBucket(): void {
+    if (this.openBucket) this.items.push(serializeBucket(this.openBucket));
+    this.openBucket = undefined;
   }
 
   private addGapUntil(timeMs: number): void {
@@ -67,16 +74,14 @@ export class HistoryAccumulator {
     return this.boundaries[this.boundaryIndex + 1] ?? Infinity;
   }
 
-  /** `timeMs` never decreases between calls, so the bucket is the newest one or a new one. */
+  /** `timeMs` never decreases between calls, so the bucket is the open one or a new one. */
   private getBucket(timeMs: number): Bucket {
     while (timeMs >= this.getNextBoundary()) this.boundaryIndex += 1;
     const boundaryMs = this.boundaries[this.boundaryIndex] ?? this.fromMs;
     const startMs = this.query.resolution === 'reading' ? timeMs : boundaryMs;
 
-    const newestBucket = this.buckets.at(-1);
-    if (newestBucket?.start === startMs) return newestBucket;
-    const bucket = createBucket(startMs);
-    this.buckets.push(bucket);
-    return bucket;
+    if (this.openBucket?.start !== startMs) this.closeBucket();
+    this.openBucket ??= createBucket(startMs);
+    return this.openBucket;
   }
 }

@@ -1,12 +1,14 @@
-import { setImmediate } from 'node:timers/promises';
 import type { EntityManager } from 'typeorm';
 import { buildEpochExpression } from '../../database/rowFormat.js';
+import { waitForOwnIteration } from '../../waitForOwnIteration.js';
 
 export interface HistoryReading {
   atMs: number;
   temperature: number;
   humidity: number | null;
 }
+
+type ReadingVisitor = (reading: HistoryReading) => void;
 
 interface ReadingColumns {
   times: number[];
@@ -20,7 +22,7 @@ interface Period {
 }
 
 /** Bounds the memory of a request, and the time for which it blocks the event loop. */
-const BATCH_SIZE = 20_000;
+const BATCH_SIZE = 3000;
 
 /** Counts no further than `maxCount`, so that the cost is bounded. */
 export async function countReadings(
@@ -78,8 +80,8 @@ async function readBatch(
   manager: EntityManager,
   sensorId: string,
   { from, to }: Period
-): Promise<HistoryReading[]> {
-  const [{ times, temperatures, humidities }] = await manager.query<[ReadingColumns]>(
+): Promise<ReadingColumns> {
+  const [batch] = await manager.query<[ReadingColumns]>(
     `SELECT coalesce(json_agg(${buildEpochExpression('at')}::bigint), '[]') AS times,
             json_agg(temperature) AS temperatures, json_agg(humidity) AS humidities
      FROM (
@@ -90,11 +92,21 @@ async function readBatch(
      ) AS batch`,
     [sensorId, from, to]
   );
-  return times.map((atMs, index) => ({
-    atMs,
-    temperature: temperatures[index] as number,
-    humidity: humidities[index] ?? null,
-  }));
+  return batch;
+}
+
+async function visitBatch(
+  { times, temperatures, humidities }: ReadingColumns,
+  visitReading: ReadingVisitor
+): Promise<void> {
+  await waitForOwnIteration();
+  times.forEach((atMs, index) =>
+    visitReading({
+      atMs,
+      temperature: temperatures[index] as number,
+      humidity: humidities[index] ?? null,
+    })
+  );
 }
 
 /** Visits the readings of the period, both ends included, oldest first. */
@@ -102,16 +114,16 @@ export async function forEachReading(
   manager: EntityManager,
   sensorId: string,
   period: Period,
-  visitReading: (reading: HistoryReading) => void
+  visitReading: ReadingVisitor
 ): Promise<void> {
   let batch = await readBatch(manager, sensorId, period);
-  while (batch.length === BATCH_SIZE) {
-    const from = new Date((batch.at(-1) as HistoryReading).atMs + 1);
-    // setImmediate lets the query go out first, so that the database works during the visits.
+  while (batch.times.length === BATCH_SIZE) {
+    const from = new Date((batch.times.at(-1) as number) + 1);
+    // The database reads the next batch during the visits.
     [batch] = await Promise.all([
       readBatch(manager, sensorId, { ...period, from }),
-      setImmediate(batch).then(readings => readings.forEach(visitReading)),
+      visitBatch(batch, visitReading),
     ]);
   }
-  batch.forEach(visitReading);
+  await visitBatch(batch, visitReading);
 }
