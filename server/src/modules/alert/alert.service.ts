@@ -9,8 +9,8 @@ import { findAlertsInScope, type AlertDetail } from './findAlertsInScope.js';
 type AlertQuery = z.output<typeof alertContracts.listAlerts.query>;
 type AlertFilter = Omit<AlertQuery, 'page' | 'pageSize'>;
 
-/** Null stands for every sensor, which needs no filter. */
-type SensorIds = string[] | null;
+/** A PostgreSQL array literal. Null stands for every sensor, which needs no filter. */
+type SensorIds = string | null;
 
 /**
  * The planner cannot estimate a scope's size from a subquery. Given the ids, it reads a small
@@ -18,8 +18,8 @@ type SensorIds = string[] | null;
  */
 async function findSensorIdsInScope(manager: EntityManager, userId: string): Promise<SensorIds> {
   const [{ sensorIds }] = await manager.query<[{ sensorIds: SensorIds }]>(
-    `SELECT CASE WHEN count(*) < (SELECT count(*) FROM sensor) THEN coalesce(json_agg(id), '[]') END
-       AS "sensorIds"
+    `SELECT CASE WHEN count(*) < (SELECT count(*) FROM sensor)
+       THEN coalesce(array_agg(id), '{}')::text END AS "sensorIds"
      FROM sensor WHERE ${buildScopeCondition('$1', 'sensor.room_id')}`,
     [userId]
   );
@@ -47,22 +47,15 @@ async function countAlerts(builder: SelectQueryBuilder<Alert>): Promise<number> 
   return Number(row?.count);
 }
 
-/** Returns the ids in any order. It skips from the nearer end, so at most half of the list. */
 async function findPageIds(
   builder: SelectQueryBuilder<Alert>,
-  { page, pageSize }: Pick<AlertQuery, 'page' | 'pageSize'>,
-  totalCount: number
+  { page, pageSize }: Pick<AlertQuery, 'page' | 'pageSize'>
 ): Promise<string[]> {
-  const newerCount = (page - 1) * pageSize;
-  const itemCount = Math.min(pageSize, totalCount - newerCount);
-  if (itemCount <= 0) return [];
-  const olderCount = totalCount - newerCount - itemCount;
-  const direction = newerCount <= olderCount ? 'DESC' : 'ASC';
   const rows = await builder
     .select('alert.id', 'id')
-    .orderBy({ 'alert.started_at': direction, 'alert.id': direction })
-    .offset(Math.min(newerCount, olderCount))
-    .limit(itemCount)
+    .orderBy({ 'alert.started_at': 'DESC', 'alert.id': 'DESC' })
+    .offset((page - 1) * pageSize)
+    .limit(pageSize)
     .getRawMany<{ id: string }>();
   return rows.map(({ id }) => id);
 }
@@ -74,13 +67,13 @@ export async function listAlerts(
   now: Date
 ): Promise<z.output<typeof alertContracts.listAlerts.response>> {
   const sensorIds = await findSensorIdsInScope(manager, userId);
-  const [totalCount, openCount] = await Promise.all([
+  const [items, totalCount, openCount] = await Promise.all([
+    findPageIds(selectAlerts(manager, sensorIds, filter), { page, pageSize }).then(alertIds =>
+      findAlertsInScope(manager, userId, alertIds, now)
+    ),
     countAlerts(selectAlerts(manager, sensorIds, filter)),
     countAlerts(selectAlerts(manager, sensorIds, { status: 'open' })),
   ]);
-  const builder = selectAlerts(manager, sensorIds, filter);
-  const alertIds = await findPageIds(builder, { page, pageSize }, totalCount);
-  const items = await findAlertsInScope(manager, userId, alertIds, now);
   return { items, page, pageSize, totalCount, openCount };
 }
 

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { groupBy } from '../../groupBy.js';
 import { buildMuteCondition } from '../mute/muteCondition.js';
 import { buildStateExpression } from '../sensor/sensorState.js';
-import { buildScopeCondition } from '../user/scope.js';
+import { SCOPE_CONDITION } from '../user/scope.js';
 import type { alertSchema } from './alert.schemas.js';
 
 export type AlertDetail = z.output<typeof alertSchema>;
@@ -12,6 +12,7 @@ type AlertRow = Omit<AlertDetail, 'actions' | 'events'>;
 type ActionRow = AlertDetail['actions'][number];
 type EventRow = AlertDetail['events'][number] & { alertId: string };
 
+// The scope is tested for each alert. buildScopeCondition would list all of an owner's sensors.
 const ALERTS_SQL = `
   SELECT alert.id, alert.sensor_id AS "sensorId", alert.severity, alert.metric, alert.status,
          alert.direction, alert.value, alert.peak_value AS "peakValue", alert.threshold,
@@ -32,7 +33,7 @@ const ALERTS_SQL = `
   JOIN sensor_status AS status ON status.sensor_id = sensor.id
   JOIN room ON room.id = sensor.room_id
   JOIN site ON site.id = room.site_id
-  WHERE alert.id = ANY ($2) AND ${buildScopeCondition('$1', 'sensor.room_id')}
+  WHERE alert.id = ANY ($2) AND (SELECT ${SCOPE_CONDITION} FROM app_user WHERE app_user.id = $1)
   ORDER BY alert.started_at DESC, alert.id DESC`;
 
 const ACTIONS_SQL = `
@@ -53,9 +54,11 @@ export async function findAlertsInScope(
   alertIds: string[],
   now: Date
 ): Promise<AlertDetail[]> {
-  const alerts = await manager.query<AlertRow[]>(ALERTS_SQL, [userId, alertIds, now]);
-  const actions = await manager.query<ActionRow[]>(ACTIONS_SQL, [alertIds]);
-  const events = await manager.query<EventRow[]>(EVENTS_SQL, [alertIds]);
+  const [alerts, actions, events] = await Promise.all([
+    manager.query<AlertRow[]>(ALERTS_SQL, [userId, alertIds, now]),
+    manager.query<ActionRow[]>(ACTIONS_SQL, [alertIds]),
+    manager.query<EventRow[]>(EVENTS_SQL, [alertIds]),
+  ]);
   const actionsByAlertId = groupBy(actions, action => action.alertId);
   const eventsByAlertId = groupBy(events, event => event.alertId);
 
