@@ -77,9 +77,9 @@ export async function getOverview(
   const sitesByCustomerId = groupBy(siteRows, site => site.customerId);
   const roomsBySiteId = groupBy(roomRows, room => room.siteId);
 
-  function summarizeSite({ customerId, ...site }: SiteRow): SiteOverview {
-    const rooms = (roomsBySiteId.get(site.id) ?? []).map(({ siteId, ...room }) => room);
-    return { ...site, ...sumCounts(rooms), rooms: sortWorstFirst(rooms) };
+  function summarizeSite({ id, name, branchCode }: SiteRow): SiteOverview {
+    const rooms = (roomsBySiteId.get(id) ?? []).map(({ siteId, ...room }) => room);
+    return { id, name, branchCode, ...sumCounts(rooms), rooms: sortWorstFirst(rooms) };
   }
 
   function summarizeCustomer(customer: CustomerRow): CustomerOverview {

@@ -53,10 +53,11 @@ export async function findSensorStatuses(
   ]);
   const alertsBySensorId = groupBy(ongoingAlerts, alert => alert.sensorId);
 
-  return rows.map(row => ({
-    ...row,
-    stateCause: describeStateCause(row, alertsBySensorId.get(row.sensorId) ?? []),
-  }));
+  return rows.map(row =>
+    Object.assign(row, {
+      stateCause: describeStateCause(row, alertsBySensorId.get(row.sensorId) ?? []),
+    })
+  );
 }
 
 function describeStateCause(
