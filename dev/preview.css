@@ -30,13 +30,12 @@ body {
   unicode-bidi: normal;
 }
 
-/* On a phone, an inactive screen keeps its layout. Without one, FlashList can mount every row. */
+/*
+ * On a phone, an inactive screen keeps its layout. Without one, FlashList can mount every row.
+ * A descendant selector here would restyle a whole subtree on each change of an inline style.
+ */
 #root div[style*='display: none'] {
   display: flex !important;
-}
-
-#root div[style*='display: none'],
-#root div[style*='display: none'] * {
   visibility: hidden !important;
 }
 
