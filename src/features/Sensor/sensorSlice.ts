@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ApiError } from '~/common/api/ApiError';
 import {
@@ -29,7 +29,8 @@ const initialState: SensorSliceState = {
 
 function storeFleet(state: SensorSliceState, { data, updatedAt }: TimestampedData<Fleet>): void {
   const serverTime = Date.parse(data.serverTime);
-  state.fleet.data = data;
+  // Immer skips a frozen value, and would otherwise visit and freeze each sensor.
+  state.fleet.data = freeze(data);
   state.fleet.updatedAt = updatedAt;
   state.clockOffsetMs = serverTime - updatedAt;
   state.stateEvaluatedAt = serverTime;

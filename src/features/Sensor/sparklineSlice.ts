@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, prepareAutoBatched, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Sparkline } from './sparkline';
 
@@ -19,12 +19,19 @@ export const sparklineSlice = createSlice({
   name: 'sparkline',
   initialState,
   reducers: {
-    sparklineShown(state, action: PayloadAction<string>) {
-      state.visibleSensorIds.push(action.payload);
+    // Each card dispatches these two, and no component reads their result.
+    sparklineShown: {
+      prepare: prepareAutoBatched<string>(),
+      reducer(state, action: PayloadAction<string>) {
+        state.visibleSensorIds.push(action.payload);
+      },
     },
-    sparklineHidden(state, action: PayloadAction<string>) {
-      const index = state.visibleSensorIds.indexOf(action.payload);
-      if (index >= 0) state.visibleSensorIds.splice(index, 1);
+    sparklineHidden: {
+      prepare: prepareAutoBatched<string>(),
+      reducer(state, action: PayloadAction<string>) {
+        const index = state.visibleSensorIds.indexOf(action.payload);
+        if (index >= 0) state.visibleSensorIds.splice(index, 1);
+      },
     },
     sparklinesLoaded(state, action: PayloadAction<SparklinesBySensorId>) {
       const newestFirst = Object.entries({ ...state.bySensorId, ...action.payload }).sort(

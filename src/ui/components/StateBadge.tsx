@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { i18n } from '~/common/translations/i18n';
 import type { SensorState } from '~/features/Sensor/Sensor';
+import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Badge } from '~/ui/presentation/Badge';
 
 import { getStateIcon, type IconCause } from './sensorIcons';
@@ -12,7 +13,7 @@ interface StateBadgeProps {
 }
 
 export function StateBadge({ state, cause }: StateBadgeProps): ReactElement {
-  const { t } = useTranslation();
+  const t = i18n.getFixedT(useLanguage());
   return (
     <Badge
       label={t(`state.${state}`)}

@@ -26,11 +26,22 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const direction = useDirection();
   const scale = Math.min(useFontScale(), ICON_MAX_SCALE[size]);
-  return (
-    <View aria-hidden style={isDirectional && direction === 'rtl' && styles.mirrored}>
-      <Glyph size={Math.round(ICON_SIZE[size] * scale)} color={COLORS[color]} />
-    </View>
+  const glyph = (
+    <Glyph
+      aria-hidden
+      size={Math.round(ICON_SIZE[size] * scale)}
+      color={COLORS[color]}
+      style={styles.glyph}
+    />
+  );
+  return isDirectional && direction === 'rtl' ? (
+    <View style={styles.mirrored}>{glyph}</View>
+  ) : (
+    glyph
   );
 });
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const styles = StyleSheet.create({
+  glyph: { flexShrink: 0 },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, type ColumnProps } from './Column';
 
@@ -7,11 +8,7 @@ interface RowProps extends ColumnProps {
 }
 
 export function Row({ align = 'center', wrap, style, ...props }: RowProps): ReactElement {
-  return (
-    <Column
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-      {...props}
-    />
-  );
+  return <Column align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import type { ColorName } from '~/common/constants/colors';
 
@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-interface TagProps {
+interface TagProps extends Pick<ViewProps, 'accessible' | 'role' | 'style'> {
   label: string;
   icon: IconComponent;
   color?: ColorName;
@@ -18,9 +18,11 @@ export const Tag = memo(function Tag({
   label,
   icon,
   color = 'textSecondary',
+  style,
+  ...viewProps
 }: TagProps): ReactElement {
   return (
-    <Row gap="xs" style={styles.shrink}>
+    <Row gap="xs" style={[styles.shrink, style]} {...viewProps}>
       <Icon icon={icon} size="xs" color={color} />
       <Text variant="caption" color={color} style={styles.shrink}>
         {label}

@@ -1,5 +1,9 @@
 import { Children, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { COLORS, type ColorName } from '~/common/constants/colors';
 import {
@@ -13,9 +17,32 @@ import {
 import { useDirection } from '~/ui/hooks/useDirection';
 
 import { getArabicBaselineStyle, getDirectionMark } from './arabicTextCorrections';
+import { createStyleVariants } from './createStyleVariants';
 
 // In a right-to-left layout, React Native mirrors "left" and "right".
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
+
+const COLOR_STYLES = createStyleVariants(COLORS, color => ({ color }));
+
+const FONT_STYLES = {
+  latin: createStyleVariants(FONT_FAMILIES.latin, getFontStyle),
+  arabic: createStyleVariants(FONT_FAMILIES.arabic, getFontStyle),
+};
+
+const SIZE_STYLES = {
+  latin: createStyleVariants(TEXT_VARIANTS, ({ fontSize, lineHeight }) => ({
+    fontSize,
+    lineHeight,
+  })),
+  arabic: createStyleVariants(TEXT_VARIANTS, ({ fontSize }) => ({
+    fontSize,
+    lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO),
+  })),
+};
+
+function getFontStyle(fontFamily: string): TextStyle {
+  return { fontFamily, includeFontPadding: false };
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -35,7 +62,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const writingDirection = useDirection();
-  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
+  const { fontSize, maxScale } = TEXT_VARIANTS[variant];
   const ownText = Children.toArray(children)
     .filter(child => typeof child === 'string')
     .join('');
@@ -45,16 +72,10 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxScale}
       style={[
-        {
-          color: COLORS[color],
-          fontFamily: FONT_FAMILIES[script][weight],
-          fontSize,
-          lineHeight:
-            script === 'arabic' ? Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) : lineHeight,
-          includeFontPadding: false,
-          textAlign: TEXT_ALIGNMENTS[align],
-          writingDirection,
-        },
+        COLOR_STYLES[color],
+        FONT_STYLES[script][weight],
+        SIZE_STYLES[script][variant],
+        { textAlign: TEXT_ALIGNMENTS[align], writingDirection },
         script === 'arabic' && getArabicBaselineStyle(fontSize, maxScale),
         style,
       ]}

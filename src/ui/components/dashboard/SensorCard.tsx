@@ -2,13 +2,15 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
 import { MINUTE_MS } from '~/common/constants/time';
 import { formatAge } from '~/common/format/durations';
 import { formatPercent, formatTemperature } from '~/common/format/numbers';
+import { i18n } from '~/common/translations/i18n';
+import { formatMeasuredValue, getFractionDigits } from '~/features/History/formatMetric';
+import { getMetricLimits } from '~/features/History/limits';
 import type { SensorState, SensorStatus } from '~/features/Sensor/Sensor';
 import type { SubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
 import { useLanguage } from '~/ui/hooks/useLanguage';
@@ -40,19 +42,30 @@ export const SensorCard = memo(function SensorCard({
   subscriptionStatus,
   onPress,
 }: SensorCardProps): ReactElement {
-  const { t } = useTranslation(['common', 'sensor']);
   const language = useLanguage();
+  const t = i18n.getFixedT(language, ['common', 'sensor']);
   const { temperature, humidity, battery } = sensor;
   const signalLevel = state === 'offline' ? 0 : (sensor.signal ?? 0);
   const age =
     ageMin === null ? t('sensor:status.neverReported') : formatAge(language, ageMin * MINUTE_MS);
   const batteryColor = getBatteryColor(sensor);
+  const fractionDigits = getFractionDigits(
+    'temperature',
+    temperature,
+    getMetricLimits(sensor, 'temperature')
+  );
+  const humidityText = formatMeasuredValue(
+    language,
+    'humidity',
+    humidity,
+    getMetricLimits(sensor, 'humidity')
+  );
 
   const sentence = [
     sensor.name,
     t(`state.${state}`),
-    temperature !== null && formatTemperature(language, temperature),
-    humidity !== null && `${t('metric.humidity')} ${formatPercent(language, humidity)}`,
+    temperature !== null && formatTemperature(language, temperature, fractionDigits),
+    humidity !== null && `${t('metric.humidity')} ${humidityText}`,
     battery !== null && `${t('metric.battery')} ${formatPercent(language, battery)}`,
     `${t('metric.signal')} ${t('sensor:signalStrength', { level: signalLevel })}`,
     age,
@@ -79,6 +92,7 @@ export const SensorCard = memo(function SensorCard({
       <Row gap="md" justify="space-between">
         <TemperatureValue
           celsius={temperature}
+          fractionDigits={fractionDigits}
           variant="value"
           color={getMetricColor(sensor, state, 'temperature') ?? 'text'}
         />
@@ -89,7 +103,7 @@ export const SensorCard = memo(function SensorCard({
           {humidity !== null && (
             <Tag
               icon={Droplet}
-              label={formatPercent(language, humidity)}
+              label={humidityText}
               color={getMetricColor(sensor, state, 'humidity')}
             />
           )}
@@ -104,7 +118,7 @@ export const SensorCard = memo(function SensorCard({
           {age}
         </Text>
       </Row>
-      <SubscriptionWarning status={subscriptionStatus} />
+      {subscriptionStatus !== 'active' && <SubscriptionWarning status={subscriptionStatus} />}
     </Card>
   );
 });

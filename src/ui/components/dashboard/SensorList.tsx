@@ -1,15 +1,26 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
 import { MINUTE_MS } from '~/common/constants/time';
 import type { EvaluatedSensor } from '~/features/Sensor/dashboardRows';
 import { selectDashboardRows } from '~/features/Sensor/dashboardSelectors';
-import { filtersCleared, selectDashboardFilters } from '~/features/Sensor/dashboardSlice';
+import {
+  filtersCleared,
+  selectDashboardFilters,
+  type DashboardFilters,
+} from '~/features/Sensor/dashboardSlice';
 import type { Fleet } from '~/features/Sensor/Sensor';
 import { getSubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
@@ -21,17 +32,20 @@ import { Column } from '~/ui/presentation/Column';
 import { EmptyState } from '~/ui/presentation/EmptyState';
 import { RefreshControl } from '~/ui/presentation/RefreshControl';
 import { Row } from '~/ui/presentation/Row';
-import { Tag } from '~/ui/presentation/Tag';
 
-import { ROOM_ICONS } from '../sensorIcons';
+import { countRowsToFill } from './countRowsToFill';
 import { LocationFilters } from './LocationFilters';
 import { OverviewRow } from './OverviewRow';
+import { RoomHeading } from './RoomHeading';
 import { SensorCard } from './SensorCard';
 import { SiteHeading } from './SiteHeading';
 import { SummaryTiles } from './SummaryTiles';
 
-/** About one card beyond each edge. A filter renders the cards out of view too. */
+/** About one card beyond each edge. */
 const DRAW_DISTANCE = 130;
+
+/** The least height of the screen's header, the tiles, the filters and the tab bar, in points. */
+const MIN_SURROUNDING_HEIGHT = 240;
 
 interface SensorListProps {
   fleet: Fleet;
@@ -55,6 +69,11 @@ export function SensorList({
   const rows = useAppSelector(selectDashboardRows);
   const filters = useAppSelector(selectDashboardFilters);
 
+  // The frame after a launch or a filter renders only the rows in view. The others follow it.
+  const isFirstFrame = useDeferredValue<DashboardFilters | null>(filters, null) !== filters;
+  const rowsHeight = useWindowDimensions().height - MIN_SURROUNDING_HEIGHT;
+  const listedRows = isFirstFrame ? rows.slice(0, countRowsToFill(rows, rowsHeight)) : rows;
+
   const listRef = useRef<FlashListRef<EvaluatedSensor>>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
@@ -75,15 +94,9 @@ export function SensorList({
     return (
       <>
         {previousRow && previousRow.site !== site && (
-          <View style={styles.site}>
-            <SiteHeading site={site} customer={customer} />
-          </View>
+          <SiteHeading site={site} customer={customer} style={styles.site} />
         )}
-        {previousRow?.room !== room && (
-          <View accessible role="heading" style={styles.room}>
-            <Tag icon={ROOM_ICONS[room.type]} label={room.name} />
-          </View>
-        )}
+        {previousRow?.room !== room && <RoomHeading room={room} />}
         <SensorCard
           sensor={sensor}
           state={state}
@@ -98,7 +111,7 @@ export function SensorList({
   return (
     <FlashList
       ref={listRef}
-      data={rows}
+      data={listedRows}
       renderItem={renderRow}
       keyExtractor={row => row.sensor.sensorId}
       drawDistance={DRAW_DISTANCE}
@@ -134,6 +147,5 @@ export function SensorList({
 const styles = StyleSheet.create({
   // When both do not fit on one line, the filters go above the heading.
   filters: { flexWrap: 'wrap-reverse', columnGap: SPACING.md },
-  site: { paddingTop: SPACING.sm },
-  room: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  site: { marginTop: SPACING.sm },
 });

@@ -26,45 +26,51 @@ const TILE_PAIRS: SensorState[][] = [
 /** In a narrower window, the four tiles fit on one row only with less spacing. */
 const MIN_REGULAR_WINDOW_WIDTH = 375;
 
-/** The count of each state. A tile also switches the filter for its state on and off. */
-export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
+interface TileProps {
+  state: SensorState;
+  isCompact: boolean;
+  isLargeText: boolean;
+}
+
+function Tile({ state, isCompact, isLargeText }: TileProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const counts = useAppSelector(selectStateCounts);
-  const selectedState = useAppSelector(root => selectDashboardFilters(root).state);
+  const count = useAppSelector(root => selectStateCounts(root)[state]);
+  const isSelected = useAppSelector(root => selectDashboardFilters(root).state === state);
+  const label = t(`state.${state}`);
+  const color = count > 0 ? state : 'offline';
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      accessibilityLabel={`${label}: ${count}`}
+      onPress={() => dispatch(stateFilterToggled(state))}
+      style={[
+        styles.tile,
+        isCompact && styles.compactTile,
+        isLargeText && styles.halfTile,
+        isSelected && { borderColor: COLORS[state], backgroundColor: TINTS[state] },
+      ]}
+    >
+      <Row justify="space-between">
+        <Text variant="headline" weight="bold" color={color}>
+          {count}
+        </Text>
+        <Icon icon={STATE_ICONS[state]} size="sm" color={color} />
+      </Row>
+      <Text variant="caption" color={isSelected ? 'text' : 'textSecondary'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The count of each state. A tile also switches the filter for its state on and off. */
+export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
   const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const isLargeText = useIsLargeText();
   const gap = isCompact ? 'xs' : 'sm';
-
-  function renderTile(state: SensorState): ReactElement {
-    const isSelected = state === selectedState;
-    const color = counts[state] > 0 ? state : 'offline';
-    return (
-      <Touchable
-        key={state}
-        role="checkbox"
-        aria-checked={isSelected}
-        accessibilityLabel={`${t(`state.${state}`)}: ${counts[state]}`}
-        onPress={() => dispatch(stateFilterToggled(state))}
-        style={[
-          styles.tile,
-          isCompact && styles.compactTile,
-          isLargeText && styles.halfTile,
-          isSelected && { borderColor: COLORS[state], backgroundColor: TINTS[state] },
-        ]}
-      >
-        <Row justify="space-between">
-          <Text variant="headline" weight="bold" color={color}>
-            {counts[state]}
-          </Text>
-          <Icon icon={STATE_ICONS[state]} size="sm" color={color} />
-        </Row>
-        <Text variant="caption" color={isSelected ? 'text' : 'textSecondary'}>
-          {t(`state.${state}`)}
-        </Text>
-      </Touchable>
-    );
-  }
 
   return (
     <Row wrap gap={gap} align="stretch">
@@ -75,7 +81,9 @@ export const SummaryTiles = memo(function SummaryTiles(): ReactElement {
           align="stretch"
           style={[styles.pair, isLargeText && styles.fullPair]}
         >
-          {states.map(renderTile)}
+          {states.map(state => (
+            <Tile key={state} state={state} isCompact={isCompact} isLargeText={isLargeText} />
+          ))}
         </Row>
       ))}
     </Row>
