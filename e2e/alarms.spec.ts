@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '~/common/constants/time';
 import type { Fleet } from '~/features/Sensor/Sensor';
 
-import { openTab, signIn } from './support/actions';
+import { openTab, muteAlarmsToday, signIn } from './support/actions';
 import type { Backend, Sensor } from './support/Backend';
 import { CAUTION_YELLOW, OFFLINE_GREY } from './support/stateColors';
 import { expect, test } from './support/test';
@@ -33,16 +33,6 @@ function getSensorCard(page: Page): Locator {
 
 function expectAlarmSound(page: Page, state: 'playing' | 'silent'): Promise<void> {
   return expect(page.locator('audio')).toHaveJSProperty('paused', state === 'silent');
-}
-
-async function muteAlarmsToday(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Mute settings' }).click();
-  await page.getByRole('switch', { name: /Mute alarms/ }).click();
-  await page.getByRole('radio', { name: /Today/ }).click();
-  const request = page.waitForResponse(response => response.status() === 201);
-  await page.getByRole('button', { name: 'Mute alarms' }).click();
-  await request;
-  await page.getByRole('button', { name: 'Back' }).click();
 }
 
 test('Acceptance check 3: 7.5 °C with a limit of 8 is "Caution" and a notification without the alarm', async ({

@@ -18,3 +18,13 @@ export async function signIn(page: Page, { email }: { email: string }): Promise<
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
+
+export async function muteAlarmsToday(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Mute settings' }).click();
+  await page.getByRole('switch', { name: /Mute alarms/ }).click();
+  await page.getByRole('radio', { name: /Today/ }).click();
+  const request = page.waitForResponse(response => response.status() === 201);
+  await page.getByRole('button', { name: 'Mute alarms' }).click();
+  await request;
+  await page.getByRole('button', { name: 'Back' }).click();
+}

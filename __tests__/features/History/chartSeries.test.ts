@@ -95,6 +95,17 @@ describe('getValueAxis', () => {
 });
 
 describe('getDayTicks', () => {
+  it('counts the ticks of a month back from its last midnight', () => {
+    const month = {
+      from: new Date(2027, 0, 1, 14).getTime(),
+      to: new Date(2027, 0, 31, 14).getTime(),
+    };
+    const series = buildChartSeries(createHistory([], month), 'temperature', COLUMN_COUNT);
+    expect(getDayTicks(series, 4)).toEqual(
+      [7, 15, 23, 31].map(day => new Date(2027, 0, day).getTime())
+    );
+  });
+
   it('places the ticks of a week on every second local midnight', () => {
     const week = {
       from: new Date(2027, 0, 3, 14).getTime(),

@@ -26,6 +26,12 @@ export function createScale(domain: Interval, range: Interval): (value: number) 
   return value => range[0] + (value - domain[0]) * ratio;
 }
 
+/** A whole number, and on a wide axis a multiple of 5. */
+function getMiddleTick(lower: number, upper: number): number {
+  const step = upper - lower > 10 ? 5 : 1;
+  return Math.round((lower + upper) / 2 / step) * step;
+}
+
 /** Covers every point and limit. Where labels would collide, the newest limits take precedence. */
 export function getValueAxis({ segments, limitSpans }: ChartSeries): ValueAxis {
   const limits = [...limitSpans]
@@ -43,7 +49,7 @@ export function getValueAxis({ segments, limitSpans }: ChartSeries): ValueAxis {
   const [upper = top, lower = bottom] = limits;
 
   const ticks: ValueTick[] = [];
-  for (const value of [...limits, bottom, top, Math.round((upper + lower) / 2)]) {
+  for (const value of [...limits, bottom, top, getMiddleTick(lower, upper)]) {
     const isClear = ticks.every(
       tick => Math.abs(tick.value - value) >= (top - bottom) * MIN_TICK_DISTANCE
     );
@@ -58,11 +64,11 @@ export function getTimeTicks({ period }: ChartSeries, tickCount: number): number
   return Array.from({ length: tickCount }, (_, index) => Math.round(getTime(index)));
 }
 
-/** Returns up to `maxTickCount` local midnights inside the period, a whole number of days apart. */
-export function getDayTicks({ period }: ChartSeries, maxTickCount: number): number[] {
-  const step = Math.ceil(differenceInCalendarDays(period.to, period.from) / maxTickCount);
+/** Returns evenly spaced local midnights inside the period, counted back from the last one. */
+export function getDayTicks({ period }: ChartSeries, intervalCount: number): number[] {
+  const step = Math.ceil(differenceInCalendarDays(period.to, period.from) / intervalCount);
   return eachDayOfInterval({ start: period.from, end: period.to })
     .map(midnight => midnight.getTime())
     .filter(time => time >= period.from)
-    .filter((_, index) => index % step === 0);
+    .filter((_, index, midnights) => (midnights.length - 1 - index) % step === 0);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { COLORS, TONE_BORDERS, type Tone } from '~/common/constants/colors';
@@ -20,9 +20,13 @@ interface BannerProps {
   action?: { label: string; onPress: () => void; isLoading?: boolean };
 }
 
+/** True where several banners share little space. Only screen readers then get the message. */
+export const CompactBannerContext = createContext(false);
+
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
   const isFilled = tone === 'danger';
   const isStacked = useIsLargeText();
+  const isCompact = use(CompactBannerContext);
   const actionColor = isFilled ? 'text' : 'accent';
   const actionButton = action && (
     <Touchable
@@ -47,12 +51,18 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
       style={[styles.banner, isFilled && styles.filled, { borderColor: TONE_BORDERS[tone] }]}
     >
       <View style={isStacked && styles.stackedIcon}>
-<Icon icon={icon} color={isFilled ? 'text' : tone} />
-</View>
+        <Icon icon={icon} color={isFilled ? 'text' : tone} />
+      </View>
       <Column flex={1}>
-        <Column accessible role="alert" aria-live="polite" style={styles.texts}>
+        <Column
+          accessible
+          role="alert"
+          aria-live="polite"
+          accessibilityHint={isCompact ? message : undefined}
+          style={!isCompact && styles.texts}
+        >
           <Text variant="control">{title}</Text>
-          {message ? (
+          {message && !isCompact ? (
             <Text variant="caption" color={isFilled ? 'text' : 'textSecondary'}>
               {message}
             </Text>
@@ -76,6 +86,11 @@ const styles = StyleSheet.create({
   filled: { backgroundColor: COLORS.dangerFilled },
   stackedIcon: { alignSelf: 'flex-start', paddingTop: SPACING.md },
   texts: { paddingVertical: SPACING.sm },
-  action: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center', alignItems: 'flex-start' },
+  action: {
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+  },
   inlineAction: { maxWidth: '40%', alignItems: 'flex-end' },
 });

@@ -11,7 +11,9 @@ import { selectStateCounts } from '~/features/Sensor/dashboardSelectors';
 import { dashboardVisibilityChanged, searchQueryChanged } from '~/features/Sensor/dashboardSlice';
 import { fleetRequested, selectFleetRequest } from '~/features/Sensor/sensorSlice';
 import { DashboardContent } from '~/ui/components/dashboard/DashboardContent';
+import { OverviewButton } from '~/ui/components/dashboard/OverviewButton';
 import { SensorSearch } from '~/ui/components/dashboard/SensorSearch';
+import { useCompactLayout } from '~/ui/components/dashboard/useCompactLayout';
 import { MuteSettingsButton } from '~/ui/components/MuteSettingsButton';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
@@ -33,6 +35,7 @@ export function DashboardScreen(): ReactElement {
   const sensorCount = useAppSelector(state =>
     Object.values(selectStateCounts(state)).reduce((sum, count) => sum + count)
   );
+  const layout = useCompactLayout(request);
   const [isSearching, setIsSearching] = useState(false);
 
   useFocusEffect(
@@ -47,6 +50,7 @@ export function DashboardScreen(): ReactElement {
     setIsSearching(!isSearching);
   }
 
+  const hasSensors = Boolean(request.data?.items.length);
   const subtitle =
     request.data &&
     joinWithDots([
@@ -69,7 +73,8 @@ export function DashboardScreen(): ReactElement {
           />
         ) : (
           <>
-            {request.data && (
+            {layout.hasOverviewButton && <OverviewButton />}
+            {hasSensors && (
               <IconButton icon={Search} label={t('searchSensors')} onPress={toggleSearch} />
             )}
             <MuteSettingsButton />
@@ -79,7 +84,7 @@ export function DashboardScreen(): ReactElement {
       toolbar={isSearching && <SensorSearch />}
       isScrollable={false}
     >
-      <DashboardContent request={request} />
+      <DashboardContent request={request} {...layout} />
     </TabScreenLayout>
   );
 }

@@ -5,11 +5,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatPercent } from '~/common/format/numbers';
-import { formatMetricValue } from '~/features/History/formatMetric';
 import { getGapDurationMs } from '~/features/History/gaps';
 import type { History, Metric } from '~/features/History/History';
 import { getLimitSpans, hasLimits } from '~/features/History/limits';
-import { getInRangePercent, getMean, sumBuckets } from '~/features/History/statistics';
+import { getInRangePercent, sumBuckets } from '~/features/History/statistics';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Card } from '~/ui/presentation/Card';
 import { Column } from '~/ui/presentation/Column';
@@ -20,7 +19,7 @@ import { StatGrid } from '~/ui/presentation/StatGrid';
 import { Tag } from '~/ui/presentation/Tag';
 import { Text } from '~/ui/presentation/Text';
 
-import { getChartFindings } from './describeChart';
+import { formatChartStatistics, getChartFindings } from './describeChart';
 import { HistoryChart } from './HistoryChart';
 
 const FINDING_APPEARANCES = {
@@ -42,7 +41,7 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
   const statistics = sumBuckets(history.items, metric);
   const inRangePercent = getInRangePercent(statistics, getGapDurationMs(history, metric));
   const findings = getChartFindings(language, history, metric);
-  const formatValue = (value: number | null): string => formatMetricValue(language, metric, value);
+  const { min, average, max } = formatChartStatistics(language, history, metric);
 
   return (
     <Card gap="md">
@@ -60,9 +59,9 @@ export const ChartCard = memo(function ChartCard(props: ChartCardProps): ReactEl
       </Row>
       <HistoryChart {...props} />
       <StatGrid>
-        <Stat label={t('chart.min')} value={formatValue(statistics.min)} />
-        <Stat label={t('chart.average')} value={formatValue(getMean(statistics))} />
-        <Stat label={t('chart.max')} value={formatValue(statistics.max)} />
+        <Stat label={t('chart.min')} value={min} />
+        <Stat label={t('chart.average')} value={average} />
+        <Stat label={t('chart.max')} value={max} />
       </StatGrid>
       {findings.length > 0 && (
         <>

@@ -7,8 +7,9 @@ import { RADIUS, SPACING } from '~/common/constants/sizes';
 import { formatRecentTime } from '~/common/format/dates';
 import { joinWithDots } from '~/common/format/text';
 import { findNearestPoint } from '~/features/History/chartSeries';
-import { formatMetricValue } from '~/features/History/formatMetric';
+import { formatMeasuredValue } from '~/features/History/formatMetric';
 import type { Metric } from '~/features/History/History';
+import { findLimitsAt } from '~/features/History/limits';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useServerNow } from '~/ui/hooks/useServerNow';
 import { Text } from '~/ui/presentation/Text';
@@ -73,7 +74,12 @@ export function ChartCursor({ layout, metric }: ChartCursorProps): ReactElement 
             >
               <Text variant="caption" weight="bold" color="onAccent">
                 {joinWithDots([
-                  formatMetricValue(language, metric, point.value),
+                  formatMeasuredValue(
+                    language,
+                    metric,
+                    point.value,
+                    findLimitsAt(series.limitSpans, point.time)
+                  ),
                   formatRecentTime(language, point.time, now),
                 ])}
               </Text>

@@ -22,6 +22,8 @@ const TIME_LABEL_WIDTH = 64;
 const MARKER_LABEL_WIDTH = 96;
 const MIN_LABELLED_GAP_WIDTH = 16;
 const MIN_WIDTH_FOR_FIVE_TICKS = 300;
+/** A date is wider than a time. */
+const MAX_DAY_INTERVAL_COUNT = 4;
 
 export interface ChartMarker {
   /** Epoch milliseconds. */
@@ -46,9 +48,11 @@ export function ChartLabels({ layout, metric, endsNow, marker }: ChartLabelsProp
   const hasDayTicks = to - from > 2 * DAY_MS;
   const formatTick = hasDayTicks ? formatShortDate : formatTime;
   // The end of the period has its own label, which the others must stay clear of.
-  const ticks = (hasDayTicks ? getDayTicks : getTimeTicks)(series, tickCount).filter(
-    time => getX(to) - getX(time) >= TIME_LABEL_WIDTH
-  );
+  const ticks = (
+    hasDayTicks
+      ? getDayTicks(series, Math.min(tickCount, MAX_DAY_INTERVAL_COUNT))
+      : getTimeTicks(series, tickCount)
+  ).filter(time => getX(to) - getX(time) >= TIME_LABEL_WIDTH);
   ticks.push(to);
 
   return (

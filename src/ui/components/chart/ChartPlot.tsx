@@ -1,15 +1,17 @@
 import { memo, useId, type ReactElement } from 'react';
 import Svg, { G, Line, Rect } from 'react-native-svg';
-import { VictoryLine, VictoryScatter } from 'victory-native';
+import { Curve, Point, VictoryLine, VictoryScatter } from 'victory-native';
 
 import { COLORS } from '~/common/constants/colors';
 import type { ChartPoint } from '~/features/History/chartSeries';
 import { findLimitsAt, getBreach } from '~/features/History/limits';
 
 import { CHART_HEIGHT, CHART_PADDING, PLOT_HEIGHT, type ChartLayout } from './ChartLayout';
+import { ChartPath } from './ChartPath';
 import { LimitBands } from './LimitBands';
 
-const LINE_STYLE = { strokeLinecap: 'round', strokeLinejoin: 'round', fill: 'none' } as const;
+const CURVE = <Curve pathComponent={<ChartPath />} />;
+const POINT = <Point pathComponent={<ChartPath />} />;
 
 /** A denser line is drawn thinner, so that its cycles stay apart. */
 const MAX_POINT_COUNT_FOR_THICK_LINE = 150;
@@ -82,8 +84,9 @@ export const ChartPlot = memo(function ChartPlot({ layout }: ChartPlotProps): Re
         <VictoryLine
           {...plotProps}
           data={lineData}
+          dataComponent={CURVE}
           groupComponent={<G />}
-          style={{ data: { ...LINE_STYLE, stroke: COLORS.accent, strokeWidth } }}
+          style={{ data: { stroke: COLORS.accent, strokeWidth } }}
         />
       )}
       {segments.flat().some(isBreach) && (
@@ -91,9 +94,10 @@ export const ChartPlot = memo(function ChartPlot({ layout }: ChartPlotProps): Re
           <VictoryLine
             {...plotProps}
             data={lineData}
+            dataComponent={CURVE}
             groupComponent={<G />}
             style={{
-              data: { ...LINE_STYLE, stroke: COLORS.danger, strokeWidth: strokeWidth + 0.75 },
+              data: { stroke: COLORS.danger, strokeWidth: strokeWidth + 0.75 },
             }}
           />
         </G>
@@ -102,6 +106,7 @@ export const ChartPlot = memo(function ChartPlot({ layout }: ChartPlotProps): Re
         <VictoryScatter
           {...plotProps}
           data={dots.map(point => ({ ...toDatum(point), isBreach: isBreach(point) }))}
+          dataComponent={POINT}
           size={2.5}
           style={{
             data: { fill: ({ datum }) => (datum.isBreach ? COLORS.danger : COLORS.accent) },

@@ -2,9 +2,10 @@ import { formatDateTime } from '~/common/format/dates';
 import { formatDuration } from '~/common/format/durations';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
-import { formatMetricValue } from '~/features/History/formatMetric';
+import { formatMeasuredValue, formatMetricValue } from '~/features/History/formatMetric';
 import { getGapDurationMs } from '~/features/History/gaps';
 import type { History, Metric } from '~/features/History/History';
+import { findLimitsAt, getLimitSpans } from '~/features/History/limits';
 import { getMean, sumBuckets } from '~/features/History/statistics';
 
 export interface ChartFinding {
@@ -36,6 +37,27 @@ export function getChartFindings(
     }));
 }
 
+export function formatChartStatistics(
+  language: Language,
+  history: History,
+  metric: Metric
+): Record<'min' | 'average' | 'max', string> {
+  const statistics = sumBuckets(history.items, metric);
+  const limitSpans = getLimitSpans(history, metric);
+  const formatExtreme = (value: number | null, at: string | null): string =>
+    formatMeasuredValue(
+      language,
+      metric,
+      value,
+      findLimitsAt(limitSpans, Date.parse(at ?? history.to))
+    );
+  return {
+    min: formatExtreme(statistics.min, statistics.minAt),
+    average: formatMetricValue(language, metric, getMean(statistics)),
+    max: formatExtreme(statistics.max, statistics.maxAt),
+  };
+}
+
 /** The chart in words, for screen readers. */
 export function describeChart(language: Language, history: History, metric: Metric): string {
   const t = i18n.getFixedT(language, ['sensor', 'common']);
@@ -51,9 +73,7 @@ export function describeChart(language: Language, history: History, metric: Metr
 
   const summary = t('chart.summary', {
     ...subject,
-    min: formatMetricValue(language, metric, statistics.min),
-    average: formatMetricValue(language, metric, getMean(statistics)),
-    max: formatMetricValue(language, metric, statistics.max),
+    ...formatChartStatistics(language, history, metric),
   });
   return [summary, ...getChartFindings(language, history, metric).map(({ text }) => text)].join(
     '. '

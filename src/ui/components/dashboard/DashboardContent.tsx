@@ -9,6 +9,7 @@ import type { Fleet } from '~/features/Sensor/Sensor';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { LIST_CONTENT_STYLE } from '~/ui/layouts/ScreenLayout';
+import { CompactBannerContext } from '~/ui/presentation/Banner';
 import { EmptyState } from '~/ui/presentation/EmptyState';
 import { ErrorState } from '~/ui/presentation/ErrorState';
 import { Skeleton } from '~/ui/presentation/Skeleton';
@@ -19,26 +20,42 @@ import { RefusedActionsBanner } from '../offlineQueue/RefusedActionsBanner';
 import { RequestBanner } from '../RequestBanner';
 import { OverviewRow } from './OverviewRow';
 import { SensorList } from './SensorList';
+import type { CompactLayout } from './useCompactLayout';
 
-const SKELETON_HEIGHTS = [62, 36, 122, 122, 122];
+const SKELETON_HEIGHTS = [62, 44, 122, 122, 122];
+
+interface DashboardContentProps extends CompactLayout {
+  request: ScreenRequest<Fleet>;
+}
 
 /** The banners show in every state: an alarm problem matters even before any sensor has loaded. */
-export function DashboardContent({ request }: { request: ScreenRequest<Fleet> }): ReactElement {
+export function DashboardContent({
+  request,
+  hasCompactBanners,
+  hasOverviewButton,
+}: DashboardContentProps): ReactElement {
   const { t } = useTranslation('dashboard');
   const language = useLanguage();
   const { data: fleet, error, isRefreshing, refresh } = request;
   const banners = (
-    <>
+    <CompactBannerContext value={hasCompactBanners}>
       <AlarmProblemBanner />
       <MuteBanner />
       <RefusedActionsBanner />
       <RequestBanner request={request} />
-    </>
+    </CompactBannerContext>
   );
+  const overviewRow = !hasOverviewButton && <OverviewRow />;
 
   if (fleet && fleet.items.length > 0) {
     return (
-      <SensorList fleet={fleet} banners={banners} isRefreshing={isRefreshing} onRefresh={refresh} />
+      <SensorList
+        fleet={fleet}
+        banners={banners}
+        overviewRow={overviewRow}
+        isRefreshing={isRefreshing}
+        onRefresh={refresh}
+      />
     );
   }
 
@@ -47,7 +64,7 @@ export function DashboardContent({ request }: { request: ScreenRequest<Fleet> })
       {banners}
       {fleet && (
         <>
-          <OverviewRow />
+          {overviewRow}
           <EmptyState
             icon={Thermometer}
             title={t('noSensors')}

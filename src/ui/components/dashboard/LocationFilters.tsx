@@ -24,12 +24,13 @@ interface PickerChipProps {
   title: string;
   allLabel: string;
   selected?: { id: string; name: string };
-  options: PickerOption[];
+  getOptions: () => PickerOption[];
   onSelect: (id: string | null) => void;
 }
 
-function PickerChip({ selected, ...sheetProps }: PickerChipProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+function PickerChip({ selected, getOptions, ...sheetProps }: PickerChipProps): ReactElement {
+  // Null until the first press, so that a launch builds neither the sheet nor its options.
+  const [isOpen, setIsOpen] = useState<boolean | null>(null);
   const label = selected?.name ?? sheetProps.allLabel;
   return (
     <>
@@ -40,12 +41,15 @@ function PickerChip({ selected, ...sheetProps }: PickerChipProps): ReactElement 
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
       />
-      <PickerSheet
-        isVisible={isOpen}
-        selectedId={selected?.id ?? null}
-        onClose={() => setIsOpen(false)}
-        {...sheetProps}
-      />
+      {isOpen !== null && (
+        <PickerSheet
+          isVisible={isOpen}
+          options={getOptions()}
+          selectedId={selected?.id ?? null}
+          onClose={() => setIsOpen(false)}
+          {...sheetProps}
+        />
+      )}
     </>
   );
 }
@@ -72,15 +76,17 @@ export const LocationFilters = memo(function LocationFilters({
     );
   }
 
-  const customerNames = new Map(fleet.customers.map(({ id, name }) => [id, name]));
-  const siteOptions = fleet.sites
-    .filter(({ customerId }) => !customer || customerId === customer.id)
-    .map(({ id, name, branchCode, customerId }) => ({
-      id,
-      label: name,
-      description: branchCode,
-      group: isOwner ? customerNames.get(customerId) : undefined,
-    }));
+  function getSiteOptions(): PickerOption[] {
+    const customerNames = new Map(fleet.customers.map(({ id, name }) => [id, name]));
+    return fleet.sites
+      .filter(({ customerId }) => !customer || customerId === customer.id)
+      .map(({ id, name, branchCode, customerId }) => ({
+        id,
+        label: name,
+        description: branchCode,
+        group: isOwner ? customerNames.get(customerId) : undefined,
+      }));
+  }
 
   return (
     <Row wrap style={styles.chips}>
@@ -89,7 +95,7 @@ export const LocationFilters = memo(function LocationFilters({
           title={t('customer')}
           allLabel={t('allCustomers')}
           selected={customer}
-          options={fleet.customers.map(({ id, name }) => ({ id, label: name }))}
+          getOptions={() => fleet.customers.map(({ id, name }) => ({ id, label: name }))}
           onSelect={id => dispatch(customerFilterChanged(id))}
         />
       )}
@@ -98,7 +104,7 @@ export const LocationFilters = memo(function LocationFilters({
           title={t('site')}
           allLabel={t('allSites')}
           selected={site}
-          options={siteOptions}
+          getOptions={getSiteOptions}
           onSelect={id => dispatch(siteFilterChanged(id))}
         />
       )}

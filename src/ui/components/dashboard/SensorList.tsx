@@ -35,7 +35,6 @@ import { Row } from '~/ui/presentation/Row';
 
 import { countRowsToFill } from './countRowsToFill';
 import { LocationFilters } from './LocationFilters';
-import { OverviewRow } from './OverviewRow';
 import { RoomHeading } from './RoomHeading';
 import { SensorCard } from './SensorCard';
 import { SiteHeading } from './SiteHeading';
@@ -51,6 +50,7 @@ interface SensorListProps {
   fleet: Fleet;
   /** Scrolls with the list, above the summary. */
   banners: ReactNode;
+  overviewRow: ReactNode;
   isRefreshing: boolean;
   onRefresh: () => void;
 }
@@ -58,6 +58,7 @@ interface SensorListProps {
 export function SensorList({
   fleet,
   banners,
+  overviewRow,
   isRefreshing,
   onRefresh,
 }: SensorListProps): ReactElement {
@@ -85,6 +86,8 @@ export function SensorList({
 
   // The first site's heading shares a line with the filters, in the list's header.
   const [firstRow] = rows;
+  // The room's chip then takes the place of its heading.
+  const isRoomFiltered = filters.roomId !== null;
 
   // Headings are part of a sensor's row. With one row type, a filter recycles every mounted card.
   function renderRow({ item, index }: ListRenderItemInfo<EvaluatedSensor>): ReactElement {
@@ -96,7 +99,7 @@ export function SensorList({
         {previousRow && previousRow.site !== site && (
           <SiteHeading site={site} customer={customer} style={styles.site} />
         )}
-        {previousRow?.room !== room && <RoomHeading room={room} />}
+        {previousRow?.room !== room && !isRoomFiltered && <RoomHeading room={room} />}
         <SensorCard
           sensor={sensor}
           state={state}
@@ -125,8 +128,8 @@ export function SensorList({
         <Column gap="sm">
           {banners}
           <SummaryTiles />
-          {filters.query === '' && <OverviewRow />}
-          <Row style={styles.filters}>
+          {filters.query === '' && overviewRow}
+          <Row style={[styles.filters, isRoomFiltered && styles.roomFilter]}>
             {firstRow && <SiteHeading site={firstRow.site} customer={firstRow.customer} />}
             <LocationFilters fleet={fleet} />
           </Row>
@@ -147,5 +150,6 @@ export function SensorList({
 const styles = StyleSheet.create({
   // When both do not fit on one line, the filters go above the heading.
   filters: { flexWrap: 'wrap-reverse', columnGap: SPACING.md },
+  roomFilter: { flexWrap: 'wrap' },
   site: { marginTop: SPACING.sm },
 });

@@ -4,15 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatRecentTime } from '~/common/format/dates';
-import { listStartedMutes } from '~/features/Mute/localMutes';
-import { MUTE_KINDS } from '~/features/Mute/Mute';
-import { selectLocalMutes } from '~/features/Mute/muteSelectors';
 import { serverMutesSlice } from '~/features/Mute/muteSlice';
-import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useRequest } from '~/ui/hooks/useRequest';
 import { useServerNow } from '~/ui/hooks/useServerNow';
 import { Banner } from '~/ui/presentation/Banner';
+
+import { useStartedMutes } from './useStartedMutes';
 
 /** One banner for all that is muted now, so that the sensors stay in view on a small phone. */
 export function MuteBanner(): ReactElement | null {
@@ -20,11 +18,10 @@ export function MuteBanner(): ReactElement | null {
   const language = useLanguage();
   const navigation = useNavigation();
   const now = useServerNow();
-  const mutes = useAppSelector(selectLocalMutes);
+  const startedMutes = useStartedMutes();
   // Another phone of the same user can add or cancel a mute.
   useRequest(serverMutesSlice);
 
-  const startedMutes = MUTE_KINDS.flatMap(kind => listStartedMutes(mutes, kind, now).slice(0, 1));
   const [title, ...otherPeriods] = startedMutes.map(({ kind, until }) =>
     t(`kinds.${kind}.mutedUntil`, { time: formatRecentTime(language, until, now) })
   );
