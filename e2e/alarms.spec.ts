@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '~/common/constants/time';
 import type { Fleet } from '~/features/Sensor/Sensor';
 
-import { openTab, muteAlarmsToday, signIn } from './support/actions';
+import { muteAlarmsToday, openTab, signIn } from './support/actions';
 import type { Backend, Sensor } from './support/Backend';
 import { CAUTION_YELLOW, OFFLINE_GREY } from './support/stateColors';
 import { expect, test } from './support/test';
