@@ -13,7 +13,7 @@ const DEFAULT_BUILD_SETTINGS = {
 
 interface AutolinkedAndroidProjects {
   configuration: { buildFromSource: string[] };
-  modules: { projects: { name: string; sourceDir: string }[] }[];
+  modules: { projects: { name: string; sourceDir: string; modules: { classifier: string }[] }[] }[];
 }
 
 interface ReactNativeConfig {

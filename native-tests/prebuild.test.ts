@@ -68,13 +68,20 @@ describe('the generated Android project', () => {
     assert.equal(await getSoundSeconds(`${ANDROID_SOUND_DIRECTORY}/alarm.ogg`), 120);
   });
 
-  it('Acceptance check 4: the module that sets the alarm category is linked', () => {
+  it('Acceptance check 4: the alarm notifications module is linked', () => {
     assert.ok(
-      listAndroidLibraryDirectories().includes(path.resolve('modules/alarm-category/android'))
+      listAndroidLibraryDirectories().includes(path.resolve('modules/alarm-notifications/android'))
     );
   });
 
-  it('builds expo-notifications from source, as the alarm category module requires', () => {
+  it('registers the class through which the app takes over foreground pushes', () => {
+    const classNames = resolveExpoModules()
+      .modules.flatMap(({ projects }) => projects)
+      .flatMap(({ modules }) => modules.map(({ classifier }) => classifier));
+    assert.ok(classNames.includes('app.frostline.alarmnotifications.AlarmNotificationsModule'));
+  });
+
+  it('builds expo-notifications from source, as the alarm notifications module requires', () => {
     assert.deepEqual(resolveExpoModules().configuration.buildFromSource, ['expo-notifications']);
   });
 
