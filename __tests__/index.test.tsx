@@ -24,6 +24,7 @@ jest.mock('expo-notifications', () =>
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock'));
 jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('~/common/services/native/alarmNotifications');
 
 function renderEntry(): void {
   const [RootComponent] = jest.mocked(registerRootComponent).mock.calls[0]!;

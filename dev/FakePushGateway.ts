@@ -93,10 +93,8 @@ export class FakePushGateway implements PushGateway {
     return () => delete this.listeners.open;
   };
 
-  dismiss = async (alertIds: string[]): Promise<void> => {
-    this.notifications = this.notifications.filter(
-      data => data.kind !== 'alert' || !alertIds.includes(data.alertId)
-    );
+  dismiss = async (isMatch: (data: PushData) => boolean): Promise<void> => {
+    this.notifications = this.notifications.filter(data => !isMatch(data));
   };
 
   dismissAll = async (): Promise<void> => {

@@ -1,5 +1,6 @@
 import type { AlarmPlayer } from '~/common/services/AlarmPlayer';
 
+/** Behaves like Android's player, whose sound is a notification and not a loop. */
 export class FakeAlarmPlayer implements AlarmPlayer {
   isPlaying = false;
 
@@ -10,4 +11,6 @@ export class FakeAlarmPlayer implements AlarmPlayer {
   async stop(): Promise<void> {
     this.isPlaying = false;
   }
+
+  async stopLoop(): Promise<void> {}
 }

@@ -11,4 +11,5 @@ audio.loop = true;
 export const browserAlarmPlayer: AlarmPlayer = {
   start: () => audio.play(),
   stop: async () => audio.pause(),
+  stopLoop: async () => audio.pause(),
 };

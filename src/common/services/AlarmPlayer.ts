@@ -1,4 +1,4 @@
-/** The alarm sound of the open app. */
+/** The alarm sound of the open app. Calls take effect in the order in which they are made. */
 export interface AlarmPlayer {
   /**
    * Plays for at least 2 min, also when it is already playing.
@@ -6,4 +6,6 @@ export interface AlarmPlayer {
    */
   start(title: string): Promise<void>;
   stop(): Promise<void>;
+  /** Stops only the sound that would never end. Android's notification plays to its end. */
+  stopLoop(): Promise<void>;
 }

@@ -4,8 +4,13 @@ import type { Unsubscribe } from './Unsubscribe';
 export type PushData = ApiSchema<'PushData'>;
 export type AlertPushData = ApiSchema<'AlertPushData'>;
 
-/** `normal`: banner and sound. `silent`: only in iOS's notification list. `hidden`: dropped. */
-export type PushPresentation = 'normal' | 'silent' | 'hidden';
+/**
+ * - `normal`: banner and sound.
+ * - `alarm`: the alarm player sounds. iOS adds the banner and the push's own sound.
+ * - `silent`: only in iOS's notification list.
+ * - `hidden`: dropped.
+ */
+export type PushPresentation = 'normal' | 'alarm' | 'silent' | 'hidden';
 
 /** A push that arrives while the app is open. */
 export interface PushMessage {
@@ -42,7 +47,7 @@ export interface PushGateway {
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
   /** Also reports, once, a notification that was opened before the subscription. */
   onOpen(listener: (data: PushData) => void): Unsubscribe;
-  /** Removes the notifications of these alerts, which stops their sound. */
-  dismiss(alertIds: string[]): Promise<void>;
+  /** Removes the matching notifications. On Android that stops their sound. */
+  dismiss(isMatch: (data: PushData) => boolean): Promise<void>;
   dismissAll(): Promise<void>;
 }

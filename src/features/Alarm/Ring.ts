@@ -19,6 +19,10 @@ export function listAlertRings(rings: Ring[]): AlertPushData[] {
   return rings.filter(ring => ring.kind === 'alert');
 }
 
+export function listAlertIds(rings: Ring[]): string[] {
+  return listAlertRings(rings).map(({ alertId }) => alertId);
+}
+
 function getUrgencyRank({ endedAt, severity }: AlertPushData): number {
   if (endedAt !== null) return 2;
   return severity === 'critical' ? 0 : 1;

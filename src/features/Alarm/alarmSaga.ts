@@ -1,5 +1,5 @@
 import type { Action } from '@reduxjs/toolkit';
-import { buffers } from 'redux-saga';
+import { buffers, channel } from 'redux-saga';
 import {
   actionChannel,
   call,
@@ -12,18 +12,14 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 
-import { SINGLETON_ID } from '~/common/api/createRequestSlice';
 import { callApi, getServices } from '~/common/saga/context';
 import { takeEveryEvent } from '~/common/saga/takeEveryEvent';
 import type { PushData, PushMessage } from '~/common/services/PushGateway';
 import { i18n } from '~/common/translations/i18n';
 
 import { selectAuthStatus, selectUser } from '../Auth/authSlice';
-import { selectIsAlertMuted } from '../Mute/muteSelectors';
-import { serverMutesSlice } from '../Mute/muteSlice';
 import { reportAlarmOpened } from './alarmApi';
 import {
-  alarmMuted,
   alertsOpened,
   pushReceived,
   ringsOpened,
@@ -33,44 +29,41 @@ import {
   selectRings,
 } from './alarmSlice';
 import { registrationSucceeded, selectRegisteredToken } from './deviceSlice';
-import { isWarning, listAlertRings, RING_DURATION_MS } from './Ring';
+import { isPushMuted } from './isPushMuted';
+import { getRingKey, isWarning, listAlertIds, RING_DURATION_MS } from './Ring';
 
 function logFailure(operation: string): (error: unknown) => void {
   return error => console.warn(`${operation} failed`, error);
 }
 
-function* isPushMuted(data: PushData): SagaGenerator<boolean> {
-  // `sentAt` is the server's time, so a wrong phone clock cannot prolong a mute.
-  return (
-    data.kind === 'alert' &&
-    (yield* select(selectIsAlertMuted, data.severity, Date.parse(data.sentAt)))
-  );
-}
-
-/** The server sends nothing during a mute, so another phone may have cancelled this one. */
-function* ringIfMuteWasCancelled(data: PushData): SagaGenerator<void> {
-  yield* put(serverMutesSlice.requested({ id: SINGLETON_ID }));
-  yield* take([serverMutesSlice.received, serverMutesSlice.failed]);
-  if (!(yield* isPushMuted(data))) yield* put(ringStarted(data));
-}
-
 function* handleMessage({ data, present }: PushMessage): SagaGenerator<void> {
   // The phone can still get pushes that were sent to its previous user.
-  const isForUser = data.userId === (yield* select(selectUser))?.id;
-  if (!isForUser || (yield* select(selectIsRingHandled, data))) return present('hidden');
+  if (data.userId !== (yield* select(selectUser))?.id) return present('hidden');
 
-  if (yield* isPushMuted(data)) {
+  const isMuted = yield* isPushMuted(data);
+  const rings = yield* select(selectRings);
+  if (yield* select(selectIsRingHandled, data)) {
+    // At zero media volume, the repeats are the only sound of a ringing iPhone.
+    return present(rings.some(({ ringId }) => ringId === data.ringId) ? 'alarm' : 'hidden');
+  }
+
+  if (isMuted) {
     present('hidden');
-    if (!isWarning(data)) yield* put(alarmMuted(data));
   } else if (isWarning(data)) {
-    // On Android the warning's sound would cut off a ringing alarm.
-    present((yield* select(selectRings)).length > 0 ? 'silent' : 'normal');
+    present(rings.length > 0 ? 'silent' : 'normal');
   } else {
-    // The alarm player makes the sound.
-    present('silent');
+    present('alarm');
     yield* put(ringStarted(data));
   }
   yield* put(pushReceived(data));
+}
+
+/** Handles messages concurrently, so that a mute check delays no other push. */
+function* watchMessages(): SagaGenerator<void> {
+  const { pushGateway } = yield* getServices();
+  const messages = channel<PushMessage>();
+  yield* takeEvery(messages, handleMessage);
+  yield* takeEveryEvent(pushGateway.onMessage, message => put(messages, message));
 }
 
 function* handleOpenedNotification(data: PushData): SagaGenerator<void> {
@@ -82,7 +75,7 @@ function* limitRingDuration({ payload }: ReturnType<typeof ringStarted>): SagaGe
   yield* put(ringTimedOut(payload.ringId));
 }
 
-/** Plays while any alarm rings. One loop makes the calls, so a stop never overtakes a start. */
+/** Plays while any alarm rings. The sliding buffer turns a burst of alarms into few calls. */
 function* controlAlarmPlayer(): SagaGenerator<void> {
   const { alarmPlayer } = yield* getServices();
   const ringChanges = yield* actionChannel(
@@ -103,13 +96,17 @@ function* controlAlarmPlayer(): SagaGenerator<void> {
     }
   } finally {
     ringChanges.close();
-    alarmPlayer.stop().catch(logFailure('Stopping the alarm sound'));
   }
 }
 
-function* stopNotifications(alertIds: string[]): SagaGenerator<void> {
+function* dismissNotifications(ringKeys: string[]): SagaGenerator<void> {
   const { pushGateway } = yield* getServices();
-  pushGateway.dismiss(alertIds).catch(logFailure('Dismissing notifications'));
+  pushGateway
+    .dismiss(data => ringKeys.includes(getRingKey(data)))
+    .catch(logFailure('Dismissing notifications'));
+}
+
+function* stopRepeats(alertIds: string[]): SagaGenerator<void> {
   const token =
     (yield* select(selectRegisteredToken)) ?? (yield* take(registrationSucceeded)).payload;
   try {
@@ -119,11 +116,14 @@ function* stopNotifications(alertIds: string[]): SagaGenerator<void> {
   }
 }
 
-function* dismissNotificationsOnSignOut(): SagaGenerator<void> {
-  const { pushGateway } = yield* getServices();
-  // After an expired session the notifications stay, because their alarms still need a response.
+function* endAlarmsWithSession(): SagaGenerator<void> {
+  const { alarmPlayer, pushGateway } = yield* getServices();
   if ((yield* select(selectAuthStatus)) === 'signingOut') {
+    alarmPlayer.stop().catch(logFailure('Stopping the alarm sound'));
     pushGateway.dismissAll().catch(logFailure('Dismissing notifications'));
+  } else {
+    // After an expired session the notifications stay, because their alarms still need a response.
+    alarmPlayer.stopLoop().catch(logFailure('Stopping the alarm loop'));
   }
 }
 
@@ -131,15 +131,14 @@ export function* watchAlarms(): SagaGenerator<void> {
   const { pushGateway } = yield* getServices();
   yield* fork(controlAlarmPlayer);
   yield* takeEvery(ringStarted, limitRingDuration);
-  yield* takeEvery(alarmMuted, ({ payload }) => ringIfMuteWasCancelled(payload));
-  yield* takeEvery(alertsOpened, ({ payload }) => stopNotifications(payload));
-  yield* takeEvery(ringsOpened, ({ payload }) =>
-    stopNotifications(listAlertRings(payload).map(({ alertId }) => alertId))
-  );
+  yield* takeEvery(alertsOpened, ({ payload }) => dismissNotifications(payload));
+  yield* takeEvery(alertsOpened, ({ payload }) => stopRepeats(payload));
+  yield* takeEvery(ringsOpened, ({ payload }) => dismissNotifications(payload.map(getRingKey)));
+  yield* takeEvery(ringsOpened, ({ payload }) => stopRepeats(listAlertIds(payload)));
   yield* fork(() => takeEveryEvent(pushGateway.onOpen, handleOpenedNotification));
   try {
-    yield* takeEveryEvent(pushGateway.onMessage, handleMessage);
+    yield* call(watchMessages);
   } finally {
-    yield* dismissNotificationsOnSignOut();
+    yield* endAlarmsWithSession();
   }
 }

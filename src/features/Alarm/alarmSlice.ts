@@ -2,7 +2,7 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { PushData } from '~/common/services/PushGateway';
 
-import { getRingKey, listAlertRings, type Ring } from './Ring';
+import { getRingKey, listAlertIds, type Ring } from './Ring';
 
 interface AlarmState {
   /** The alarms that are ringing now, oldest first. */
@@ -32,7 +32,7 @@ export const alarmSlice = createSlice({
       const openedKeys = new Set(rings.map(getRingKey));
       state.rings = state.rings.filter(ring => !openedKeys.has(getRingKey(ring)));
       for (const ring of rings) state.handledRingIds[getRingKey(ring)] = ring.ringId;
-      state.alertIdsToShow = listAlertRings(rings).map(({ alertId }) => alertId);
+      state.alertIdsToShow = listAlertIds(rings);
     },
     openedAlertsShown(state) {
       state.alertIdsToShow = [];
@@ -48,9 +48,6 @@ export const alarmSlice = createSlice({
 
 /** A push arrived in the open app, muted or not, so sensors and alerts have changed. */
 export const pushReceived = createAction<PushData>('alarm/pushReceived');
-
-/** A mute on this phone kept an alarm from ringing. */
-export const alarmMuted = createAction<PushData>('alarm/alarmMuted');
 
 /** The user is looking at these alerts, so their notifications and repeats can stop. */
 export const alertsOpened = createAction<string[]>('alarm/alertsOpened');

@@ -5,7 +5,7 @@ import { SINGLETON_ID } from '~/common/api/createRequestSlice';
 import type { RequestState } from '~/common/api/RequestState';
 
 import { selectPendingRequests } from '../OfflineQueue/offlineQueueSlice';
-import { mergeQueuedRequests } from './localMutes';
+import { mergeQueuedRequests, type LocalMute } from './localMutes';
 import { coversTime, getMuteKind, type Mute } from './Mute';
 import { serverMutesSlice } from './muteSlice';
 
@@ -24,16 +24,20 @@ export const selectLocalMutes = createSelector(
     )
 );
 
-/** Whether a mute on this phone covers an alert at `time`, in epoch milliseconds. */
-export function selectIsAlertMuted(
+/** The mutes on this phone that cover an alert at `time`, in epoch milliseconds. */
+export function selectCoveringMutes(
   state: Parameters<typeof selectLocalMutes>[0],
   severity: ApiSchema<'AlertSeverity'>,
   time: number
-): boolean {
-  return selectLocalMutes(state).some(
+): LocalMute[] {
+  return selectLocalMutes(state).filter(
     mute =>
       mute.kind === getMuteKind(severity) &&
       mute.syncStatus !== 'cancelPending' &&
       coversTime(mute, time)
   );
+}
+
+export function selectIsAlertMuted(...args: Parameters<typeof selectCoveringMutes>): boolean {
+  return selectCoveringMutes(...args).length > 0;
 }

@@ -10,11 +10,17 @@ jest.mock('expo-notifications', () =>
   jest.requireActual('~tests/support/mockNotifications').createNotificationsMock()
 );
 
-let audioPlayer: { loop: boolean; play: jest.Mock; pause: jest.Mock };
+let audioPlayer: { loop: boolean } & Record<'play' | 'pause' | 'remove' | 'release', jest.Mock>;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  audioPlayer = { loop: false, play: jest.fn(), pause: jest.fn() };
+  audioPlayer = {
+    loop: false,
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  };
   mockResult(createAudioPlayer, audioPlayer);
   mockResult(Notifications.getPermissionsAsync, { status: 'granted' });
   mockResult(Notifications.getNotificationChannelAsync, {
@@ -41,6 +47,13 @@ describe('on Android', () => {
     expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(request?.identifier);
   });
 
+  it('leaves the notification playing when only the loop is stopped', async () => {
+    const player = createAlarmPlayer();
+    await player.start('Alarm');
+    await player.stopLoop();
+    expect(Notifications.dismissNotificationAsync).not.toHaveBeenCalled();
+  });
+
   it('plays through expo-audio when notifications are denied', async () => {
     mockResult(Notifications.getPermissionsAsync, { status: 'denied' });
     await createAlarmPlayer().start('Alarm');
@@ -57,10 +70,17 @@ describe('on iOS', () => {
     expect(audioPlayer.play).toHaveBeenCalled();
   });
 
-  it('vibrates until it is stopped', async () => {
+  it('vibrates for 2 min without a call to stop', async () => {
+    await createAlarmPlayer().start('Alarm');
+    const [pattern = [], isRepeated] = jest.mocked(Vibration.vibrate).mock.lastCall ?? [];
+    const durationMs = [pattern].flat().reduce((sum, stepMs) => sum + stepMs, 0);
+    expect({ durationMs, isRepeated }).toEqual({ durationMs: 120_000, isRepeated: undefined });
+  });
+
+  it('cancels the vibration when it is stopped', async () => {
     const player = createAlarmPlayer();
     await player.start('Alarm');
-    expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
+    jest.mocked(Vibration.cancel).mockClear();
     await player.stop();
     expect(Vibration.cancel).toHaveBeenCalled();
   });
@@ -70,6 +90,30 @@ describe('on iOS', () => {
     expect(setAudioModeAsync).toHaveBeenCalledWith(
       expect.objectContaining({ playsInSilentMode: true })
     );
+  });
+
+  it.each(['stop', 'stopLoop'] as const)(
+    'ends silent when %s follows an unfinished start',
+    async method => {
+      const player = createAlarmPlayer();
+      await Promise.all([player.start('Alarm'), player[method]()]);
+      expect(audioPlayer.pause).toHaveBeenCalled();
+    }
+  );
+
+  it('removes the stopped audio player, so that the end of a call cannot resume it', async () => {
+    const player = createAlarmPlayer();
+    await player.start('Alarm');
+    await player.stop();
+    expect(audioPlayer.remove).toHaveBeenCalled();
+  });
+
+  it('creates a new audio player for the alarm after a stop', async () => {
+    const player = createAlarmPlayer();
+    await player.start('Alarm');
+    await player.stop();
+    await player.start('Alarm');
+    expect(createAudioPlayer).toHaveBeenCalledTimes(2);
   });
 
   it('stops the sound after two starts', async () => {

@@ -2,19 +2,11 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { PushPresentation } from '../PushGateway';
+import { forwardForegroundPushes } from './alarmNotifications';
 
 type PresentationResolver = (notification: Notifications.Notification) => Promise<PushPresentation>;
 
-function getBehavior(presentation: PushPresentation): Notifications.NotificationBehavior {
-  return {
-    shouldShowBanner: presentation === 'normal',
-    shouldShowList: presentation !== 'hidden',
-    shouldPlaySound: presentation === 'normal',
-    shouldSetBadge: false,
-  };
-}
-
-/** Returns undefined for a local notification. */
+/** Returns undefined for a notification that has not come from the server. */
 function getFcmChannelId({ trigger }: Notifications.NotificationRequest): string | undefined {
   return trigger && 'remoteMessage' in trigger ? trigger.remoteMessage?.data.channelId : undefined;
 }
@@ -24,7 +16,6 @@ function getFcmChannelId({ trigger }: Notifications.NotificationRequest): string
  * the handler (NotificationsHandler.kt). It only emits an event, so the app posts a local copy.
  */
 function handleAndroidPushes(resolvePresentation: PresentationResolver): void {
-  Notifications.setNotificationHandler({ handleNotification: async () => getBehavior('normal') });
   Notifications.addNotificationReceivedListener(async notification => {
     const { identifier, content } = notification.request;
     const channelId = getFcmChannelId(notification.request);
@@ -36,15 +27,27 @@ function handleAndroidPushes(resolvePresentation: PresentationResolver): void {
       trigger: { channelId },
     });
   });
+  forwardForegroundPushes();
+}
+
+function getIosBehavior(presentation: PushPresentation): Notifications.NotificationBehavior {
+  // An alarm's own sound ignores the media volume, and pressing its banner stops it.
+  const isAudible = presentation === 'normal' || presentation === 'alarm';
+  return {
+    shouldShowBanner: isAudible,
+    shouldShowList: presentation !== 'hidden',
+    shouldPlaySound: isAudible,
+    shouldSetBadge: false,
+  };
 }
 
 function handleIosPushes(resolvePresentation: PresentationResolver): void {
   Notifications.setNotificationHandler({
-    handleNotification: notification => resolvePresentation(notification).then(getBehavior),
+    handleNotification: notification => resolvePresentation(notification).then(getIosBehavior),
   });
 }
 
-/** Without this call, the open app drops every notification. */
+/** Call it at launch: until then, the open iOS app drops every notification. */
 export function handleForegroundPushes(resolvePresentation: PresentationResolver): void {
   if (Platform.OS === 'android') handleAndroidPushes(resolvePresentation);
   else handleIosPushes(resolvePresentation);

@@ -38,10 +38,10 @@ function subscribeToOpens(listener: (data: PushData) => void): Unsubscribe {
   return () => subscription.remove();
 }
 
-async function dismissAlerts(alertIds: string[]): Promise<void> {
+async function dismissNotifications(isMatch: (data: PushData) => boolean): Promise<void> {
   for (const notification of await Notifications.getPresentedNotificationsAsync()) {
     const data = getPushData(notification);
-    if (data?.kind === 'alert' && alertIds.includes(data.alertId)) {
+    if (data && isMatch(data)) {
       await Notifications.dismissNotificationAsync(notification.request.identifier);
     }
   }
@@ -83,7 +83,7 @@ export function createPushGateway(): PushGateway {
       };
     },
     onOpen: subscribeToOpens,
-    dismiss: dismissAlerts,
+    dismiss: dismissNotifications,
     dismissAll: Notifications.dismissAllNotificationsAsync,
   };
 }
