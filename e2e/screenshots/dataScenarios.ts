@@ -84,5 +84,10 @@ function listStates({ name, path, account, run }: DataScreen): Scenario[] {
   ];
 }
 
+/** The demo users have no mutes, so these would repeat `mute-settings-empty`. */
+const REDUNDANT_NAMES = ['mute-settings-full', 'mute-settings-long-names'];
+
 /** Each screen that loads data, in each state of that data. */
-export const DATA_SCENARIOS = DATA_SCREENS.flatMap(listStates);
+export const DATA_SCENARIOS = DATA_SCREENS.flatMap(listStates).filter(
+  ({ name }) => !REDUNDANT_NAMES.includes(name)
+);

@@ -1,8 +1,10 @@
 import { LANGUAGES } from '~/common/translations/languages';
 
 import { ACCOUNT_SCENARIOS } from './accountScenarios';
+import { ALARM_SCENARIOS } from './alarmScenarios';
+import { ALERT_SCENARIOS } from './alertScenarios';
+import { DASHBOARD_SCENARIOS } from './dashboardScenarios';
 import { DATA_SCENARIOS } from './dataScenarios';
-import { MONITORING_SCENARIOS } from './monitoringScenarios';
 import { ORGANISATION_SCENARIOS } from './organisationScenarios';
 import { REPORT_SCENARIOS } from './reportScenarios';
 import { SENSOR_SCENARIOS } from './sensorScenarios';
@@ -37,7 +39,9 @@ export const SELECTED_SCENARIOS = filterByVariable(
   'SCREENSHOT_NAME',
   [
     ...DATA_SCENARIOS,
-    ...MONITORING_SCENARIOS,
+    ...DASHBOARD_SCENARIOS,
+    ...ALERT_SCENARIOS,
+    ...ALARM_SCENARIOS,
     ...SENSOR_SCENARIOS,
     ...REPORT_SCENARIOS,
     ...ORGANISATION_SCENARIOS,
