@@ -1,5 +1,6 @@
 import { MockProblem } from '~dev/api/ApiMock';
 import { mockAlarmRoutes } from '~dev/api/handlers/alarm';
+import { advanceTime } from '~tests/support/alarms';
 import { createTestServices, type TestServices } from '~tests/support/createTestServices';
 import { silenceConsole } from '~tests/support/silenceConsole';
 import { startStore, type TestApp } from '~tests/support/startStore';
@@ -11,8 +12,6 @@ import { selectAuthStatus, signOutRequested } from '~/features/Auth/authSlice';
 import { languageChanged } from '~/features/Settings/settingsSlice';
 
 const SERVER_ERROR = new MockProblem(500, 'internal_error');
-
-const advanceTime = (durationMs = 0): Promise<void> => jest.advanceTimersByTimeAsync(durationMs);
 
 let services: TestServices;
 
@@ -130,6 +129,21 @@ describe('a failed registration', () => {
     (await launchApp()).stopSagas();
     services.networkStatus.setValue(false);
     expect(selectAlarmProblem((await launchApp()).store.getState())).toBeNull();
+  });
+
+  it('is reported when the provider refuses a token for a registered phone that is online', async () => {
+    const { store } = await launchApp();
+    services.pushGateway.token = null;
+    await returnToApp();
+    expect(selectAlarmProblem(store.getState())).toBe('unregistered');
+  });
+
+  it('is not reported when the provider gives no token to a registered phone that is offline', async () => {
+    const { store } = await launchApp();
+    services.networkStatus.setValue(false);
+    services.pushGateway.token = null;
+    await returnToApp();
+    expect(selectAlarmProblem(store.getState())).toBeNull();
   });
 
   it('is retried until the server accepts it', async () => {

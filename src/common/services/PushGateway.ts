@@ -7,7 +7,7 @@ export type AlertPushData = ApiSchema<'AlertPushData'>;
 /**
  * - `normal`: banner and sound.
  * - `alarm`: the alarm player sounds. iOS adds the banner and the push's own sound.
- * - `silent`: only in iOS's notification list.
+ * - `silent`: only in the notification list, for a warning while an alarm rings.
  * - `hidden`: dropped.
  */
 export type PushPresentation = 'normal' | 'alarm' | 'silent' | 'hidden';

@@ -14,7 +14,7 @@ import {
 
 import { callApi, getServices } from '~/common/saga/context';
 import { takeEveryEvent } from '~/common/saga/takeEveryEvent';
-import type { PushData, PushMessage } from '~/common/services/PushGateway';
+import type { PushMessage } from '~/common/services/PushGateway';
 import { i18n } from '~/common/translations/i18n';
 
 import { selectAuthStatus, selectUser } from '../Auth/authSlice';
@@ -64,10 +64,6 @@ function* watchMessages(): SagaGenerator<void> {
   const messages = channel<PushMessage>();
   yield* takeEvery(messages, handleMessage);
   yield* takeEveryEvent(pushGateway.onMessage, message => put(messages, message));
-}
-
-function* handleOpenedNotification(data: PushData): SagaGenerator<void> {
-  yield* put(ringsOpened([data]));
 }
 
 function* limitRingDuration({ payload }: ReturnType<typeof ringStarted>): SagaGenerator<void> {
@@ -135,7 +131,7 @@ export function* watchAlarms(): SagaGenerator<void> {
   yield* takeEvery(alertsOpened, ({ payload }) => stopRepeats(payload));
   yield* takeEvery(ringsOpened, ({ payload }) => dismissNotifications(payload.map(getRingKey)));
   yield* takeEvery(ringsOpened, ({ payload }) => stopRepeats(listAlertIds(payload)));
-  yield* fork(() => takeEveryEvent(pushGateway.onOpen, handleOpenedNotification));
+  yield* fork(() => takeEveryEvent(pushGateway.onOpen, data => put(ringsOpened([data]))));
   try {
     yield* call(watchMessages);
   } finally {

@@ -67,6 +67,14 @@ function* getPushToken(): SagaGenerator<string> {
   return token;
 }
 
+/** Whether an earlier registration holds. `token` is undefined when the provider gave none. */
+function* isStillRegistered(token: string | undefined): SagaGenerator<boolean> {
+  const registeredToken = yield* select(selectRegisteredToken);
+  if (token !== undefined) return token === registeredToken;
+  // An offline phone cannot reach the provider, and needs no red banner for that.
+  return registeredToken !== null && !(yield* select(selectIsOnline));
+}
+
 /** Returns whether the server has accepted the registration. */
 function* attemptRegistration(): SagaGenerator<boolean> {
   const { pushGateway } = yield* getServices();
@@ -87,12 +95,7 @@ function* attemptRegistration(): SagaGenerator<boolean> {
     return true;
   } catch (error) {
     if (!isConnectionError(toApiError(error))) console.warn('Registering the device failed', error);
-    // A phone that is merely offline keeps its earlier registration, and needs no red banner.
-    const registeredToken = yield* select(selectRegisteredToken);
-    const isStillRegistered = token
-      ? token === registeredToken
-      : registeredToken !== null && !(yield* select(selectIsOnline));
-    if (!isStillRegistered) yield* put(registrationFailed());
+    if (!(yield* isStillRegistered(token))) yield* put(registrationFailed());
     return false;
   }
 }

@@ -1,6 +1,5 @@
 import uuid from 'react-native-uuid';
-import { put, select, takeEvery, takeLeading } from 'typed-redux-saga';
-import type { SagaGenerator } from 'typed-redux-saga';
+import { put, select, takeEvery, takeLeading, type SagaGenerator } from 'typed-redux-saga';
 
 import type { PlainRequest } from '~/common/api/ApiClient';
 import { SINGLETON_ID } from '~/common/api/createRequestSlice';

@@ -1,11 +1,19 @@
-import { call, delay, put, race, select, take, takeEvery } from 'typed-redux-saga';
-import type { SagaGenerator } from 'typed-redux-saga';
+import {
+  call,
+  delay,
+  put,
+  race,
+  select,
+  take,
+  takeEvery,
+  type SagaGenerator,
+} from 'typed-redux-saga';
 
 import type { ApiSchema } from '~/common/api/ApiClient';
 import { toApiError } from '~/common/api/ApiError';
 import { callApi } from '~/common/saga/context';
-import { reconnected, returnedToForeground } from '~/features/Connectivity/connectivitySlice';
 
+import { reconnected, returnedToForeground } from '../Connectivity/connectivitySlice';
 import {
   queueChanged,
   refusedRequestDiscarded,

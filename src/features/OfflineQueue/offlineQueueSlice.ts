@@ -31,8 +31,10 @@ export const offlineQueueSlice = createSlice({
   },
 });
 
-/** Precedes the request's removal from the queue.  */
+/** Precedes the request's removal from the queue. */
 export const requestAccepted = createAction<PlainRequest>('offlineQueue/requestAccepted');
+
+/** Follows the storing of the request's `refusalCode`. */
 export const requestRefused = createAction<PlainRequest>('offlineQueue/requestRefused');
 
 /** The payload of both is the id of a refused request. */

@@ -150,14 +150,17 @@ describe('a push in the foreground on Android', () => {
     });
   });
 
-  it.each(['alarm', 'silent', 'hidden'] as const)(
-    'is not posted when it is %s',
-    async presentation => {
-      gateway.onMessage(({ present }) => present(presentation));
-      await emitReceivedEvent(FCM_TRIGGER);
-      expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
-    }
-  );
+  it.each(['normal', 'silent'] as const)('is posted when it is %s', async presentation => {
+    gateway.onMessage(({ present }) => present(presentation));
+    await emitReceivedEvent(FCM_TRIGGER);
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['alarm', 'hidden'] as const)('is not posted when it is %s', async presentation => {
+    gateway.onMessage(({ present }) => present(presentation));
+    await emitReceivedEvent(FCM_TRIGGER);
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
 
   it('is not posted when it has not come from the server', async () => {
     await emitReceivedEvent({ channelId: 'alarms-v1' });

@@ -19,8 +19,11 @@ function handleAndroidPushes(resolvePresentation: PresentationResolver): void {
   Notifications.addNotificationReceivedListener(async notification => {
     const { identifier, content } = notification.request;
     const channelId = getFcmChannelId(notification.request);
-    // Silent copies of a burst could fill Android's quota before the alarm player's notification.
-    if (!channelId || (await resolvePresentation(notification)) !== 'normal') return;
+    if (!channelId) return;
+    const presentation = await resolvePresentation(notification);
+    // The alarm player posts one notification for all alarms, so that a burst cannot fill Android's
+    // quota. The native module takes the sound off a copy that follows an alarm.
+    if (presentation === 'alarm' || presentation === 'hidden') return;
     await Notifications.scheduleNotificationAsync({
       identifier,
       content: { title: content.title, body: content.body, data: content.data },
