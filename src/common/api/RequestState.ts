@@ -1,6 +1,6 @@
 import { isUnavailableError, type ApiError } from './ApiError';
 
-/** Server data with the state of its latest request.  */
+/** Server data with the state of its latest request. */
 export interface RequestState<Data> {
   data: Data | null;
   /** When `data` was received, in epoch milliseconds. */

@@ -1,6 +1,5 @@
 import { call, put, select, takeEvery, throttle, type SagaGenerator } from 'typed-redux-saga';
 
-import { MINUTE_MS } from '~/common/constants/time';
 import { callApi } from '~/common/saga/context';
 import { watchCachedRequests } from '~/common/saga/watchCachedRequests';
 import { pushReceived } from '~/features/Alarm/alarmSlice';
@@ -85,5 +84,5 @@ export function* watchAlerts(): SagaGenerator<void> {
   yield* takeEvery(requestAccepted, applyAcceptedResponse);
   yield* takeEvery(requestRefused, ({ payload }) => refreshAlert(getRespondedAlertId(payload)));
   yield* throttle(PUSH_THROTTLE_MS, pushReceived, refreshAlertPages);
-  yield* call(repeatInForeground, MINUTE_MS, refreshAlertPages);
+  yield* call(repeatInForeground, refreshAlertPages);
 }

@@ -17,8 +17,6 @@ import { repeatInForeground } from '../Connectivity/repeatInForeground';
 import { dashboardVisibilityChanged } from './dashboardSlice';
 import { clockTicked, fleetRequested, selectFleetRequest } from './sensorSlice';
 
-export const REFRESH_INTERVAL_MS = 60 * SECOND_MS;
-
 export const CLOCK_TICK_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Pushes can arrive by the hundred, and one refresh covers them all. */
@@ -31,7 +29,7 @@ export function* refreshWhileVisible(refreshAction: Action): SagaGenerator<void>
     yield* put(refreshAction);
   }
   yield* debounce(PUSH_DEBOUNCE_MS, pushReceived, requestRefresh);
-  yield* call(repeatInForeground, REFRESH_INTERVAL_MS, requestRefresh);
+  yield* call(repeatInForeground, requestRefresh);
 }
 
 function* tickClock(): SagaGenerator<never> {

@@ -10,7 +10,7 @@ import {
 import { locateSensors } from './locateSensors';
 import type { Fleet } from './Sensor';
 
-interface SensorSliceState {
+interface FleetState {
   fleet: RequestState<Fleet>;
   /** The server's clock minus the phone's. */
   clockOffsetMs: number;
@@ -21,13 +21,13 @@ interface SensorSliceState {
   stateEvaluatedAt: number;
 }
 
-const initialState: SensorSliceState = {
+const initialState: FleetState = {
   fleet: INITIAL_REQUEST_STATE,
   clockOffsetMs: 0,
   stateEvaluatedAt: 0,
 };
 
-function storeFleet(state: SensorSliceState, { data, updatedAt }: TimestampedData<Fleet>): void {
+function storeFleet(state: FleetState, { data, updatedAt }: TimestampedData<Fleet>): void {
   const serverTime = Date.parse(data.serverTime);
   // Immer skips a frozen value, and would otherwise visit and freeze each sensor.
   state.fleet.data = freeze(data);
@@ -36,7 +36,7 @@ function storeFleet(state: SensorSliceState, { data, updatedAt }: TimestampedDat
   state.stateEvaluatedAt = serverTime;
 }
 
-const getLocatedSensors = createSelector([(state: SensorSliceState) => state.fleet.data], fleet =>
+const getLocatedSensors = createSelector([(state: FleetState) => state.fleet.data], fleet =>
   fleet ? locateSensors(fleet) : []
 );
 

@@ -3,15 +3,13 @@ import { useCallback } from 'react';
 
 import { SINGLETON_ID, type RequestSlice } from '~/common/api/createRequestSlice';
 import type { RequestState } from '~/common/api/RequestState';
-import { MINUTE_MS } from '~/common/constants/time';
 import { selectIsForeground, selectIsOnline } from '~/features/Connectivity/connectivitySlice';
+import { REFRESH_INTERVAL_MS } from '~/features/Connectivity/repeatInForeground';
 import type { RootState } from '~/store/rootReducer';
 
 import { useAppDispatch } from './useAppDispatch';
 import { useAppSelector } from './useAppSelector';
 import { useManualRefresh, type ScreenRequest } from './useManualRefresh';
-
-const REFRESH_INTERVAL_MS = MINUTE_MS;
 
 type StoreRequestSlice<Data> = Pick<RequestSlice<string, Data>, 'requested'> & {
   selectRequest(state: RootState, id: string): RequestState<Data>;
