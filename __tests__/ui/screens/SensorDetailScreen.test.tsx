@@ -57,6 +57,13 @@ describe('SensorDetailScreen', () => {
     expect(screen.getByText('356938035643801')).toBeOnTheScreen();
   });
 
+  it('does not round a temperature of 8.04 °C to its limit', async () => {
+    const services = createTestServices();
+    mockSensorRoutes(services.apiMock, [createSensorStatus({ temperature: 8.04 })]);
+    await renderSensor({ services });
+    expect(screen.getByLabelText('8.04 °C')).toBeOnTheScreen();
+  });
+
   it('warns that an alarm would reach nobody', async () => {
     const services = createTestServices();
     services.apiMock.on('get', '/sensors/{id}', () =>
@@ -66,11 +73,14 @@ describe('SensorDetailScreen', () => {
     expect(screen.getByText('An alarm would reach nobody')).toBeOnTheScreen();
   });
 
-  it('opens Reports with the sensor chosen', async () => {
-    await renderSensor({}, 'sensor-2');
-    await pressByRole('button', 'Create report');
-    expect(await screen.findByRole('button', { name: 'Sensors: Back shelf' })).toBeOnTheScreen();
-  });
+  it.each(['Create report', 'Report on this sensor'])(
+    'opens Reports with the sensor chosen from "%s"',
+    async buttonName => {
+      await renderSensor({}, 'sensor-2');
+      await pressByRole('button', buttonName);
+      expect(await screen.findByRole('button', { name: 'Sensors: Back shelf' })).toBeOnTheScreen();
+    }
+  );
 
   it('shows "Not available" for a sensor outside the scope', async () => {
     await renderSensor({}, 'sensor-of-another-customer');

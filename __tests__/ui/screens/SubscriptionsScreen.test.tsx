@@ -41,6 +41,16 @@ describe('SubscriptionsScreen', () => {
     expect(getPlanNames()).toEqual(['Soon', 'Later', 'Lapsed', 'Old', 'Current']);
   });
 
+  it.each([
+    ['owner', /^Delta Pharma/],
+    ['manager', /^Basic/],
+  ] as const)('starts a card for the %s with %s', async (role, title) => {
+    const services = createTestServices();
+    mockSubscriptionRoutes(services.apiMock, [createSubscription('Basic', 100)]);
+    await renderApp({ tab, role, services });
+    expect(screen.getByRole('button', { name: /^Basic/ })).toHaveTextContent(title);
+  });
+
   it('filters by status', async () => {
     await renderSubscriptions({ Lapsed: -2, Soon: 5, Current: 100 });
     await pressByRole('radio', 'Expired');

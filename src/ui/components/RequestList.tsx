@@ -62,7 +62,7 @@ export function RequestList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={LIST_CONTENT_STYLE}
       refreshControl={
         <RefreshControl refreshing={request.isRefreshing} onRefresh={request.refresh} />
       }
@@ -70,8 +70,4 @@ export function RequestList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({
-  // Growing centres the empty state, like the error state.
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1 },
-  row: { paddingBottom: SPACING.md },
-});
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.md } });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { joinWithDots } from '~/common/format/text';
 import { overviewSlice } from '~/features/Overview/overviewSlice';
 import { roomFilterChanged } from '~/features/Sensor/dashboardSlice';
 import { OverviewLevel } from '~/ui/components/overview/OverviewLevel';
@@ -28,7 +27,7 @@ export function OverviewSiteScreen({
       level="rooms"
       request={request}
       title={site?.name}
-      subtitle={joinWithDots([customer?.name, site?.branchCode])}
+      subtitle={customer && site && [customer.name, site.branchCode]}
       items={site?.rooms.map(room => ({
         ...room,
         icon: ROOM_ICONS[room.type],

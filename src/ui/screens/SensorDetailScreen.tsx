@@ -2,7 +2,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinWithDots } from '~/common/format/text';
 import { RequestBanner } from '~/ui/components/RequestBanner';
 import { RequestContent } from '~/ui/components/RequestContent';
 import { DeviceSection } from '~/ui/components/sensor/DeviceSection';
@@ -33,7 +32,7 @@ export function SensorDetailScreen({
   return (
     <DetailScreenLayout
       title={data?.sensor.name ?? t('title')}
-      subtitle={joinWithDots([data?.site.name, data?.room.name])}
+      subtitle={data ? [data.site.name, data.room.name] : undefined}
       // The button below the charts is out of view when the screen opens.
       actions={
         data && <IconButton icon={FileText} label={t('reportShortcut')} onPress={openReportForm} />

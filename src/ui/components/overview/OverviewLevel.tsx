@@ -7,6 +7,7 @@ import { RequestContent } from '~/ui/components/RequestContent';
 import { RequestList } from '~/ui/components/RequestList';
 import type { ScreenRequest } from '~/ui/hooks/useManualRefresh';
 import { DetailScreenLayout } from '~/ui/layouts/DetailScreenLayout';
+import type { HeaderSlots } from '~/ui/layouts/ScreenHeader';
 import { EmptyState } from '~/ui/presentation/EmptyState';
 import { NotAvailableState } from '~/ui/presentation/NotAvailableState';
 
@@ -16,7 +17,7 @@ interface OverviewLevelProps {
   level: 'customers' | 'sites' | 'rooms';
   request: ScreenRequest<unknown>;
   title?: string;
-  subtitle?: string;
+  subtitle?: HeaderSlots['subtitle'];
   /** Undefined while loading, and when the parent is no longer in the user's scope. */
   items: OverviewItem[] | undefined;
 }

@@ -2,11 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinWithDots } from '~/common/format/text';
 import type { CoveredSensor } from '~/features/Subscription/subscriptionApi';
 import { Card } from '~/ui/presentation/Card';
 import { Column } from '~/ui/presentation/Column';
 import { Divider } from '~/ui/presentation/Divider';
+import { DottedText } from '~/ui/presentation/DottedText';
 import { Icon } from '~/ui/presentation/Icon';
 import { Row } from '~/ui/presentation/Row';
 import { Stat } from '~/ui/presentation/Stat';
@@ -33,9 +33,7 @@ export function CoveredSensorCard({ sensor, onPress }: CoveredSensorCardProps): 
       <Row gap="sm">
         <Column flex={1} gap="xxs">
           <Text variant="label">{name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {joinWithDots([siteName, roomName])}
-          </Text>
+          <DottedText parts={[siteName, roomName]} />
         </Column>
         <Icon icon={ChevronRight} isDirectional />
       </Row>
