@@ -49,7 +49,10 @@ export const SENSOR_SCENARIOS: Scenario[] = [
   },
   {
     name: 'sensor-detail-never-reported',
-    prepare: app =>
+    prepare: app => {
+      app.api.override(/\/(history|readings)$/, {
+        revive: (key, value) => (key === 'items' ? [] : key === 'totalCount' ? 0 : value),
+      });
       overrideSensorFields(app, {
         state: 'offline',
         stateCause: null,
@@ -58,7 +61,8 @@ export const SENSOR_SCENARIOS: Scenario[] = [
         humidity: null,
         battery: null,
         signal: null,
-      }),
+      });
+    },
     run: openSensor,
   },
   {

@@ -30,7 +30,11 @@ export function ReportPreviewScreen({
 
   if (!report || isUnreadable) {
     return (
-      <DetailScreenLayout title={report?.title ?? t('preview.title')} onBack={navigation.goBack}>
+      <DetailScreenLayout
+        title={report?.title ?? t('preview.title')}
+        subtitle={report && describeReportFile(language, report)}
+        onBack={navigation.goBack}
+      >
         <EmptyState
           icon={FileX}
           tone="caution"

@@ -6,7 +6,7 @@ export const arReport: ArabicTranslation<typeof enReport> = {
   form: {
     sensors: 'الحساسات',
     chooseSensors: 'اختر الحساسات',
-    moreSensors: '{{names}} وغيرها ({{moreCount}})',
+    moreSensors: '{{countText}}: {{names}}…',
     period: 'الفترة',
     includeChart: 'تضمين الرسم البياني',
     includeAlerts: 'تضمين التنبيهات',
@@ -33,10 +33,10 @@ export const arReport: ArabicTranslation<typeof enReport> = {
     printing: 'جارٍ إنشاء ملف PDF',
   },
   tooLarge: {
-    title: 'القراءات أكثر مما يتسع له تقرير واحد',
+    title: 'القراءات كثيرة جدًا',
     message:
-      'قد يبلغ عدد صفوف الجدول {{rowCount}}، والحد الأقصى {{maxRowCount}}. يمكنك الحصول على الملخص والرسم البياني والتنبيهات مع صف واحد لكل يوم، أو اختيار حساسات أقل أو فترة أقصر.',
-    confirm: 'الاكتفاء بالصفوف اليومية',
+      'قد يبلغ عدد صفوف الجدول {{rowCount}}، والحد الأقصى {{maxRowCount}}. اكتفِ بصف لكل يوم، أو اختر حساسات أقل أو فترة أقصر.',
+    confirm: 'صف لكل يوم',
   },
   failure: {
     title: 'تعذّر إنشاء التقرير',

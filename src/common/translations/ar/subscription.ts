@@ -47,7 +47,7 @@ export const arSubscription: ArabicTranslation<typeof enSubscription> = {
   },
   sensors: {
     title: 'الحساسات المشمولة',
-    search: 'حساس أو غرفة أو موقع أو رقم IMEI',
+    search: 'ابحث عن حساس',
     imei: 'رقم IMEI',
     model: 'الطراز',
     emptyTitle: 'لا توجد حساسات مشمولة',

@@ -3,7 +3,7 @@ export const enReport = {
   form: {
     sensors: 'Sensors',
     chooseSensors: 'Choose sensors',
-    moreSensors: '{{names}} and {{moreCount}} more',
+    moreSensors: '{{countText}}: {{names}}…',
     period: 'Period',
     includeChart: 'Include chart',
     includeAlerts: 'Include alerts',
@@ -31,9 +31,9 @@ export const enReport = {
     printing: 'Making the PDF',
   },
   tooLarge: {
-    title: 'Too many readings for one report',
+    title: 'Too many readings',
     message:
-      'The table would have up to {{rowCount}} rows, and a report holds {{maxRowCount}}. You can have the summary, chart and alerts with one row a day, or choose fewer sensors or a shorter period.',
+      'The table would have up to {{rowCount}} rows, and a report holds {{maxRowCount}}. Use one row a day, fewer sensors or a shorter period.',
     confirm: 'Use daily rows only',
   },
   failure: {

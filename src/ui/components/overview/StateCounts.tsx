@@ -18,6 +18,8 @@ type CountsByState = Record<SensorState, number>;
 
 const STATES: SensorState[] = ['danger', 'caution', 'offline', 'normal'];
 
+const COLUMN_WEIGHTS = { danger: 4, caution: 4, offline: 6, normal: 4 };
+
 // The colour of "Not reporting" is too close to that of a count of 0.
 const LABEL_COLORS = {
   danger: 'danger',
@@ -45,9 +47,9 @@ function getCountColor(counts: CountsByState, state: SensorState): ColorName {
 function CountColumns({ counts }: { counts: CountsByState }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row wrap gap="sm" justify="space-between">
+    <Row align="flex-start">
       {STATES.map(state => (
-        <Column key={state}>
+        <Column key={state} flex={COLUMN_WEIGHTS[state]}>
           <Row gap="xs">
             <Icon icon={STATE_ICONS[state]} size="sm" color={getCountColor(counts, state)} />
             <Text

@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +13,8 @@ import { InlineError } from '~/ui/presentation/InlineError';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
 
-/** At the default text size, two fields of this width fit on a 320-point screen. */
-const MIN_FIELD_WIDTH = 136;
+/** At the default text size. Two short fields share a line of a 320-point screen. */
+const MIN_FIELD_WIDTHS = { withoutYear: 136, withYear: 200 };
 
 interface PeriodFieldsProps {
   preset: PeriodPreset;
@@ -31,7 +32,8 @@ export function PeriodFields({
   onChange,
 }: PeriodFieldsProps): ReactElement {
   const { t } = useTranslation(['report', 'common']);
-  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useFontScale() };
+  const minWidth = MIN_FIELD_WIDTHS[isSameYear(period.from, now) ? 'withoutYear' : 'withYear'];
+  const fieldStyle = { flexGrow: 1, flexBasis: minWidth * useFontScale() };
   return (
     <Column gap="sm">
       <ChipGroup

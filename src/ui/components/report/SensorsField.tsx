@@ -9,7 +9,7 @@ import { MultiPickerSheet } from '~/ui/presentation/MultiPickerSheet';
 import type { PickerOption } from '~/ui/presentation/pickerRows';
 import { SelectField } from '~/ui/presentation/SelectField';
 
-const MAX_LISTED_NAME_COUNT = 3;
+const MAX_LISTED_NAME_COUNT = 2;
 
 interface SensorsFieldProps {
   sensors: ReportSensor[];
@@ -44,14 +44,18 @@ export function SensorsField({
     .slice(0, MAX_LISTED_NAME_COUNT)
     .flatMap(id => options.find(option => option.id === id)?.label ?? []);
   const names = listedNames.join(t('common:format.listSeparator'));
-  const moreCount = selectedIds.length - listedNames.length;
+  const countText = t('common:sensorCount', { count: selectedIds.length });
 
   return (
     <>
       <SelectField
         label={t('form.sensors')}
         placeholder={t('form.chooseSensors')}
-        value={moreCount > 0 ? t('form.moreSensors', { names, moreCount }) : names}
+        value={
+          selectedIds.length > listedNames.length
+            ? t('form.moreSensors', { countText, names })
+            : names
+        }
         error={error}
         onPress={() => setIsSheetVisible(true)}
       />

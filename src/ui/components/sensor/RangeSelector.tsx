@@ -6,7 +6,8 @@ import { formatDateTime } from '~/common/format/dates';
 import { getRangePeriod, type ChartRange, type RangeKind } from '~/features/History/chartRange';
 import { useLanguage } from '~/ui/hooks/useLanguage';
 import { useServerNow } from '~/ui/hooks/useServerNow';
-import { Chip } from '~/ui/presentation/Chip';
+import { Card } from '~/ui/presentation/Card';
+import { ListRow } from '~/ui/presentation/ListRow';
 import { SegmentedControl } from '~/ui/presentation/SegmentedControl';
 
 import { CustomRangeSheet } from './CustomRangeSheet';
@@ -33,14 +34,16 @@ export function RangeSelector({ range, onChange }: RangeSelectorProps): ReactEle
         onChange={kind => (kind === 'custom' ? setIsEditing(true) : onChange({ kind }))}
       />
       {range.kind === 'custom' && (
-        <Chip
-          icon={Calendar}
-          label={t('common:format.range', {
-            from: formatDateTime(language, range.period.from, now),
-            to: formatDateTime(language, range.period.to, now),
-          })}
-          onPress={() => setIsEditing(true)}
-        />
+        <Card isList>
+          <ListRow
+            icon={Calendar}
+            title={t('common:format.range', {
+              from: formatDateTime(language, range.period.from, now),
+              to: formatDateTime(language, range.period.to, now),
+            })}
+            onPress={() => setIsEditing(true)}
+          />
+        </Card>
       )}
       {isEditing && (
         <CustomRangeSheet
