@@ -59,9 +59,9 @@ describe('translations', () => {
     [0, 'لا حساسات'],
     [1, 'حساس واحد'],
     [2, 'حساسان'],
-    [3, '3 حساسات'],
-    [14, '14 حساسًا'],
-    [100, '100 حساس'],
+    [3, '3\u00A0حساسات'],
+    [14, '14\u00A0حساسًا'],
+    [100, '100\u00A0حساس'],
   ])('selects the Arabic plural form for %i', (count, expected) => {
     expect(i18n.t('sensorCount', { lng: 'ar', count })).toBe(expected);
   });
