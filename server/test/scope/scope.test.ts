@@ -109,7 +109,7 @@ describe.each(CALLERS)('$title', ({ getValues, hiddenTargetNames }) => {
 
     // It also shows that the same request succeeds in scope, so that a refusal is due to the scope.
     if (!hiddenTargetNames.includes('ownRoom')) {
-      it("neither sees nor changes a colleague's mutes and devices in ownRoom", async () => {
+      it("neither sees nor changes another user's mutes and devices in ownRoom", async () => {
         const { ownRoom } = targets;
         const expectedStatus = getExpectedStatus(contract, user, true);
 

@@ -14,7 +14,7 @@ import { insertAlert } from '../support/storedRecords.js';
 import type { TestServer } from '../support/testServer.js';
 
 /**
- * A room with one record of each kind, and its `colleague`, an operator with a mute and a device.
+ * A room with one record of each kind, and its `otherUser`, an operator with a mute and a device.
  * `identifiers` are the ids and unique texts that only a user with the room in scope may see.
  */
 async function createTarget(server: TestServer, parent: Organisation, parentIdentifiers: string[]) {
@@ -26,17 +26,17 @@ async function createTarget(server: TestServer, parent: Organisation, parentIden
   await server.manager.update(Sensor, retired.id, { retiredAt: server.clock.now() });
   const alert = await insertAlert(server, sensor);
 
-  const colleague = await createUser(server, parent, { role: 'operator', scopeRoomIds: [room.id] });
+  const otherUser = await createUser(server, parent, { role: 'operator', scopeRoomIds: [room.id] });
   const note = { id: randomUUID(), note: randomUUID() };
-  await server.sendAs(colleague, 'post', `/alerts/${alert.id}/actions`, note);
+  await server.sendAs(otherUser, 'post', `/alerts/${alert.id}/actions`, note);
   const mute = createMuteBody(server);
-  await server.sendAs(colleague, 'post', '/mutes', mute);
-  const device = await createDevice(server, colleague);
+  await server.sendAs(otherUser, 'post', '/mutes', mute);
+  const device = await createDevice(server, otherUser);
 
   const identifiers = [
     ...parentIdentifiers,
     ...[room.id, room.name, sensor.id, sensor.name, sensor.imei, retired.id],
-    ...[alert.id, note.note, colleague.id],
+    ...[alert.id, note.note, otherUser.id],
   ];
   const personalIdentifiers = [mute.id, device.token];
   return { ...organisation, sensor, alert, mute, device, identifiers, personalIdentifiers };

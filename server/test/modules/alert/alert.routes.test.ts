@@ -111,8 +111,8 @@ describe('GET /alerts/{id}', () => {
 
   it('names who acknowledged and who resolved it', async () => {
     const { organisation, user, addAlert, getBody } = await createFixture();
-    const colleague = await createUser(server, organisation, { displayName: 'Night manager' });
-    const alert = await addAlert({ acknowledgedBy: colleague.id, resolvedBy: user.id });
+    const otherUser = await createUser(server, organisation, { displayName: 'Night manager' });
+    const alert = await addAlert({ acknowledgedBy: otherUser.id, resolvedBy: user.id });
 
     expect(await getBody(`/alerts/${alert.id}`)).toMatchObject({
       acknowledgedByName: 'Night manager',
@@ -148,7 +148,7 @@ describe('GET /alerts/{id}', () => {
 
   it('is muted only for the user whose mute covers the time it was raised', async () => {
     const { organisation, user, addAlert } = await createFixture();
-    const colleague = await createUser(server, organisation);
+    const otherUser = await createUser(server, organisation);
     const mute = {
       id: randomUUID(),
       kind: 'alarms',
@@ -159,7 +159,7 @@ describe('GET /alerts/{id}', () => {
     const alert = await addAlert({ raisedAt: parseDate('12:30') });
 
     const responses = await Promise.all(
-      [user, colleague].map(reader => server.sendAs(reader, 'get', `/alerts/${alert.id}`))
+      [user, otherUser].map(reader => server.sendAs(reader, 'get', `/alerts/${alert.id}`))
     );
 
     expect(responses.map(({ body }) => body.muted)).toEqual([true, false]);

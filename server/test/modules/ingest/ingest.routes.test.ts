@@ -65,10 +65,15 @@ describe('POST /ingest/readings', () => {
     ]);
   });
 
-  it('accepts the temperature beside an invalid humidity, which goes on record', async () => {
+  it('accepts the temperature beside an invalid humidity', async () => {
     const sensor = await createMonitoredSensor(server);
     const reply = await sensor.upload({ temperature: 5, humidity: 140 });
     expect(reply).toMatchObject({ acceptedCount: 1, rejectedReadings: [] });
+  });
+
+  it('records an invalid humidity', async () => {
+    const sensor = await createMonitoredSensor(server);
+    await sensor.upload({ temperature: 5, humidity: 140 });
     expect(await sensor.getRejectedReadings()).toMatchObject([{ reason: 'invalid_humidity' }]);
   });
 
@@ -108,12 +113,17 @@ describe('a repeated reading', () => {
     expect(reply).toMatchObject({ acceptedCount: 1, duplicateCount: 3, rejectedReadings: [] });
   });
 
-  it('is a duplicate or a conflict inside one request', async () => {
+  it('is a duplicate inside one request', async () => {
+    const sensor = await createMonitoredSensor(server);
+    const reply = await sensor.upload([5, 5].map(value => createReading('10:00', value)));
+    expect(reply).toMatchObject({ acceptedCount: 1, duplicateCount: 1, rejectedReadings: [] });
+  });
+
+  it('is a conflict inside one request when its value differs', async () => {
     const sensor = await createMonitoredSensor(server);
     const reply = await sensor.upload([5, 5, 9].map(value => createReading('10:00', value)));
     expect(reply).toMatchObject({
       acceptedCount: 1,
-      duplicateCount: 1,
       rejectedReadings: [{ index: 2, reason: 'conflict' }],
     });
   });
