@@ -1,5 +1,6 @@
 import type { ApiSchema } from '~/common/api/ApiClient';
 
+import { muteEverything } from './alarmScenarios';
 import type { AppDriver } from './AppDriver';
 import { openCriticalAlert, openNoteSheet, saveNote } from './navigation';
 import type { Scenario } from './Scenario';
@@ -39,14 +40,13 @@ const LIST_SCENARIOS: Scenario[] = [
   { name: 'alerts-acknowledged', account: 'owner', run: app => openAlerts(app, 'acknowledged') },
   {
     name: 'alerts-muted',
-    prepare: app =>
-      app.api.override(/^\/alerts$/, { revive: (key, value) => key === 'muted' || value }),
+    prepare: app => muteEverything(app, -24),
     run: app => app.openTab('Alerts'),
   },
   {
     name: 'alerts-no-matches',
     run: app =>
-      openAlerts(app, 'acknowledged').then(() => app.press('alert:severity.offline', 'radio')),
+      openAlerts(app, 'acknowledged').then(() => app.press('alert:severity.warning', 'radio')),
   },
 ];
 

@@ -42,6 +42,12 @@ describe('AlertDetailScreen', () => {
     expect(screen.getByLabelText(/^Now: 10.6\s°C$/)).toBeOnTheScreen();
   });
 
+  it('does not call a cached value the current one', async () => {
+    const { services } = await renderAlert();
+    await act(async () => services.networkStatus.setValue(false));
+    expect(screen.getByLabelText(/^Last known: /)).toBeOnTheScreen();
+  });
+
   it('requests the chart for the hour before and after the start', async () => {
     const { services } = await renderAlert(createAlert({ startedAt: '2025-03-01T10:00:00.000Z' }));
     expect(services.apiMock.getRequests('get', '/sensors/{id}/history')).toMatchObject([

@@ -2,8 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MockProblem } from '~dev/api/ApiMock';
 import { createAlert, createAlerts } from '~dev/api/fixtures/alerts';
+import { createMuteFixture } from '~dev/api/fixtures/mutes';
 import { createAlertPush } from '~dev/api/fixtures/pushes';
 import { mockAlertRoutes } from '~dev/api/handlers/alert';
+import { mockMuteRoutes } from '~dev/api/handlers/mute';
 import { createTestServices } from '~tests/support/createTestServices';
 import { pressByRole } from '~tests/support/pressByRole';
 import { renderApp } from '~tests/support/renderApp';
@@ -60,6 +62,13 @@ describe('AlertsScreen', () => {
     ]);
     await pressByRole('radio', 'Acknowledged');
     expect(screen.getByText(/^Acknowledged by .Night shift/)).toBeOnTheScreen();
+  });
+
+  it('says that alarms are muted', async () => {
+    const services = createTestServices();
+    mockMuteRoutes(services.apiMock, [createMuteFixture()]);
+    await renderAlerts([], services);
+    expect(screen.getByText(/^Alarms muted until/)).toBeOnTheScreen();
   });
 
   it('tags a muted alert', async () => {

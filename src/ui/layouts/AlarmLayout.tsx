@@ -73,13 +73,20 @@ export function AlarmLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.dangerFilled },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingVertical: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
+  },
   icon: { alignItems: 'center' },
   button: {
     minHeight: 68,
     justifyContent: 'center',
-    margin: SPACING.xl,
     marginTop: SPACING.sm,
+    marginBottom: SPACING.xl,
+    marginHorizontal: SPACING.lg,
     padding: SPACING.md,
     borderRadius: RADIUS.xl,
     backgroundColor: COLORS.text,

@@ -48,7 +48,7 @@ export function AlertDetailScreen({
           <>
             <RefusedActionsBanner />
             <RequestBanner request={request} />
-            <AlertFacts alert={loadedAlert} />
+            <AlertFacts alert={loadedAlert} isStale={request.error !== null} />
             <AlertChart alert={loadedAlert} />
             <AlertHistorySection alert={loadedAlert} />
           </>

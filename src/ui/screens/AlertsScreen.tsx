@@ -35,7 +35,7 @@ export function AlertsScreen(): ReactElement {
     >
       <RequestContent
         request={request}
-        skeletonHeights={[96, 96, 96, 96]}
+        skeletonHeights={[120, 120, 120, 120]}
         header={scrollingFilters}
       >
         {() => (

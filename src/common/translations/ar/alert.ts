@@ -36,7 +36,10 @@ export const arAlert: ArabicTranslation<typeof enAlert> = {
   ongoingFor: 'مستمر منذ {{duration}}',
   loadMoreFailed: 'تعذّر تحميل التنبيهات الأقدم.',
   empty: {
-    open: { title: 'لا توجد تنبيهات مفتوحة', message: 'سيرنّ هاتفك عندما يحتاج حساس إلى انتباهك.' },
+    open: {
+      title: 'لا توجد تنبيهات مفتوحة',
+      message: 'يظهر التنبيه هنا عندما يحتاج حساس إلى انتباهك.',
+    },
     acknowledged: {
       title: 'لا توجد تنبيهات أُقرّ بها',
       message: 'ينتقل التنبيه إلى هنا عندما يتولاه أحد.',
@@ -56,6 +59,8 @@ export const arAlert: ArabicTranslation<typeof enAlert> = {
     peak: 'الذروة',
     limit: 'الحد',
     now: 'الآن',
+    nowNormal: 'عادت طبيعية',
+    lastKnown: 'آخر قيمة معروفة',
     chartMarker: 'التنبيه',
     noReadings: 'لا توجد قراءات في الساعة التي سبقت هذا التنبيه ولا في التي تلته.',
     openSensor: 'عرض الحساس',
@@ -95,7 +100,7 @@ export const arAlert: ArabicTranslation<typeof enAlert> = {
   note: {
     add: 'إضافة ملاحظة',
     label: 'ما الإجراء الذي اتخذته؟',
-    placeholder: 'اكتب، أو اختر عبارة مما يلي',
+    placeholder: 'اكتب أو اختر عبارة',
     length: 'عدد الأحرف: {{length}} من {{maxLength}}',
     tooShort: 'اكتب {{minLength}} أحرف على الأقل.',
     tooLong: 'الحد الأقصى {{maxLength}} حرف، وعدد أحرف هذه الملاحظة {{length}}.',

@@ -33,7 +33,10 @@ export const enAlert = {
   ongoingFor: 'Ongoing for {{duration}}',
   loadMoreFailed: 'Could not load older alerts.',
   empty: {
-    open: { title: 'No open alerts', message: 'Your phone rings when a sensor needs attention.' },
+    open: {
+      title: 'No open alerts',
+      message: 'An alert appears here when a sensor needs attention.',
+    },
     acknowledged: {
       title: 'No acknowledged alerts',
       message: 'An alert moves here when someone takes charge of it.',
@@ -53,6 +56,8 @@ export const enAlert = {
     peak: 'Peak',
     limit: 'Limit',
     now: 'Now',
+    nowNormal: 'Back to normal',
+    lastKnown: 'Last known',
     chartMarker: 'Alert',
     noReadings: 'There are no readings from the hour before or after this alert.',
     openSensor: 'Open sensor',

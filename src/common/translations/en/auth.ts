@@ -11,7 +11,7 @@ export const enAuth = {
   },
   signOutPending: {
     title: 'This phone may still get alarms',
-    message: 'You signed out without a connection. They stop once this app is back online.',
+    message: 'Your sign-out finishes once the app is back online.',
   },
   reset: {
     intro: 'Enter the e-mail address of your account. We will send a link to set a new password.',

@@ -91,6 +91,13 @@ export function AlarmSettingsSection(): ReactElement {
         />
         <Divider />
         <ListRow
+          icon={VolumeX}
+          title={t('mute:title')}
+          subtitle={t('mute:hint')}
+          onPress={() => navigation.navigate('MuteSettings')}
+        />
+        <Divider />
+        <ListRow
           icon={Volume2}
           title={t('settings.soundTest')}
           subtitle={t('settings.soundTestHint')}
@@ -101,14 +108,6 @@ export function AlarmSettingsSection(): ReactElement {
         <TestAlarmRow />
       </Card>
       {testAlarmError && <InlineError message={formatError(language, testAlarmError)} />}
-      <Card isList>
-        <ListRow
-          icon={VolumeX}
-          title={t('mute:title')}
-          subtitle={t('mute:hint')}
-          onPress={() => navigation.navigate('MuteSettings')}
-        />
-      </Card>
     </Column>
   );
 }

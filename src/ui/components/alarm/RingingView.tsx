@@ -77,9 +77,7 @@ export function RingingView({ rings, onOpen }: RingingViewProps): ReactElement {
         <Text variant="label" align="center">
           {ring.roomName}
         </Text>
-        <Text variant="caption" align="center">
-          {ring.siteName}
-        </Text>
+        <Text align="center">{ring.siteName}</Text>
       </Column>
       {hasOthers && <OtherRings rings={otherRings} />}
     </AlarmLayout>

@@ -24,7 +24,7 @@ import { AlertTags } from './AlertTags';
 import { CurrentValue } from './CurrentValue';
 import { useAlertTags } from './useAlertTags';
 
-export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
+export function AlertFacts({ alert, isStale }: { alert: Alert; isStale: boolean }): ReactElement {
   const { t } = useTranslation(['alert', 'common']);
   const language = useLanguage();
   const now = useServerNow();
@@ -51,7 +51,9 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
           isFilled={isDanger}
         />
       </Row>
-      {!isResolved && currentValue !== null && <CurrentValue alert={alert} value={currentValue} />}
+      {!isResolved && currentValue !== null && (
+        <CurrentValue alert={alert} value={currentValue} isStale={isStale} />
+      )}
       <StatGrid>
         <Stat
           label={t('detail.started')}

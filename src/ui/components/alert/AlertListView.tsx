@@ -10,6 +10,7 @@ import { formatDay } from '~/common/format/dates';
 import type { Alert } from '~/features/Alert/Alert';
 import type { AlertList } from '~/features/Alert/alertSelectors';
 import { nextAlertPageRequested, nextAlertPageRetried } from '~/features/Alert/alertSlice';
+import { MuteBanner } from '~/ui/components/mute/MuteBanner';
 import { RefusedActionsBanner } from '~/ui/components/offlineQueue/RefusedActionsBanner';
 import { RequestBanner } from '~/ui/components/RequestBanner';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
@@ -63,6 +64,7 @@ export function AlertListView({ request, list, header }: AlertListViewProps): Re
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
           {header}
+          <MuteBanner />
           <RefusedActionsBanner />
           <RequestBanner request={request} />
         </Column>
@@ -70,7 +72,7 @@ export function AlertListView({ request, list, header }: AlertListViewProps): Re
       ListEmptyComponent={<NoAlertsState />}
       ListFooterComponent={
         <>
-          {nextPageState === 'loading' && <Skeleton heights={[96]} />}
+          {nextPageState === 'loading' && <Skeleton heights={[120]} />}
           {nextPageState === 'failed' && (
             <ErrorState
               message={t('loadMoreFailed')}

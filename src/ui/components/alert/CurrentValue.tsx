@@ -12,15 +12,24 @@ import { useLanguage } from '~/ui/hooks/useLanguage';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
 
+interface CurrentValueProps {
+  alert: Alert;
+  value: number;
+  /** The last refresh failed. */
+  isStale: boolean;
+}
+
 /** The sensor's latest value of the alert's metric, in red while it is beyond the alert's limit. */
-export function CurrentValue({ alert, value }: { alert: Alert; value: number }): ReactElement {
+export function CurrentValue({ alert, value, isStale }: CurrentValueProps): ReactElement {
   const { t } = useTranslation('alert');
   const text = formatAlertValue(useLanguage(), alert, value);
   const limits = getThresholdLimits(alert.direction, alert.threshold);
+  const isNormal = alert.metric !== 'battery' && alert.sensor.state === 'normal';
+  const label = isStale ? t('detail.lastKnown') : t(isNormal ? 'detail.nowNormal' : 'detail.now');
   const color = alert.metric !== 'battery' && getBreach(value, limits) ? 'danger' : 'text';
 
   return (
-    <Row wrap gap="sm" align="flex-end" accessible accessibilityLabel={`${t('detail.now')}: ${text}`}>
+    <Row wrap gap="sm" align="flex-end" accessible accessibilityLabel={`${label}: ${text}`}>
       {alert.metric === 'temperature' ? (
         <TemperatureValue
           celsius={value}
@@ -33,7 +42,9 @@ export function CurrentValue({ alert, value }: { alert: Alert; value: number }):
           {text}
         </Text>
       )}
-      <Text color="textSecondary" style={styles.label}>{t('detail.now')}</Text>
+      <Text color={isNormal && !isStale ? 'normal' : 'textSecondary'} style={styles.label}>
+        {label}
+      </Text>
     </Row>
   );
 }

@@ -81,14 +81,13 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
         onChange={setChoice}
       />
       {choice === 'custom' ? (
-        <Row wrap gap="sm" align="flex-start">
+        <>
           <DateTimeField
             isInSheet
             label={t('common:from')}
             value={period.from}
             minimumDate={startOfMinute(now)}
             onChange={from => setPeriod({ ...period, from })}
-            style={styles.field}
           />
           <DateTimeField
             isInSheet
@@ -96,9 +95,8 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
             value={period.until}
             minimumDate={period.from}
             onChange={until => setPeriod({ ...period, until })}
-            style={styles.field}
           />
-        </Row>
+        </>
       ) : (
         <Card>
           <Row gap="md">
@@ -115,4 +113,4 @@ export function MuteDurationSheet({ kind, now }: { kind: MuteKind; now: Date }):
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 160 }, until: { flex: 1 } });
+const styles = StyleSheet.create({ until: { flex: 1 } });
