@@ -68,6 +68,17 @@ describe('the form', () => {
     expect(await screen.findByText('Retired on 1 Dec 2026')).toBeOnTheScreen();
   });
 
+  it('states the count first when more sensors are chosen than the field names', async () => {
+    await renderFilledForm({ services });
+    await pressByRole('button', 'Sensors: Door side');
+
+    await pressByRole('checkbox', 'Back shelf');
+    await pressByRole('checkbox', 'Upper rack');
+    await pressByRole('button', 'Done (3)');
+
+    expect(await screen.findByText('3 sensors: Door side, Back shelf…')).toBeOnTheScreen();
+  });
+
   it('requires a sensor', async () => {
     await renderScreen();
 

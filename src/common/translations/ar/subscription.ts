@@ -12,7 +12,7 @@ export const arSubscription: ArabicTranslation<typeof enSubscription> = {
   count_other: '{{count}} اشتراك',
   statusFilter: 'الحالة',
   status: { active: 'سارٍ', expiring_soon: 'ينتهي قريبًا', expired: 'منتهٍ' },
-  search: 'ابحث باسم العميل أو الباقة',
+  search: 'العميل أو الباقة',
   ends: 'ينتهي في {{date}}',
   ended: 'انتهى في {{date}}',
   lastDay: 'اليوم آخر يوم',

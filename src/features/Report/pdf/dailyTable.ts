@@ -13,8 +13,8 @@ import type { Block, Cell } from './blocks';
 import { createNumberColumns, generateTable } from './table';
 import { createDurationCell, createValueCell } from './values';
 
-const TEMPERATURE_COLUMNS = [{ weight: 134 }, ...createNumberColumns([58, 58, 58, 98, 98, 98])];
-const HUMIDITY_COLUMNS = createNumberColumns([58, 58]);
+const TEMPERATURE_COLUMNS = [{ weight: 176 }, ...createNumberColumns([60, 60, 60, 82, 82, 82])];
+const HUMIDITY_COLUMNS = createNumberColumns([54, 54]);
 
 /** Arabic has no abbreviated weekdays. */
 const DAY_PATTERNS = { en: 'EEE d MMM yyyy', ar: 'EEEE d MMM yyyy' };

@@ -33,7 +33,8 @@ export function createDurationCell(
   durationMs: number,
   style: 'excursion' | 'body'
 ): Paragraph {
-  return durationMs > 0
-    ? createParagraph(style, formatReportDuration(language, durationMs))
-    : createParagraph('body', MISSING_VALUE);
+  if (durationMs <= 0) return createParagraph('body', MISSING_VALUE);
+  // A narrow cell wraps between the units, and never between a number and its unit.
+  const text = formatReportDuration(language, durationMs).replace(/(\d) /g, '$1\u00A0');
+  return createParagraph(style, text);
 }

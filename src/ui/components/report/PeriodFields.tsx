@@ -33,7 +33,7 @@ export function PeriodFields({
 }: PeriodFieldsProps): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const minWidth = MIN_FIELD_WIDTHS[isSameYear(period.from, now) ? 'withoutYear' : 'withYear'];
-  const fieldStyle = { flexGrow: 1, flexBasis: minWidth * useFontScale() };
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useFontScale() };
   return (
     <Column gap="sm">
       <ChipGroup
