@@ -12,6 +12,7 @@ import {
   findLatestIntervalMs,
   forEachReading,
   type HistoryReading,
+  type Period,
 } from './historyReadings.js';
 import { getLimitsAt, listLimitPeriods } from './limitHistory.js';
 
@@ -32,17 +33,16 @@ async function checkReadingCount(
 }
 
 /**
- * Adds each reading that affects the period, with its duration: until the next reading or, before
+ * Adds each reading of the extended `period`, with its duration: until the next reading or, before
  * a gap and for the last reading, that of the reading before it.
  */
 async function addReadings(
   manager: EntityManager,
   sensorId: string,
-  query: HistoryQuery,
+  period: Period,
   limitHistory: SensorLimit[],
   accumulator: HistoryAccumulator
 ): Promise<void> {
-  const period = await extendPeriod(manager, sensorId, query);
   const maxIntervalMs =
     getLimitsAt(limitHistory, period.from.getTime()).offlineAfterMin * MINUTE_MS;
   let durationMs =
@@ -76,13 +76,13 @@ export async function getHistory(
   now: Date
 ): Promise<History> {
   if (query.resolution === 'reading') await checkReadingCount(manager, sensor.id, query);
-  const limitHistory = await manager.find(SensorLimit, {
-    where: { sensorId: sensor.id },
-    order: { validFrom: 'ASC' },
-  });
+  const [limitHistory, period] = await Promise.all([
+    manager.find(SensorLimit, { where: { sensorId: sensor.id }, order: { validFrom: 'ASC' } }),
+    extendPeriod(manager, sensor.id, query),
+  ]);
 
   const accumulator = new HistoryAccumulator(query, now.getTime());
-  await addReadings(manager, sensor.id, query, limitHistory, accumulator);
+  await addReadings(manager, sensor.id, period, limitHistory, accumulator);
 
   const { from, to } = query;
   return { from, to, ...accumulator.finish(), limits: listLimitPeriods(limitHistory, from, to) };

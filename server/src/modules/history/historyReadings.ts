@@ -16,13 +16,16 @@ interface ReadingColumns {
   humidities: (number | null)[];
 }
 
-interface Period {
+export interface Period {
   from: Date;
   to: Date;
 }
 
-/** Bounds the memory of a request, and the time for which it blocks the event loop. */
-const BATCH_SIZE = 3000;
+/** Readings a query. It bounds the memory of a request. */
+const BATCH_SIZE = 5000;
+
+/** Readings an event loop iteration, which take about 1 ms. */
+const STEP_SIZE = 500;
 
 /** Counts no further than `maxCount`, so that the cost is bounded. */
 export async function countReadings(
@@ -99,14 +102,14 @@ async function visitBatch(
   { times, temperatures, humidities }: ReadingColumns,
   visitReading: ReadingVisitor
 ): Promise<void> {
-  await waitForOwnIteration();
-  times.forEach((atMs, index) =>
+  for (let index = 0; index < times.length; index++) {
+    if (index % STEP_SIZE === 0) await waitForOwnIteration();
     visitReading({
-      atMs,
+      atMs: times[index] as number,
       temperature: temperatures[index] as number,
       humidity: humidities[index] ?? null,
-    })
-  );
+    });
+  }
 }
 
 /** Visits the readings of the period, both ends included, oldest first. */
