@@ -13,7 +13,17 @@ const MAX_IN_FLIGHT_PUSH_COUNT = 500;
 
 interface Recipient extends PushDevice, RecipientState {
   jobIndex: number;
+  mayReplaceAlarm: boolean;
 }
+
+/** APNs stores one push for an offline phone, usually the latest. */
+const MAY_REPLACE_ALARM_CONDITION = `
+  device.platform = 'ios' AND alert.severity = 'warning' AND EXISTS (
+    SELECT FROM alert AS alarm
+    JOIN sensor ON sensor.id = alarm.sensor_id
+    JOIN room ON room.id = sensor.room_id
+    WHERE alarm.status = 'open' AND alarm.severity <> 'warning' AND ${RECIPIENT_CONDITION}
+  )`;
 
 /** Has no row for a job whose device is gone or whose user may no longer receive it. */
 const RECIPIENTS_SQL = `
@@ -25,7 +35,8 @@ const RECIPIENTS_SQL = `
       SELECT FROM delivery_attempt AS attempt
       WHERE attempt.alert_id = alert.id AND attempt.device_token = device.token
         AND attempt.status = 'sent'
-    ) AS "hasBeenSent"
+    ) AS "hasBeenSent",
+    ${MAY_REPLACE_ALARM_CONDITION} AS "mayReplaceAlarm"
   FROM unnest($1::text[], $2::uuid[], $3::uuid[])
     WITH ORDINALITY AS job (device_token, user_id, alert_id, position)
   JOIN device ON device.token = job.device_token AND device.user_id = job.user_id
@@ -91,7 +102,10 @@ export function createPushJobHandler(
         if (!alert) throw new Error(`Alert ${job.alertId} does not exist.`);
         const skipReason = getSkipReason(job, alert, recipient);
         if (skipReason) return { status: skipReason };
-        return pushSender.send(buildAlertPush(job, alert, recipient, now));
+        const push = buildAlertPush(job, alert, recipient, now);
+        return pushSender.send(
+          recipient.mayReplaceAlarm ? { ...push, timeToLiveSeconds: 0 } : push
+        );
       };
     },
 

@@ -24,13 +24,18 @@ function buildSoundFields({ isAlarm, device }: Push): object {
     : { sound: ALARM_SOUND, 'interruption-level': 'time-sensitive' };
 }
 
+/** With 0, APNs tries once and does not store the push. */
+function getExpirationTime({ data, timeToLiveSeconds }: Push): number {
+  return timeToLiveSeconds === 0 ? 0 : getUnixTime(data.sentAt) + timeToLiveSeconds;
+}
+
 function buildNotification(push: Push, topic: string): apn.Notification {
   return new apn.Notification({
     topic,
     pushType: 'alert',
     priority: 10,
     collapseId: push.tag,
-    expiry: getUnixTime(push.data.sentAt) + push.timeToLiveSeconds,
+    expiry: getExpirationTime(push),
     rawPayload: {
       aps: { alert: { title: push.title, body: push.body }, ...buildSoundFields(push) },
       // expo-notifications hands this object to the app as `content.data`.

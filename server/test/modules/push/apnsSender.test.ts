@@ -56,6 +56,11 @@ describe('APNs request', () => {
     });
   });
 
+  it('has the expiration 0 when it must not be stored', async () => {
+    await sendPush({ ...createPush({ platform: 'ios' }), timeToLiveSeconds: 0 });
+    expect(providers.mocks.apns.requests[0].headers['apns-expiration']).toBe('0');
+  });
+
   it("goes to the sandbox for a development build's token", async () => {
     await sendPush(createPush({ platform: 'ios', apnsEnvironment: 'development' }));
     expect(providers.mocks.apnsSandbox.requests).toHaveLength(1);
