@@ -33,4 +33,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first render in a file transforms React Native, which is slow with a cold cache.
   testTimeout: 120_000,
+  // A worker retains memory from each file. At 2 GB it needs more than Jest's 500 ms to exit, which
+  // Jest reports as a leaked handle.
+  workerIdleMemoryLimit: '400MB',
 };

@@ -23,13 +23,14 @@ for (const name of [
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// React Navigation uses a deprecated API, and ends its transitions on timers outside `act`.
-const NAVIGATION_LOG_PATTERN =
-  /^(InteractionManager has been deprecated|An update to (StackView|BottomTabView|Animated\(View\)) inside a test)/;
+// React Navigation uses a deprecated API. Its transitions, FlashList's layout and the debounced
+// sparkline request end on timers, which can fire between two `act` calls.
+const EXPECTED_LOG_PATTERN =
+  /^(InteractionManager has been deprecated|An update to (StackView|BottomTabView|Animated\(View\)|ForwardRef\(FlashList\)|ViewHolderCollection|Sparkline) inside a test)/;
 
 for (const method of ['warn', 'error'] as const) {
   const log = console[method];
   console[method] = (...args: unknown[]) => {
-    if (!NAVIGATION_LOG_PATTERN.test(format(...args))) log(...args);
+    if (!EXPECTED_LOG_PATTERN.test(format(...args))) log(...args);
   };
 }
