@@ -14,6 +14,10 @@ describe('countRowsToFill', () => {
     expect(countRowsToFill(firstRowsOfSites, 600)).toBe(4);
   });
 
+  it('returns one row when the header leaves no height', () => {
+    expect(countRowsToFill(ROWS, -50)).toBe(1);
+  });
+
   it('returns the row count when the rows are too few', () => {
     expect(countRowsToFill(ROWS.slice(0, 2), 600)).toBe(2);
   });

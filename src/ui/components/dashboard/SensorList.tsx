@@ -1,26 +1,15 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
 import { MINUTE_MS } from '~/common/constants/time';
 import type { EvaluatedSensor } from '~/features/Sensor/dashboardRows';
 import { selectDashboardRows } from '~/features/Sensor/dashboardSelectors';
-import {
-  filtersCleared,
-  selectDashboardFilters,
-  type DashboardFilters,
-} from '~/features/Sensor/dashboardSlice';
+import { filtersCleared, selectDashboardFilters } from '~/features/Sensor/dashboardSlice';
 import type { Fleet } from '~/features/Sensor/Sensor';
 import { getSubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
@@ -33,18 +22,15 @@ import { EmptyState } from '~/ui/presentation/EmptyState';
 import { RefreshControl } from '~/ui/presentation/RefreshControl';
 import { Row } from '~/ui/presentation/Row';
 
-import { countRowsToFill } from './countRowsToFill';
 import { LocationFilters } from './LocationFilters';
 import { RoomHeading } from './RoomHeading';
 import { SensorCard } from './SensorCard';
 import { SiteHeading } from './SiteHeading';
 import { SummaryTiles } from './SummaryTiles';
+import { useListedRows } from './useListedRows';
 
 /** About one card beyond each edge. */
 const DRAW_DISTANCE = 130;
-
-/** The least height of the screen's header, the tiles, the filters and the tab bar, in points. */
-const MIN_SURROUNDING_HEIGHT = 240;
 
 interface SensorListProps {
   fleet: Fleet;
@@ -69,11 +55,7 @@ export function SensorList({
   const today = useToday();
   const rows = useAppSelector(selectDashboardRows);
   const filters = useAppSelector(selectDashboardFilters);
-
-  // The frame after a launch or a filter renders only the rows in view. The others follow it.
-  const isFirstFrame = useDeferredValue<DashboardFilters | null>(filters, null) !== filters;
-  const rowsHeight = useWindowDimensions().height - MIN_SURROUNDING_HEIGHT;
-  const listedRows = isFirstFrame ? rows.slice(0, countRowsToFill(rows, rowsHeight)) : rows;
+  const { listedRows, measureHeader } = useListedRows(rows, filters);
 
   const listRef = useRef<FlashListRef<EvaluatedSensor>>(null);
   useScrollToTop(listRef);
@@ -125,7 +107,7 @@ export function SensorList({
       keyboardDismissMode="on-drag"
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       ListHeaderComponent={
-        <Column gap="sm">
+        <Column gap="sm" onLayout={measureHeader}>
           {banners}
           <SummaryTiles />
           {filters.query === '' && overviewRow}
