@@ -98,7 +98,7 @@ export const SensorCard = memo(function SensorCard({
         />
         <Sparkline sensor={sensor} state={state} />
       </Row>
-      <Row wrap gap="xs" justify="space-between">
+      <Row wrap justify="space-between" style={styles.footer}>
         <Row gap="md">
           {humidity !== null && (
             <Tag
@@ -125,6 +125,7 @@ export const SensorCard = memo(function SensorCard({
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.sm, paddingVertical: SPACING.md },
+  footer: { columnGap: SPACING.md, rowGap: SPACING.xs },
   // A large badge wraps below the name instead of squeezing it.
   name: { flexGrow: 1, flexBasis: 120 },
 });

@@ -6,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '~/common/constants/sizes';
-import { MINUTE_MS } from '~/common/constants/time';
 import type { EvaluatedSensor } from '~/features/Sensor/dashboardRows';
 import { selectDashboardRows } from '~/features/Sensor/dashboardSelectors';
 import { filtersCleared, selectDashboardFilters } from '~/features/Sensor/dashboardSlice';
 import type { Fleet } from '~/features/Sensor/Sensor';
-import { getSubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { useServerNow } from '~/ui/hooks/useServerNow';
@@ -23,11 +21,10 @@ import { RefreshControl } from '~/ui/presentation/RefreshControl';
 import { Row } from '~/ui/presentation/Row';
 
 import { LocationFilters } from './LocationFilters';
-import { RoomHeading } from './RoomHeading';
-import { SensorCard } from './SensorCard';
+import { SensorRow } from './SensorRow';
 import { SiteHeading } from './SiteHeading';
 import { SummaryTiles } from './SummaryTiles';
-import { useListedRows } from './useListedRows';
+import { useRowsInView } from './useRowsInView';
 
 /** About one card beyond each edge. */
 const DRAW_DISTANCE = 130;
@@ -55,7 +52,7 @@ export function SensorList({
   const today = useToday();
   const rows = useAppSelector(selectDashboardRows);
   const filters = useAppSelector(selectDashboardFilters);
-  const { listedRows, measureHeader } = useListedRows(rows, filters);
+  const { listedRows, firstDeferredIndex, measureHeader } = useRowsInView(rows, filters);
 
   const listRef = useRef<FlashListRef<EvaluatedSensor>>(null);
   useScrollToTop(listRef);
@@ -71,25 +68,18 @@ export function SensorList({
   // The room's chip then takes the place of its heading.
   const isRoomFiltered = filters.roomId !== null;
 
-  // Headings are part of a sensor's row. With one row type, a filter recycles every mounted card.
   function renderRow({ item, index }: ListRenderItemInfo<EvaluatedSensor>): ReactElement {
-    const { customer, site, room, sensor, state } = item;
-    const { lastReadingAt, subscriptionEndDate } = sensor;
     const previousRow = rows[index - 1];
     return (
-      <>
-        {previousRow && previousRow.site !== site && (
-          <SiteHeading site={site} customer={customer} style={styles.site} />
-        )}
-        {previousRow?.room !== room && !isRoomFiltered && <RoomHeading room={room} />}
-        <SensorCard
-          sensor={sensor}
-          state={state}
-          ageMin={lastReadingAt ? Math.floor((now - Date.parse(lastReadingAt)) / MINUTE_MS) : null}
-          subscriptionStatus={getSubscriptionStatus(subscriptionEndDate, today)}
-          onPress={openSensor}
-        />
-      </>
+      <SensorRow
+        row={item}
+        hasSiteHeading={index > 0 && previousRow?.site !== item.site}
+        hasRoomHeading={previousRow?.room !== item.room && !isRoomFiltered}
+        now={now}
+        today={today}
+        isDeferred={index >= firstDeferredIndex}
+        onPress={openSensor}
+      />
     );
   }
 
@@ -132,6 +122,5 @@ export function SensorList({
 const styles = StyleSheet.create({
   // When both do not fit on one line, the filters go above the heading.
   filters: { flexWrap: 'wrap-reverse', columnGap: SPACING.md },
-  roomFilter: { flexWrap: 'wrap' },
-  site: { marginTop: SPACING.sm },
+  roomFilter: { flexWrap: 'wrap', marginBottom: SPACING.xs },
 });

@@ -31,6 +31,10 @@ export function useCompactLayout(request: RequestState<unknown>): CompactLayout 
     request.error,
   ].filter(Boolean).length;
 
-  const lacksSpace = isLargeText || HEIGHT_WITHOUT_BANNERS + bannerCount * BANNER_HEIGHT > height;
-  return { hasCompactBanners: lacksSpace && bannerCount > 1, hasOverviewButton: lacksSpace };
+  const isTooShort = HEIGHT_WITHOUT_BANNERS + bannerCount * BANNER_HEIGHT > height;
+  return {
+    hasCompactBanners: bannerCount > 1 && (isTooShort || isLargeText),
+    // At a large text size, a third button would wrap the title.
+    hasOverviewButton: isTooShort && !isLargeText,
+  };
 }
