@@ -105,9 +105,11 @@ export class ApiMock {
 
   private async answerRequest(config: AxiosRequestConfig): Promise<[number, unknown]> {
     if (!this.isReachable) throw new axios.AxiosError('Network Error', 'ERR_NETWORK');
-    const route = this.routes.find(
+    const matches = this.routes.filter(
       ({ method, path }) => method === config.method && matchPath(path, config.url)
     );
+    // As on the server, `/sensors/status` has precedence over `/sensors/{id}`.
+    const route = matches.find(({ path }) => path === config.url) ?? matches[0];
     try {
       if (!route) throw new MockProblem(404, 'not_found');
       return [200, await route.handleRequest(parseRequest(route.path, config) as never)];
