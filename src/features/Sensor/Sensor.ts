@@ -6,6 +6,7 @@ export type SensorDetail = ApiSchema<'SensorDetail'>;
 
 export type SensorState = ApiSchema<'SensorState'>;
 
+export type CountsByState = Record<SensorState, number>;
 export type StateCause = SensorStatus['stateCause'];
 
 export type Customer = ApiSchema<'Customer'>;

@@ -2,13 +2,11 @@ import { groupBy } from '~/common/groupBy';
 import { searchItems } from '~/common/searchItems';
 
 import type { DashboardFilters } from './dashboardSlice';
-import type { LocatedSensor, SensorState } from './Sensor';
+import type { CountsByState, LocatedSensor, SensorState } from './Sensor';
 
 export interface EvaluatedSensor extends LocatedSensor {
   state: SensorState;
 }
-
-export type StateCounts = Record<SensorState, number>;
 
 /** Not reporting sounds the alarm, so it ranks above caution. */
 const STATES_BY_URGENCY: SensorState[] = ['danger', 'offline', 'caution', 'normal'];
@@ -30,8 +28,8 @@ export function filterSensors<Located extends LocatedSensor>(
   );
 }
 
-export function countStates(sensors: EvaluatedSensor[]): StateCounts {
-  const counts: StateCounts = { danger: 0, caution: 0, offline: 0, normal: 0 };
+export function countStates(sensors: EvaluatedSensor[]): CountsByState {
+  const counts: CountsByState = { danger: 0, caution: 0, offline: 0, normal: 0 };
   for (const { state } of sensors) counts[state]++;
   return counts;
 }

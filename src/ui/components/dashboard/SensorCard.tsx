@@ -11,6 +11,7 @@ import { formatPercent, formatTemperature } from '~/common/format/numbers';
 import { i18n } from '~/common/translations/i18n';
 import { formatMeasuredValue, getFractionDigits } from '~/features/History/formatMetric';
 import { getMetricLimits } from '~/features/History/limits';
+import { getSignalLevel } from '~/features/Sensor/getSignalLevel';
 import type { SensorState, SensorStatus } from '~/features/Sensor/Sensor';
 import type { SubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
 import { useLanguage } from '~/ui/hooks/useLanguage';
@@ -45,7 +46,7 @@ export const SensorCard = memo(function SensorCard({
   const language = useLanguage();
   const t = i18n.getFixedT(language, ['common', 'sensor']);
   const { temperature, humidity, battery } = sensor;
-  const signalLevel = state === 'offline' ? 0 : (sensor.signal ?? 0);
+  const signalLevel = getSignalLevel(sensor, state);
   const age =
     ageMin === null ? t('sensor:status.neverReported') : formatAge(language, ageMin * MINUTE_MS);
   const batteryColor = getBatteryColor(sensor);

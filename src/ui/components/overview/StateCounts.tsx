@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '~/common/constants/colors';
 import { SPACING } from '~/common/constants/sizes';
-import type { SensorState } from '~/features/Sensor/Sensor';
+import type { CountsByState, SensorState } from '~/features/Sensor/Sensor';
 import { STATE_ICONS } from '~/ui/components/sensorIcons';
 import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 import { Column } from '~/ui/presentation/Column';
@@ -13,8 +13,6 @@ import { ProportionBar } from '~/ui/presentation/ProportionBar';
 import { Row } from '~/ui/presentation/Row';
 import { Tag } from '~/ui/presentation/Tag';
 import { Text } from '~/ui/presentation/Text';
-
-type CountsByState = Record<SensorState, number>;
 
 const STATES: SensorState[] = ['danger', 'caution', 'offline', 'normal'];
 

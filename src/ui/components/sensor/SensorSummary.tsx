@@ -11,6 +11,7 @@ import { formatPercent, formatTemperatureRange } from '~/common/format/numbers';
 import { formatMeasuredValue, getFractionDigits } from '~/features/History/formatMetric';
 import { getMetricLimits } from '~/features/History/limits';
 import { getDisplayState } from '~/features/Sensor/getDisplayState';
+import { getSignalLevel } from '~/features/Sensor/getSignalLevel';
 import { getSubscriptionStatus } from '~/features/Subscription/getSubscriptionStatus';
 import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 import { useLanguage } from '~/ui/hooks/useLanguage';
@@ -41,7 +42,7 @@ export function SensorSummary({ sensor, detail }: SensorView): ReactElement {
   const { temperature, humidity, lastReadingAt } = sensor;
   const temperatureLimits = getMetricLimits(sensor, 'temperature');
   const state = getDisplayState(sensor, now);
-  const signalLevel = state === 'offline' ? 0 : (sensor.signal ?? 0);
+  const signalLevel = getSignalLevel(sensor, state);
 
   return (
     <>
