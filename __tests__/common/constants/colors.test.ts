@@ -28,13 +28,22 @@ function getContrastRatio(foreground: ColorName, background: number[]): number {
 
 const TONES = Object.keys(TINTS) as Tone[];
 const TEXT_COLORS: ColorName[] = ['text', 'textSecondary', ...TONES];
-const BACKGROUNDS: ColorName[] = ['backgroundBottom', 'surface', 'surfaceDanger', 'sheet'];
+const BACKGROUNDS: ColorName[] = [
+  'backgroundBottom',
+  'bar',
+  'surface',
+  'surfaceSunken',
+  'surfaceDanger',
+  'sheet',
+];
 
 describe('colours', () => {
   it.each<[ColorName, ColorName]>([
     ...TEXT_COLORS.flatMap(text => BACKGROUNDS.map((name): [ColorName, ColorName] => [text, name])),
     ['onAccent', 'accent'],
     ['text', 'dangerFilled'],
+    ['text', 'surfaceAlarm'],
+    ['text', 'surfaceRaised'],
   ])('gives %s on %s a contrast of 4.5:1', (foreground, background) => {
     const ratio = getContrastRatio(foreground, parseHexColor(COLORS[background]));
     expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
