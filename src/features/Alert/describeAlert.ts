@@ -1,7 +1,14 @@
 import { formatRecentTime, type DateInput } from '~/common/format/dates';
 import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
-import { formatMeasuredValue, formatMetricLimit } from '~/features/History/formatMetric';
+import {
+  countFractionDigits,
+  formatMeasuredValue,
+  formatMetricLimit,
+  formatMetricValue,
+  MIN_FRACTION_DIGITS,
+} from '~/features/History/formatMetric';
+import type { Metric } from '~/features/History/History';
 import { getThresholdLimits } from '~/features/History/limits';
 
 import type { Alert } from './Alert';
@@ -18,16 +25,25 @@ export function formatAlertTitle(language: Language, alert: Alert): string {
   return t(`condition.${condition}`);
 }
 
-/** A value in the unit of the alert's metric. The battery, like the humidity, is a percentage. */
+/** The metric whose unit the alert's values have. The battery, like the humidity, is a percentage. */
+function getUnitMetric(alert: Alert): Metric {
+  return alert.metric === 'temperature' ? 'temperature' : 'humidity';
+}
+
 export function formatAlertValue(language: Language, alert: Alert, value: number | null): string {
-  const unit = alert.metric === 'temperature' ? 'temperature' : 'humidity';
   const limits = getThresholdLimits(alert.direction, alert.threshold);
-  return formatMeasuredValue(language, unit, value, limits);
+  return formatMeasuredValue(language, getUnitMetric(alert), value, limits);
+}
+
+/** Keeps every decimal, as a report's readings do. */
+export function formatExactAlertValue(language: Language, alert: Alert, value: number): string {
+  const metric = getUnitMetric(alert);
+  const fractionDigits = Math.max(countFractionDigits(value), MIN_FRACTION_DIGITS[metric]);
+  return formatMetricValue(language, metric, value, fractionDigits);
 }
 
 export function formatAlertLimit(language: Language, alert: Alert, limit: number): string {
-  const unit = alert.metric === 'temperature' ? 'temperature' : 'humidity';
-  return formatMetricLimit(language, unit, limit);
+  return formatMetricLimit(language, getUnitMetric(alert), limit);
 }
 
 /** "8.3 °C, above 8 °C" or "no reading since 12:05". */

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '~/common/constants/colors';
 import { SPACING } from '~/common/constants/sizes';
+import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 
 import { ChoiceRow, type ChoiceRole } from './ChoiceRow';
 import { EmptyState } from './EmptyState';
@@ -35,6 +36,7 @@ export function PickerList({
   renderGroupAction,
 }: PickerListProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const rows = useMemo(() => buildPickerRows(options, query), [options, query]);
   // The height ignores the query, so that the sheet does not jump while the user types.
@@ -46,7 +48,11 @@ export function PickerList({
   function renderRow({ item, index }: { item: PickerRow; index: number }): ReactElement {
     if (item.type === 'group') {
       return (
-        <Row wrap justify="space-between" style={[styles.group, index > 0 && styles.divided]}>
+        <Row
+          wrap={isLargeText}
+          justify="space-between"
+          style={[styles.group, index > 0 && styles.divided]}
+        >
           <Text variant="control" color="textSecondary" role="heading" style={styles.groupTitle}>
             {item.title}
           </Text>

@@ -5,7 +5,11 @@ import { i18n } from '~/common/translations/i18n';
 import type { Language } from '~/common/translations/languages';
 
 import { needsNote, type Alert } from '../../Alert/Alert';
-import { formatAlertLimit, formatAlertTitle, formatAlertValue } from '../../Alert/describeAlert';
+import {
+  formatAlertLimit,
+  formatAlertTitle,
+  formatExactAlertValue,
+} from '../../Alert/describeAlert';
 import { getAlertDurationMs, getAlertRecord, type AlertRecordEntry } from '../alertRecord';
 import type { ReportContext } from '../Report';
 import { formatReportDuration, getTranslator } from '../reportFormat';
@@ -29,7 +33,7 @@ const RECORD_COLUMNS = [150, 140, 410].map(weight => ({ weight }));
 export function createPeak(language: Language, alert: Alert): Paragraph {
   const peak = alert.peakValue ?? alert.value;
   if (peak === null) return createParagraph('body', MISSING_VALUE);
-  const text = formatAlertValue(language, alert, peak);
+  const text = formatExactAlertValue(language, alert, peak);
   return alert.severity === 'critical'
     ? createParagraph('excursion', markBreach(language, text, alert.direction))
     : createParagraph('body', text);
