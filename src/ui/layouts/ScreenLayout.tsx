@@ -27,7 +27,11 @@ interface ScreenLayoutProps extends ScreenSlots {
 }
 
 /** Fills the list's height, so that an empty state is centred. */
-export const LIST_CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg };
+export const LIST_CONTENT_STYLE = {
+  flexGrow: 1,
+  paddingHorizontal: SPACING.lg,
+  paddingBottom: SPACING.lg,
+};
 
 export function ScreenLayout({
   header,

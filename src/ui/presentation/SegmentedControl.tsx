@@ -29,7 +29,12 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="barCaption" weight="medium" color={isSelected ? 'text' : 'textSecondary'} align="center">
+              <Text
+                variant="barCaption"
+                weight="medium"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+              >
                 {option.label}
               </Text>
             </View>

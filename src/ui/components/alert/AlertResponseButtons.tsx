@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { needsNote, type Alert } from '~/features/Alert/Alert';
-import { noteEditorOpened, responseSubmitted, selectUnsavedResponse } from '~/features/Alert/alertResponseSlice';
+import {
+  noteEditorOpened,
+  responseSubmitted,
+  selectUnsavedResponse,
+} from '~/features/Alert/alertResponseSlice';
 import { useAppDispatch } from '~/ui/hooks/useAppDispatch';
 import { useAppSelector } from '~/ui/hooks/useAppSelector';
 import { Button } from '~/ui/presentation/Button';
@@ -41,16 +45,23 @@ export function AlertResponseButtons({ alert }: { alert: Alert }): ReactElement 
           />
         )}
         {isNoteNext && (
-          <Button label={t('detail.addNote')} icon={Plus} onPress={() => dispatch(noteEditorOpened(alert.id))} style={styles.button} />
+          <Button
+            label={t('detail.addNote')}
+            icon={Plus}
+            onPress={() => dispatch(noteEditorOpened(alert.id))}
+            style={styles.button}
+          />
         )}
-        {!isResolved && (<Button
-          label={t('detail.resolve')}
-          variant={isOpen || isNoteNext ? 'secondary' : 'primary'}
-          isDisabled={!canResolve}
-          isLoading={savingKind === 'resolve'}
-          onPress={() => dispatch(responseSubmitted({ kind: 'resolve', alertId: alert.id }))}
-          style={styles.button}
-        />)}
+        {!isResolved && (
+          <Button
+            label={t('detail.resolve')}
+            variant={isOpen || isNoteNext ? 'secondary' : 'primary'}
+            isDisabled={!canResolve}
+            isLoading={savingKind === 'resolve'}
+            onPress={() => dispatch(responseSubmitted({ kind: 'resolve', alertId: alert.id }))}
+            style={styles.button}
+          />
+        )}
       </Row>
       {!isResolved && !canResolve && (
         <Text variant="barCaption" color="textSecondary" align="center">
