@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     color: COLORS.text,
     fontSize: TEXT_VARIANTS.label.fontSize,
     includeFontPadding: false,
