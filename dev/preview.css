@@ -6,6 +6,8 @@ html {
 }
 
 body {
+  /* React Navigation sets a height in pixels, which is stale once its navigator has unmounted. */
+  height: 100% !important;
   max-width: 430px;
   margin: 0 auto;
   transform: translateZ(0);

@@ -116,6 +116,20 @@ export class AppDriver {
     });
   }
 
+  /** Makes each write of the user's durable data fail, until the next `launch`. */
+  async fillStorage(): Promise<void> {
+    await this.page.evaluate(() => {
+      const { setItem } = Storage.prototype;
+      Storage.prototype.setItem = function setItemUnlessDurable(key, value) {
+        if (key.startsWith('durable:')) throw new Error('The storage is full');
+        setItem.call(this, key, value);
+      };
+      window.addEventListener('preview:relaunch', () => (Storage.prototype.setItem = setItem), {
+        once: true,
+      });
+    });
+  }
+
   async receivePushes(pushes: AlertPushData[]): Promise<void> {
     const items = pushes.map(push => ({ sequence: 0, data: { ...push, userId: this.userId } }));
     this.api.override(PUSH_PATH, { body: () => ({ items: items.splice(0) }) });

@@ -3,7 +3,7 @@ import { HOUR_MS } from '~/common/constants/time';
 import type { AlertPushData } from '~/common/services/PushGateway';
 
 import type { AppDriver } from './AppDriver';
-import { openMuteSettings } from './navigation';
+import { openMuteSettings, pickDate } from './navigation';
 import type { Scenario } from './Scenario';
 
 const LONG_NAME_SUFFIX = ' beside the north loading dock, second floor';
@@ -66,6 +66,22 @@ export const ALARM_SCENARIOS: Scenario[] = [
   {
     name: 'mute-settings-custom',
     run: app => openMuteSheet(app).then(() => app.press('mute:durations.custom', 'radio')),
+  },
+  {
+    name: 'mute-settings-too-long',
+    run: async app => {
+      await openMuteSheet(app);
+      await app.press('mute:durations.custom', 'radio');
+      await pickDate(app, 'common:to', new Date(getTimeInHours(100 * 24)));
+    },
+  },
+  {
+    name: 'mute-settings-storage-full',
+    run: async app => {
+      await openMuteSheet(app);
+      await app.fillStorage();
+      await app.press('mute:kinds.alarms.switch');
+    },
   },
   {
     name: 'mute-settings-pending',

@@ -88,6 +88,14 @@ const OPEN_ALERT_SCENARIOS: Scenario[] = [
     run: app => openNoteSheet(app).then(() => app.press('alert:note.save')),
   },
   {
+    name: 'alert-detail-storage-full',
+    run: async app => {
+      await openNoteSheet(app);
+      await app.fillStorage();
+      await saveNote(app);
+    },
+  },
+  {
     name: 'alert-detail-queued',
     run: async app => {
       await openNoteSheet(app);

@@ -83,6 +83,16 @@ export const REPORT_SCENARIOS: Scenario[] = [
     name: 'reports-delete-dialog',
     run: app => openPastReports(app).then(() => app.press('report:past.delete')),
   },
+  {
+    name: 'reports-delete-failed',
+    run: async app => {
+      await openPastReports(app);
+      await app.fillStorage();
+      await app.press('report:past.delete');
+      await app.press('common:actions.delete');
+    },
+    scrollTo: 'report:past.title',
+  },
   { name: 'report-preview-full', run: app => openReportForm(app).then(() => generateReport(app)) },
   {
     name: 'report-preview-offline',

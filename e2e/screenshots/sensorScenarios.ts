@@ -76,6 +76,11 @@ export const SENSOR_SCENARIOS: Scenario[] = [
     run: app => app.press('common:state.normal', 'checkbox').then(() => openSensor(app)),
   },
   {
+    name: 'sensor-detail-retired',
+    prepare: app => overrideSensorFields(app, { retiredAt: subDays(Date.now(), 3).toISOString() }),
+    run: app => app.press('common:state.offline', 'checkbox').then(() => openSensor(app)),
+  },
+  {
     name: 'sensor-detail-readings-error',
     prepare: app => app.api.override(/\/readings$/, { status: 500, code: 'internal_error' }),
     run: app => openSensor(app).then(() => app.press('sensor:range.week', 'radio')),
