@@ -76,7 +76,11 @@ export function PastReportList({ header }: { header: ReactElement }): ReactEleme
           <Column gap="md" style={styles.header}>
             {header}
             <SectionHeader title={t('past.title')} />
-            {failure === 'deleteFailed' && <InlineError message={t('past.deleteFailed')} />}
+            {failure === 'deleteFailed' && (
+              <View style={styles.error}>
+                <InlineError message={t('past.deleteFailed')} />
+              </View>
+            )}
           </Column>
         }
         ListEmptyComponent={ListPlaceholder}
@@ -102,5 +106,6 @@ export function PastReportList({ header }: { header: ReactElement }): ReactEleme
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
+  error: { paddingBottom: SPACING.sm },
   row: { paddingBottom: SPACING.md },
 });

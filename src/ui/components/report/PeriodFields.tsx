@@ -13,8 +13,8 @@ import { InlineError } from '~/ui/presentation/InlineError';
 import { Row } from '~/ui/presentation/Row';
 import { Text } from '~/ui/presentation/Text';
 
-/** At the default text size. Two short fields share a line of a 320-point screen. */
-const MIN_FIELD_WIDTHS = { withoutYear: 136, withYear: 200 };
+/** At the default text size. Two short fields share a line from a screen width of 360 points. */
+const MIN_FIELD_WIDTHS = { withoutYear: 156, withYear: 200 };
 
 interface PeriodFieldsProps {
   preset: PeriodPreset;
