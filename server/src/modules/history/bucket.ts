@@ -44,8 +44,7 @@ export function createBucket(startMs: number): Bucket {
 /** Among equal extremes, minAt and maxAt keep the earliest. */
 function addValue(statistics: Statistics, value: number, atMs: number): void {
   statistics.count += 1;
-  // Values have two decimals, so rounding removes only the floating-point error.
-  statistics.sum = roundToHundredths(statistics.sum + value);
+  statistics.sum += value;
   if (statistics.min === null || value < statistics.min) {
     statistics.min = value;
     statistics.minAt = atMs;
@@ -93,6 +92,8 @@ function serializeStatistics<Values extends Statistics>(
 ): Omit<Values, 'minAt' | 'maxAt'> & StatisticsItem {
   return {
     ...statistics,
+    // Values have two decimals, so rounding removes only the floating-point error.
+    sum: roundToHundredths(statistics.sum),
     minAt: formatTime(statistics.minAt),
     maxAt: formatTime(statistics.maxAt),
   };

@@ -22,7 +22,7 @@ export interface Period {
 }
 
 /** Readings a query. It bounds the memory of a request. */
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 3000;
 
 /** Readings an event loop iteration, which take about 1 ms. */
 const STEP_SIZE = 500;
