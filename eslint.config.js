@@ -37,6 +37,10 @@ module.exports = defineConfig([
         {
           paths: [
             {
+              name: '@shopify/flash-list',
+              message: 'Use ui/presentation/List: FlashList alone can throw when its data shrinks.',
+            },
+            {
               name: 'date-fns',
               message: 'Import date-fns/<name>: the root bundles every function.',
               allowTypeImports: true,
@@ -59,6 +63,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  { files: ['src/ui/presentation/List.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { useSearch } from '~/ui/hooks/useSearch';
 import { LIST_CONTENT_STYLE } from '~/ui/layouts/ScreenLayout';
 import { Column } from '~/ui/presentation/Column';
 import { EmptyState } from '~/ui/presentation/EmptyState';
+import { List, type ListRef } from '~/ui/presentation/List';
 import { RefreshControl } from '~/ui/presentation/RefreshControl';
 import { SearchField } from '~/ui/presentation/SearchField';
 
@@ -36,14 +36,14 @@ export function RequestList<Item extends { id: string }>({
 }: RequestListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { query, setQuery, matches } = useSearch(items, search.getTexts);
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<ListRef<Item>>(null);
   useScrollToTop(listRef);
   const noMatchesState = (
     <EmptyState icon={SearchX} title={t('noMatches')} message={t('noMatchesHint')} />
   );
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={matches}
       keyExtractor={item => item.id}

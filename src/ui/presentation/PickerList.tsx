@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useIsLargeText } from '~/ui/hooks/useIsLargeText';
 
 import { ChoiceRow, type ChoiceRole } from './ChoiceRow';
 import { EmptyState } from './EmptyState';
+import { List } from './List';
 import { LIST_ROW_HEIGHT } from './ListRow';
 import { buildPickerRows, type PickerOption, type PickerRow } from './pickerRows';
 import { Row } from './Row';
@@ -76,7 +76,7 @@ export function PickerList({
     <>
       <SearchField value={query} onChangeText={setQuery} />
       <View style={[styles.list, { height: visibleRowCount * LIST_ROW_HEIGHT }]}>
-        <FlashList
+        <List
           data={rows}
           renderItem={renderRow}
           keyExtractor={row => (row.type === 'group' ? `group:${row.title}` : row.option.id)}

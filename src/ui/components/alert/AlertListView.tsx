@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import { useServerNow } from '~/ui/hooks/useServerNow';
 import { LIST_CONTENT_STYLE } from '~/ui/layouts/ScreenLayout';
 import { Column } from '~/ui/presentation/Column';
 import { ErrorState } from '~/ui/presentation/ErrorState';
+import { List, type ListRef } from '~/ui/presentation/List';
 import { RefreshControl } from '~/ui/presentation/RefreshControl';
 import { Skeleton } from '~/ui/presentation/Skeleton';
 import { Text } from '~/ui/presentation/Text';
@@ -39,11 +39,11 @@ export function AlertListView({ request, list, header }: AlertListViewProps): Re
   const now = useServerNow();
   const dispatch = useAppDispatch();
   const { alerts, nextPageState } = list;
-  const listRef = useRef<FlashListRef<Alert>>(null);
+  const listRef = useRef<ListRef<Alert>>(null);
   useScrollToTop(listRef);
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={alerts}
       keyExtractor={alert => alert.id}

@@ -1,5 +1,4 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { useToday } from '~/ui/hooks/useToday';
 import { LIST_CONTENT_STYLE } from '~/ui/layouts/ScreenLayout';
 import { Column } from '~/ui/presentation/Column';
 import { EmptyState } from '~/ui/presentation/EmptyState';
+import { List, type ListRef, type ListRenderItemInfo } from '~/ui/presentation/List';
 import { RefreshControl } from '~/ui/presentation/RefreshControl';
 import { Row } from '~/ui/presentation/Row';
 
@@ -54,7 +54,7 @@ export function SensorList({
   const filters = useAppSelector(selectDashboardFilters);
   const { listedRows, firstDeferredIndex, measureHeader } = useRowsInView(rows, filters);
 
-  const listRef = useRef<FlashListRef<EvaluatedSensor>>(null);
+  const listRef = useRef<ListRef<EvaluatedSensor>>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
 
@@ -84,7 +84,7 @@ export function SensorList({
   }
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={listedRows}
       renderItem={renderRow}

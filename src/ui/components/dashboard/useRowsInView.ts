@@ -40,7 +40,7 @@ export function useRowsInView(rows: EvaluatedSensor[], filters: DashboardFilters
   }, [isDeferring, filters]);
 
   return {
-    // A measured header must not shorten this: FlashList throws at a removed row's layout event.
+    // Independent of the measured header, so that the list does not shrink during its first layout.
     listedRows:
       isDeferring && renderedFilters === null
         ? rows.slice(0, countRowsToFill(rows, listHeight - MIN_LIST_HEADER_HEIGHT))

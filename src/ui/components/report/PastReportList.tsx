@@ -1,5 +1,4 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import { Column } from '~/ui/presentation/Column';
 import { ConfirmDialog } from '~/ui/presentation/ConfirmDialog';
 import { ErrorState } from '~/ui/presentation/ErrorState';
 import { InlineError } from '~/ui/presentation/InlineError';
+import { List, type ListRef } from '~/ui/presentation/List';
 import { ListRow } from '~/ui/presentation/ListRow';
 import { SectionHeader } from '~/ui/presentation/SectionHeader';
 import { Skeleton } from '~/ui/presentation/Skeleton';
@@ -49,7 +49,7 @@ export function PastReportList({ header }: { header: ReactElement }): ReactEleme
   const navigation = useNavigation();
   const { items, failure } = useAppSelector(selectPastReports);
   const [reportToDelete, setReportToDelete] = useState<ReportFile | null>(null);
-  const listRef = useRef<FlashListRef<ReportFile>>(null);
+  const listRef = useRef<ListRef<ReportFile>>(null);
   useScrollToTop(listRef);
 
   function confirmDeletion(report: ReportFile): void {
@@ -59,7 +59,7 @@ export function PastReportList({ header }: { header: ReactElement }): ReactEleme
 
   return (
     <>
-      <FlashList
+      <List
         ref={listRef}
         data={items}
         keyExtractor={report => report.id}
